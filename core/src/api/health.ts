@@ -1,0 +1,29 @@
+import * as z from "zod/mini";
+import { instantSchema } from "./quotes";
+
+export const feedHealthSchema = z.object({
+	name: z.string(),
+	/** Whether its latest poll gave prices. */
+	ok: z.boolean(),
+	lastSuccess: z.nullable(instantSchema),
+	lastError: z.nullable(z.object({ at: instantSchema, message: z.string() })),
+	withheld: z.array(z.object({ code: z.string(), reason: z.string() })),
+});
+export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+export const healthSchema = z.object({
+	status: z.enum(["ok", "stale"]),
+	/** No feed has answered for 3 minutes, or every quote is frozen. */
+	stale: z.boolean(),
+	sample: z.boolean(),
+	/** Whether this server is the one that polls the feeds. */
+	polling: z.boolean(),
+	fetchedAt: z.nullable(instantSchema),
+	quotes: z.number(),
+	frozen: z.array(z.string()),
+	feeds: z.array(feedHealthSchema),
+});
+export type Health = z.infer<typeof healthSchema>;
+
+export const problemSchema = z.object({ statusCode: z.number(), error: z.string(), message: z.string() });
+export type Problem = z.infer<typeof problemSchema>;

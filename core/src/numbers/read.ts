@@ -1,0 +1,114 @@
+import * as z from "zod/mini";
+import { UNIT_CODES } from "../instruments/catalog";
+import { type Language, LANGUAGES } from "../language";
+import { Exact } from "./exact";
+import { MARKS, writeDecimal } from "./format";
+
+export const MAX_WHOLE_DIGITS = 12;
+export const MAX_DECIMALS = 8;
+export const MAX_AMOUNT_LENGTH = 100;
+
+/** Plain decimals. `other` is the second reading of an ambiguous text, such as "50.000". */
+export interface DecimalReading {
+	value: string;
+	other?: string;
+}
+
+export type AmountProblem = "empty" | "notANumber" | "negative" | "marks" | "tooManyDigits" | "tooManyDecimals";
+export type AmountReading = (DecimalReading & { problem?: undefined }) | { problem: AmountProblem };
+
+/** A field's text with the language it was typed in, so that a change of language cannot change its value. */
+export interface TypedAmount {
+	text: string;
+	language: Language;
+}
+
+const plain = (whole: string, fraction: string = ""): string =>
+	Exact.of(`0${whole.replace(/[.,]/g, "")}.${fraction}0`).toString();
+
+const isGrouped = (text: string): boolean => /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.test(text);
+
+/** Reads digits with either mark as the decimal mark. The language decides only where both readings are possible. */
+export const readDecimal = (text: string, language: Language): DecimalReading | null => {
+	if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return null;
+	const at = Math.max(text.lastIndexOf("."), text.lastIndexOf(","));
+	if (at < 0) return { value: plain(text) };
+
+	const mark = text.charAt(at);
+	const whole = text.slice(0, at);
+	if (whole.includes(mark)) return isGrouped(text) ? { value: plain(text) } : null;
+	if (/[.,]/.test(whole) && !isGrouped(whole)) return null;
+
+	const asDecimal = plain(whole, text.slice(at + 1));
+	if (!isGrouped(text)) return { value: asDecimal };
+	return mark === MARKS[language].decimal
+		? { value: asDecimal, other: plain(text) }
+		: { value: plain(text), other: asDecimal };
+};
+
+const UNIT_WORDS = ["TL", "lira", "dolar", "dollars?", "euros?", "avro", "grams?", "gr", "g", "adet", ...UNIT_CODES];
+const UNIT = `(?:US\\$|[₺$€£¥₿₽₹]|${UNIT_WORDS.join("|")})`;
+const WITHOUT_UNITS = new RegExp(`^${UNIT}?(.*?)(?:${UNIT}\\.?)?$`, "i");
+// Spaces of every width, the apostrophes that Swiss figures group with, and the direction marks that copied text carries.
+const FILLER = /[\s'’\u200b-\u200f\u202a-\u202e]/g;
+
+/** Which input limit a plain decimal is past, if any. */
+export const limitProblem = (value: string): "tooManyDigits" | "tooManyDecimals" | undefined => {
+	const [whole = "", fraction = ""] = value.split(".");
+	if (whole.length > MAX_WHOLE_DIGITS) return "tooManyDigits";
+	return fraction.length > MAX_DECIMALS ? "tooManyDecimals" : undefined;
+};
+
+/** The one reader of typed and pasted amounts. */
+export const readAmount = (text: string, language: Language): AmountReading => {
+	if (text.length > MAX_AMOUNT_LENGTH) return { problem: "tooManyDigits" };
+	const compact = text.replace(FILLER, "");
+	if (compact === "") return { problem: "empty" };
+	if (/^\D*[-−–][^a-z]*\d/i.test(compact)) return { problem: "negative" };
+
+	const figure = WITHOUT_UNITS.exec(compact.replace(/^\+/, ""))?.[1] ?? "";
+	// A lone mark is the first key of ",5".
+	if (/^[.,]$/.test(compact)) return { problem: "empty" };
+	if (!/^[\d.,]+$/.test(figure)) return { problem: "notANumber" };
+
+	const reading = readDecimal(figure, language);
+	if (!reading) return { problem: "marks" };
+	const problem = limitProblem(reading.value);
+	return problem ? { problem } : reading;
+};
+
+/** Writes a plain decimal so that it has one reading, in either language. */
+export const writeUnambiguous = (value: string, language: Language): string => {
+	const text = writeDecimal(value, language);
+	if (readDecimal(text, language)?.other === undefined) return text;
+	return value.includes(".") ? `${text}0` : value;
+};
+
+/** A field's text for the current language: as typed, or written again if the language has changed since. */
+export const textIn = ({ text, language: typedIn }: TypedAmount, language: Language): string => {
+	if (typedIn === language) return text;
+	const reading = readAmount(text, typedIn);
+	return reading.problem ? text : writeUnambiguous(reading.value, language);
+};
+
+export type FieldProblem = AmountProblem | "zero" | "notWhole";
+export type FieldReading = { value: string; problem?: undefined } | { value?: undefined; problem: FieldProblem };
+export type FieldRule = "any" | "positive" | "count";
+
+/** Reads a form's field, and holds it to the field's rule. */
+export const readField = ({ text, language }: TypedAmount, rule: FieldRule): FieldReading => {
+	const reading = readAmount(text, language);
+	if (reading.problem) return reading;
+	if (rule !== "any" && reading.value === "0") return { problem: "zero" };
+	if (rule === "count" && reading.value.includes(".")) return { problem: "notWhole" };
+	return { value: reading.value };
+};
+
+export const typedAmountSchema = z.object({ text: z.string(), language: z.enum(LANGUAGES) });
+export const NO_AMOUNT: TypedAmount = { text: "", language: "en" };
+
+/** A plain decimal as a field's text. */
+export const asTyped = (value: string | number, language: Language): TypedAmount => ({
+	text: writeUnambiguous(String(value), language),
+	language,
+});
