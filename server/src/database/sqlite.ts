@@ -1,0 +1,27 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
+import type { Connection } from "./connection";
+import { migrate } from "./migrations";
+import type { Tables } from "./tables";
+
+/** SQLite can roll a migration back, but Kysely assumes not, and would leave a failed one half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+	override get supportsTransactionalDdl(): boolean {
+		return true;
+	}
+}
+
+export const openSqlite = async (dataDir: string): Promise<Connection> => {
+	mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+	const database = new Sqlite(join(dataDir, "lira-tracker.sqlite"));
+	database.pragma("journal_mode = WAL");
+	// An alarm that was acknowledged must survive a power cut.
+	database.pragma("synchronous = FULL");
+	const dialect = new SqliteDialect({ database });
+	dialect.createAdapter = () => new TransactionalAdapter();
+	const db = new Kysely<Tables>({ dialect });
+	await migrate(db);
+	return { db, leads: async () => true, close: () => db.destroy() };
+};

@@ -1,0 +1,74 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@lira/core";
+import type { Context } from "./context";
+import { messageOf } from "./errors";
+import { keepPolling } from "./feeds/poller";
+import { Market, type MarketSetup } from "./quotes/market";
+import { loadPublication } from "./quotes/store";
+
+const ROUND = SECOND;
+
+/** The work between requests. The server that leads polls the feeds, and the others follow what it stores. */
+export class Duty {
+	private readonly stopped = new AbortController();
+	private term: { end: AbortController; done: Promise<unknown> } | null = null;
+	private rounds: Promise<void> = Promise.resolve();
+	private failing = false;
+
+	constructor(
+		private readonly context: Context,
+		private readonly setup: MarketSetup,
+		private readonly leads: () => Promise<boolean>,
+	) {}
+
+	get polling(): boolean {
+		return this.term !== null;
+	}
+
+	async start(): Promise<void> {
+		await this.round();
+		this.rounds = this.keepGoing();
+	}
+
+	async stop(): Promise<void> {
+		this.stopped.abort();
+		await this.rounds;
+		await this.stepDown();
+	}
+
+	private async keepGoing(): Promise<void> {
+		const { signal } = this.stopped;
+		while (await sleep(ROUND, true, { signal }).catch(() => false)) await this.round();
+	}
+
+	private async round(): Promise<void> {
+		try {
+			const leading = await this.leads().catch(async (error: unknown) => {
+				await this.stepDown();
+				throw error;
+			});
+			if (!leading) await this.stepDown();
+			if (!this.term) await this.setup.board.publish(await loadPublication(this.context.db));
+			if (leading && !this.term) await this.stepUp();
+			this.failing = false;
+		} catch (error) {
+			if (!this.failing) this.context.log.error(`The database doesn't answer: ${messageOf(error)}`);
+			this.failing = true;
+		}
+	}
+
+	private async stepUp(): Promise<void> {
+		const market = await Market.load(this.context, this.setup);
+		const end = new AbortController();
+		const polls = this.setup.feeds.map((feed) =>
+			keepPolling(feed, (outcome) => market.record(feed, outcome), end.signal),
+		);
+		this.term = { end, done: Promise.all(polls) };
+	}
+
+	private async stepDown(): Promise<void> {
+		this.term?.end.abort();
+		await this.term?.done;
+		this.term = null;
+	}
+}

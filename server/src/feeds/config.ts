@@ -1,0 +1,76 @@
+import { readFile } from "node:fs/promises";
+import { pathToFileURL } from "node:url";
+import { Exact, isInstrument } from "@lira/core";
+import * as z from "zod";
+import { codeOf, OperatorError } from "../errors";
+import { download } from "./download";
+import { FORMAT_NAMES, FORMATS } from "./formats";
+import { scaled } from "./formats/values";
+import type { Feed, FeedRow } from "./reply";
+
+const MAX_FEEDS = 20;
+
+const codeSchema = z.string().trim().toUpperCase().refine(isInstrument, "is not an instrument's code");
+
+export const feedConfigSchema = z.strictObject({
+	name: z.string().trim().min(1).max(40),
+	url: z
+		.string()
+		.trim()
+		.refine((url) => /^(https?|file):/i.test(url) && URL.canParse(url), "must be an http:, https: or file: address"),
+	format: z.string().trim().toLowerCase().pipe(z.enum(FORMAT_NAMES)),
+	everySeconds: z.number().min(1).max(86_400).default(60),
+	headers: z.record(z.string().regex(/^[\w-]+$/), z.string().regex(/^[ -~]*$/, "must be printable ASCII")).default({}),
+	scale: z.record(codeSchema, z.number().positive()).default({}),
+	trust: z.array(codeSchema).default([]),
+});
+export type FeedConfig = z.infer<typeof feedConfigSchema>;
+
+const feedListSchema = z
+	.array(feedConfigSchema, "must be a list of feeds")
+	.min(1, "lists no feed")
+	.max(MAX_FEEDS)
+	.refine((feeds) => new Set(feeds.map(({ name }) => name)).size === feeds.length, "has two feeds of one name");
+
+const applyScale = (row: FeedRow, factor: number | undefined): FeedRow => {
+	if (factor === undefined) return row;
+	const times = (price: number): number => scaled(price, Exact.of(factor));
+	return {
+		...row,
+		buy: row.buy && times(row.buy),
+		sell: times(row.sell),
+		prevClose: row.prevClose && times(row.prevClose),
+	};
+};
+
+/** `base` is what a relative file: address starts from. */
+export const createFeed = (
+	{ name, url, format, everySeconds, headers, scale, trust }: FeedConfig,
+	base?: URL,
+): Feed => ({
+	name,
+	everySeconds,
+	trust,
+	read: async (signal) =>
+		FORMATS[format](await download(new URL(url, base), headers, signal)).map((row) => applyScale(row, scale[row.code])),
+});
+
+const readJsonFile = async (path: string): Promise<unknown> => {
+	try {
+		return JSON.parse(new TextDecoder().decode(await readFile(path)));
+	} catch (error) {
+		// Neither the parser's message nor the setting's value is shown, since either may hold a key.
+		const cause = error instanceof SyntaxError ? "it is not valid JSON" : `it can't be read (${codeOf(error)})`;
+		throw new OperatorError(`FEEDS must be the path of a JSON file, and ${cause}`);
+	}
+};
+
+export const loadFeeds = async (path: string): Promise<Feed[]> => {
+	const { data, error } = feedListSchema.safeParse(await readJsonFile(path));
+	if (error) {
+		throw new OperatorError(
+			error.issues.map((issue) => `FEEDS${z.core.toDotPath(issue.path)}: ${issue.message}`).join("\n"),
+		);
+	}
+	return data.map((config) => createFeed(config, pathToFileURL(path)));
+};

@@ -1,0 +1,40 @@
+import { FeedError, type FeedFormat } from "../reply";
+import { fieldsOf, instantOf, isFields, numberOf, parseJson } from "./values";
+
+// The dealer's own PLATIN and PALADYUM are not gram prices, so ours follow from its ounce prices.
+const CODES = new Map(
+	Object.entries({
+		ALTIN: "HAS",
+		KULCEALTIN: "GRA",
+		ONS: "ONS",
+		AYAR22: "AYAR22",
+		AYAR18: "AYAR18",
+		AYAR14: "AYAR14",
+		CEYREK_YENI: "CEYREK",
+		YARIM_YENI: "YARIM",
+		TEK_YENI: "TAM",
+		ATA_YENI: "ATA",
+		ATA5_YENI: "BESLI",
+		GREMESE_YENI: "GREMSE",
+		XAGUSD: "XAG",
+		XPTUSD: "XPT",
+		XPDUSD: "XPD",
+	}),
+);
+
+/** A gold dealer's board: rows under `data`, each with its own time. Its `kapanis` closes the buy price, so it is not used. */
+export const readDealerJson: FeedFormat = (text) => {
+	const { data, meta } = parseJson(text);
+	if (!isFields(data)) throw new FeedError('the reply has no "data" object');
+	return Object.entries(data).flatMap(([key, value]) => {
+		const code = CODES.get(key) ?? /^(.+)TRY$/.exec(key)?.[1];
+		if (!code) return [];
+		const row = fieldsOf(value);
+		return {
+			code,
+			buy: numberOf(row.alis, "en"),
+			sell: numberOf(row.satis, "en") ?? NaN,
+			updatedAt: instantOf(row.tarih) ?? instantOf(fieldsOf(meta).tarih),
+		};
+	});
+};

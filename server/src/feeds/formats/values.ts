@@ -1,0 +1,46 @@
+import { Exact, isCalendarDate, type Language, readDecimal, SECOND } from "@lira/core";
+import { FeedError } from "../reply";
+
+export type Fields = Record<string, unknown>;
+
+export const isFields = (value: unknown): value is Fields =>
+	typeof value === "object" && value !== null && !Array.isArray(value);
+
+/** A row that isn't an object reads as one without prices, and is withheld as such. */
+export const fieldsOf = (value: unknown): Fields => (isFields(value) ? value : {});
+
+export const parseJson = (text: string): Fields => {
+	try {
+		return fieldsOf(JSON.parse(text));
+	} catch {
+		throw new FeedError(/^\s*</.test(text) ? "the reply is HTML or XML, not JSON" : "the reply is not whole JSON");
+	}
+};
+
+const isBlank = (value: unknown): boolean => value === undefined || value === null || value === "";
+
+/** Reads 41.5, "6.248,14", "$4.149,01" or "%-0,34". `marks` settles only what is ambiguous, such as "41.609". */
+export const numberOf = (value: unknown, marks: Language): number | undefined => {
+	if (isBlank(value)) return undefined;
+	if (typeof value === "number") return value;
+	if (typeof value !== "string" || value.length > 40) return NaN;
+	const [, sign = "", digits = ""] = /^([-+]?)(.*)$/.exec(value.replace(/[\s%$₺]/g, "")) ?? [];
+	return Number(sign + readDecimal(digits, marks)?.value);
+};
+
+/** Multiplies without a float's error. What isn't a number stays so, for validation to name. */
+export const scaled = (price: number, factor: Exact): number =>
+	Number.isFinite(price) ? factor.times(price).toNumber() : NaN;
+
+const TIME = /^(\d{1,4})[-./](\d\d?)[-./](\d{1,4})(?:[ T](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[-+]\d\d:?\d\d)?)?$/;
+
+/** Reads a date, year first or day first, or seconds or milliseconds since 1970. A time without a zone is Istanbul's. */
+export const instantOf = (value: unknown): number | undefined => {
+	if (isBlank(value)) return undefined;
+	if (typeof value === "number") return value <= 0 ? NaN : value < 1e11 ? value * SECOND : value;
+	const [, first = "", month = "", last = "", time = "00:00", zone = "+03:00"] =
+		(typeof value === "string" && TIME.exec(value.trim())) || [];
+	const [year, day] = first.length === 4 ? [first, last] : [last, first];
+	const date = `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+	return isCalendarDate(date) ? Date.parse(`${date}T${time}${zone}`) : NaN;
+};

@@ -1,0 +1,37 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { HOUR, MINUTE, SECOND } from "@lira/core";
+import { type Feed, FeedError, type FeedRow } from "./reply";
+
+const MAX_BACKOFF_FACTOR = 8;
+const MAX_BACKOFF = 5 * MINUTE;
+const MAX_RETRY_AFTER = 24 * HOUR;
+
+export type PollOutcome = FeedRow[] | FeedError;
+
+/** One failure costs one poll. From the second in a row, the wait doubles. */
+export const waitAfter = (interval: number, failures: number): number =>
+	Math.max(interval, Math.min(interval * Math.min(2 ** (failures - 1), MAX_BACKOFF_FACTOR), MAX_BACKOFF));
+
+export const pollOnce = (feed: Feed, signal: AbortSignal): Promise<PollOutcome> =>
+	feed
+		.read(signal)
+		.catch((error: unknown) => (error instanceof FeedError ? error : new FeedError("the reply could not be read")));
+
+/** Polls one feed until `signal` aborts. `record` answers whether the poll gave prices. */
+export const keepPolling = async (
+	feed: Feed,
+	record: (outcome: PollOutcome) => Promise<boolean>,
+	signal: AbortSignal,
+): Promise<void> => {
+	let failures = 0;
+	while (!signal.aborted) {
+		const started = performance.now();
+		const outcome = await pollOnce(feed, signal);
+		if (signal.aborted) return;
+		failures = (await record(outcome)) ? 0 : failures + 1;
+
+		const untilNext = waitAfter(feed.everySeconds * SECOND, failures) - (performance.now() - started);
+		const asked = outcome instanceof FeedError ? Math.min(outcome.retryAfterMs, MAX_RETRY_AFTER) : 0;
+		await sleep(Math.max(untilNext, asked), undefined, { signal }).catch(() => undefined);
+	}
+};

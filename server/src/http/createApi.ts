@@ -1,0 +1,66 @@
+import { healthSchema, SECOND } from "@lira/core";
+import swagger from "@fastify/swagger";
+import Fastify from "fastify";
+import {
+	jsonSchemaTransform,
+	serializerCompiler,
+	validatorCompiler,
+	type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+import manifest from "../../../package.json" with { type: "json" };
+import type { Context } from "../context";
+import { messageOf, OperatorError } from "../errors";
+import type { Board } from "../quotes/board";
+import { healthOf } from "../quotes/health";
+import type { Api } from "./api";
+import { answerProblems } from "./problems";
+import { addQuotesRoute } from "./quotesRoute";
+import { addWebApp } from "./webApp";
+
+const MAX_BODY_BYTES = 4096;
+
+export interface ApiSetup {
+	board: Board;
+	isPolling: () => boolean;
+	trustProxy?: string;
+	/** The folder of the exported web app. */
+	webRoot?: string;
+}
+
+const createFastify = (trustProxy: string | undefined): Api => {
+	try {
+		return Fastify({
+			bodyLimit: MAX_BODY_BYTES,
+			requestTimeout: 30 * SECOND,
+			trustProxy,
+		}).withTypeProvider<ZodTypeProvider>();
+	} catch (error) {
+		throw new OperatorError(`TRUST_PROXY must list addresses or ranges, such as 127.0.0.1 (${messageOf(error)})`);
+	}
+};
+
+export const createApi = async (
+	context: Context,
+	{ board, isPolling, trustProxy, webRoot }: ApiSetup,
+): Promise<Api> => {
+	const api = createFastify(trustProxy);
+	api.setValidatorCompiler(validatorCompiler);
+	api.setSerializerCompiler(serializerCompiler);
+	answerProblems(api, context);
+	await api.register(swagger, {
+		openapi: { openapi: "3.1.0", info: { title: "Lira Tracker", version: manifest.version } },
+		transform: jsonSchemaTransform,
+	});
+
+	addQuotesRoute(api, context, board);
+	api.get(
+		"/health",
+		{ schema: { summary: "The state of the prices and of each feed", response: { 200: healthSchema } } },
+		(_request, reply) => {
+			reply.header("cache-control", "no-store").send(healthOf(board.publication, context.now(), isPolling()));
+		},
+	);
+	api.get("/openapi.json", { schema: { hide: true } }, () => api.swagger());
+	if (webRoot) addWebApp(api, webRoot);
+	return api;
+};

@@ -1,0 +1,22 @@
+import { STATUS_CODES } from "node:http";
+import type { Problem } from "@lira/core";
+import type { FastifyError, FastifyReply } from "fastify";
+import type { Context } from "../context";
+import { type Api, Refusal } from "./api";
+
+const sendProblem = (reply: FastifyReply, statusCode: number, message: string): FastifyReply => {
+	const problem: Problem = { statusCode, error: STATUS_CODES[statusCode] ?? "Error", message };
+	return reply.code(statusCode).header("cache-control", "no-store").send(problem);
+};
+
+/** Every error has one shape, and none is ever cached. */
+export const answerProblems = (api: Api, { log }: Context): void => {
+	api.setNotFoundHandler((_request, reply) => sendProblem(reply, 404, "There is no such route"));
+	api.setErrorHandler((error: FastifyError, request, reply) => {
+		const { statusCode = 500, message } = error;
+		if (statusCode < 500 || error instanceof Refusal) return sendProblem(reply, statusCode, message);
+		// The route's pattern and the stack only: a request's headers hold its installId.
+		log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);
+		return sendProblem(reply, 500, "The server could not finish the request. Try again.");
+	});
+};

@@ -1,0 +1,34 @@
+import { createHash } from "node:crypto";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+import type { Publication } from "./store";
+
+export type Encoding = "br" | "gzip" | "identity";
+
+/** The reply to GET /quotes, ready to send. */
+export interface PreparedReply {
+	etag: string;
+	bodies: Record<Encoding, Buffer>;
+}
+
+/** What this server answers from. The reply is compressed once per poll, not once per request. */
+export class Board {
+	publication: Publication = { snapshot: null, feeds: [] };
+	reply: PreparedReply | null = null;
+
+	async publish(publication: Publication): Promise<void> {
+		this.reply = publication.snapshot && (await this.prepare(JSON.stringify(publication.snapshot)));
+		this.publication = publication;
+	}
+
+	private async prepare(json: string): Promise<PreparedReply> {
+		const etag = `W/"${createHash("sha256").update(json).digest("base64url").slice(0, 16)}"`;
+		if (this.reply?.etag === etag) return this.reply;
+		const identity = Buffer.from(json);
+		const [br, gzipped] = await Promise.all([
+			promisify(brotliCompress)(identity),
+			promisify(gzip)(identity, { level: 9 }),
+		]);
+		return { etag, bodies: { br, gzip: gzipped, identity } };
+	}
+}

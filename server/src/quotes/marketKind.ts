@@ -1,0 +1,24 @@
+import type { Database } from "../context";
+import { OperatorError } from "../errors";
+
+/** Makes this a database of real prices, for good, and clears its sample ones. Call it inside a transaction. */
+export const becomeReal = async (db: Database): Promise<void> => {
+	const { numUpdatedRows } = await db
+		.updateTable("market")
+		.set({ kind: "real", publication: null })
+		.where("kind", "=", "sample")
+		.executeTakeFirst();
+	if (numUpdatedRows === 0n) return;
+	await db.deleteFrom("feed_states").execute();
+};
+
+/** Throws if the database holds the other kind of prices. Inside a transaction, it also holds that kind in place. */
+export const requireKind = async (db: Database, sample: boolean): Promise<void> => {
+	const kind = sample ? "sample" : "real";
+	const { numUpdatedRows } = await db.updateTable("market").set({ kind }).where("kind", "=", kind).executeTakeFirst();
+	if (numUpdatedRows > 0n) return;
+	throw new OperatorError(
+		"FEEDS is not set, but this database holds real prices, and sample prices are never mixed with them. " +
+			"Set FEEDS, or use another DATA_DIR or DATABASE_URL for the sample market.",
+	);
+};

@@ -1,0 +1,27 @@
+import { categoryOf, DAY, Exact, istanbulMidnight, wasOpenLongerThan } from "@lira/core";
+import type { FeedRow } from "../feeds/reply";
+import type { GoodQuote } from "./feedState";
+import { isPlausibleBeside, isPrice } from "./rules";
+
+const MIN_CLOSE_DIGITS = 6;
+
+const closeFromChange = (sell: number, changePct: number | undefined): number | undefined => {
+	if (changePct === undefined || !Number.isFinite(changePct) || changePct <= -100) return undefined;
+	// No fewer digits than the price has, so that a change of 0% gives the price itself.
+	const digits = sell.toExponential().replace(/e.*|\D/g, "").length;
+	return Exact.of(sell).times(100).over(Exact.of(changePct).plus(100)).toNumber(Math.max(MIN_CLOSE_DIGITS, digits));
+};
+
+/** Our own last sell price before Istanbul's midnight. One from an earlier trading day would pass for a day's change. */
+export const ownCloseAt = (now: number, last: GoodQuote | undefined): number | null => {
+	if (!last) return null;
+	const midnight = istanbulMidnight(now);
+	if (last.seenAt >= midnight) return last.ownClose;
+	return wasOpenLongerThan(DAY, categoryOf(last.code), last.updatedAt, midnight) ? null : last.sell;
+};
+
+/** The feed's close, then its % change, then our own close. One that is far from the price is passed over. */
+export const previousClose = ({ sell, prevClose, changePct }: FeedRow, ownClose: number | null): number | null =>
+	[prevClose, closeFromChange(sell, changePct), ownClose].find(
+		(close) => isPrice(close) && isPlausibleBeside(close, sell),
+	) ?? null;

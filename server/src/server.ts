@@ -1,0 +1,84 @@
+import type { AddressInfo } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@lira/core";
+import { type Logger, pino } from "pino";
+import { openDatabase } from "./database/open";
+import { Duty } from "./duty";
+import { codeOf, OperatorError } from "./errors";
+import { loadFeeds } from "./feeds/config";
+import { createSampleFeed } from "./feeds/sample/feed";
+import type { Api } from "./http/api";
+import { createApi } from "./http/createApi";
+import { Board } from "./quotes/board";
+import { becomeReal, requireKind } from "./quotes/marketKind";
+import type { Settings } from "./settings";
+
+const FIRST_PRICES_WAIT = 2 * SECOND;
+const DRAIN_TIME = 8 * SECOND;
+
+export interface ServerOptions {
+	webRoot?: string;
+	now?: () => number;
+	log?: Logger;
+}
+
+export interface RunningServer {
+	url: string;
+	sample: boolean;
+	/** Finishes the requests and the poll under way, and closes the database. */
+	stop: () => Promise<void>;
+}
+
+const listen = async (api: Api, { HOST, PORT }: Settings): Promise<string> => {
+	await api.ready();
+	await api.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+		const code = codeOf(error);
+		if (code === "EADDRINUSE") throw new OperatorError(`PORT ${PORT} is in use. Set PORT to another one.`);
+		throw new OperatorError(`${code === "EACCES" ? `PORT ${PORT}` : `HOST ${HOST}`} can't be listened on (${code})`);
+	});
+	const host = ["0.0.0.0", "::"].includes(HOST) ? "127.0.0.1" : HOST.includes(":") ? `[${HOST}]` : HOST;
+	return `http://${host}:${(api.server.address() as AddressInfo).port}`;
+};
+
+/** So that whoever opens the printed address finds prices there. A slow feed doesn't hold the start up for long. */
+const waitForFirstPrices = async (board: Board): Promise<void> => {
+	const deadline = performance.now() + FIRST_PRICES_WAIT;
+	const isSettled = (): boolean => {
+		const { snapshot, feeds } = board.publication;
+		return snapshot !== null || (feeds.length > 0 && feeds.every(({ lastError }) => lastError));
+	};
+	while (!isSettled() && performance.now() < deadline) await sleep(10);
+};
+
+export const startServer = async (settings: Settings, options: ServerOptions = {}): Promise<RunningServer> => {
+	const {
+		webRoot,
+		now = Date.now,
+		log = pino({ level: settings.LOG_LEVEL, base: null, timestamp: pino.stdTimeFunctions.isoTime }),
+	} = options;
+	const feeds = settings.FEEDS ? await loadFeeds(settings.FEEDS) : [createSampleFeed(now)];
+	const sample = !settings.FEEDS;
+	const { db, leads, close } = await openDatabase(settings);
+	const context = { db, log, now };
+	const board = new Board();
+	const duty = new Duty(context, { feeds, sample, board }, leads);
+	let api: Api | undefined;
+
+	const stop = async (): Promise<void> => {
+		const impatience = setTimeout(() => api?.server.closeAllConnections(), DRAIN_TIME);
+		await Promise.all([api?.close(), duty.stop()]);
+		clearTimeout(impatience);
+		await close();
+	};
+
+	try {
+		api = await createApi(context, { board, isPolling: () => duty.polling, trustProxy: settings.TRUST_PROXY, webRoot });
+		await db.transaction().execute((inside) => (sample ? requireKind(inside, true) : becomeReal(inside)));
+		await duty.start();
+		await waitForFirstPrices(board);
+		return { url: await listen(api, settings), sample, stop };
+	} catch (error) {
+		await stop();
+		throw error;
+	}
+};

@@ -1,0 +1,112 @@
+import { gzipSync } from "node:zlib";
+import { MINUTE, SECOND } from "@lira/core";
+import { describe, expect, test } from "vitest";
+import { waitAfter } from "../src/feeds/poller";
+import { PRICES, sending, snapshotOf } from "./support/feedServer";
+import { localFeed, localServer, NOON, runServer, SOON } from "./support/harness";
+
+const KEY = "s3cret-key";
+const BACKUP_PRICES = { USD: [40.95, 41], GBP: [51, 51.2] };
+
+const trickle = (_request, response) => {
+	response.writeHead(200);
+	const drip = setInterval(() => response.write(" "), 200);
+	response.on("close", () => clearInterval(drip));
+};
+
+const breakOff = (_request, response) => {
+	response.writeHead(200, { "content-length": 5000 }).write('{"quotes":[', () => response.destroy());
+};
+
+describe("a faulty feed costs one failed poll, delays no other, and leaks no key", () => {
+	test.each([
+		["hangs", () => undefined, "within 10 s"],
+		["trickles", trickle, "within 10 s"],
+		["redirects in a loop", sending("", 302, { location: `/again?key=${KEY}` }), "redirected more than 5"],
+		["answers 429", sending(KEY, 429), "answered 429"],
+		["answers 503", sending(snapshotOf({ USD: [45, 45] }), 503), "answered 503"],
+		["sends HTML", sending(`<html>${KEY}</html>`), "HTML"],
+		["sends half its JSON", sending(`{"key":"${KEY}","quotes":[{"co`), "not whole JSON"],
+		["breaks off", breakOff, "broke off"],
+		["sends nothing", sending(""), "empty"],
+		["sends no quotes", sending({ quotes: [] }), "no known instrument"],
+		["sends sample prices", sending({ ...snapshotOf(), sample: true }), "sample"],
+		["sends over 5 MB", sending(" ".repeat(5_000_001)), "larger than 5 MB"],
+		[
+			"sends over 5 MB, compressed",
+			sending(gzipSync(" ".repeat(50_000_000)), 200, { "content-encoding": "gzip" }),
+			"larger than 5 MB",
+		],
+	])("when it %s", async (_name, fault, cause) => {
+		const [main, backup] = [await localFeed(), await localFeed(BACKUP_PRICES)];
+		const url = `${main.url.replace("//", `//user:${KEY}@`)}/${KEY}?key=${KEY}`;
+		const server = await runServer({ feeds: [{ url, config: { headers: { "X-Key": KEY } } }, backup] });
+		await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 40, source: "main" });
+
+		main.handler = fault;
+		backup.prices = { ...BACKUP_PRICES, GBP: [52, 52.2] };
+		await expect.poll(() => server.quote("GBP"), { timeout: 8000 }).toMatchObject({ sell: 52.2 });
+		await expect.poll(async () => (await server.get("/health")).feeds[0].lastError?.message, SOON).toContain(cause);
+		expect(await server.quote("USD")).toMatchObject({ sell: 41, source: "backup" });
+		expect(await server.quote("EUR")).toMatchObject({ sell: 44, source: "main" });
+		expect(JSON.stringify([await server.get("/health"), server.logs])).not.toContain(KEY);
+		expect(server.logs.join()).toContain(cause);
+	});
+});
+
+test("an instrument returns to the first feed when that recovers", async () => {
+	const [main, backup] = [await localFeed(), await localFeed(BACKUP_PRICES)];
+	await main.close();
+	const server = await runServer({ feeds: [main, backup] });
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "backup" });
+	await main.reopen();
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "main", sell: 40 });
+});
+
+test("a withheld quote comes from the next feed, with its reason in the log and in /health", async () => {
+	const server = await runServer({
+		feeds: [await localFeed({ ...PRICES, USD: [0, 0] }), await localFeed(BACKUP_PRICES)],
+	});
+	await expect.poll(async () => (await server.get("/health")).quotes, SOON).toBe(7);
+	expect(await server.quote("USD")).toMatchObject({ source: "backup" });
+	expect((await server.get("/health")).feeds[0].withheld).toEqual([{ code: "USD", reason: "the sell price is zero" }]);
+	expect(server.logs.filter((line) => line.includes("USD is withheld: the sell price is zero"))).toHaveLength(1);
+});
+
+test("a feed that freezes gives way, and with none current the newest quote is served with its own time", async () => {
+	let now = NOON;
+	const [main, backup] = [await localFeed(PRICES, () => now), await localFeed(BACKUP_PRICES, () => now)];
+	const server = await runServer({ feeds: [main, backup], now: () => now });
+	await expect.poll(async () => (await server.get("/health")).quotes, SOON).toBe(7);
+
+	now += 16 * MINUTE;
+	backup.prices = { USD: [41.05, 41.1] };
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "backup", sell: 41.1 });
+
+	now += 16 * MINUTE;
+	await expect
+		.poll(() => server.get("/health"), SOON)
+		.toMatchObject({ fetchedAt: "2027-01-06T09:32:00Z", stale: true });
+	expect(await server.quote("USD")).toMatchObject({ source: "backup", updatedAt: "2027-01-06T09:16:00Z" });
+});
+
+test("Retry-After is honoured", async () => {
+	const feed = await localServer(sending("", 429, { "retry-after": "3" }));
+	await runServer({ feeds: [feed] });
+	await expect.poll(() => feed.requests.length, SOON).toBe(2);
+	expect(feed.requests[1].at - feed.requests[0].at).toBeGreaterThan(2900);
+});
+
+test("failures in a row back off, up to 5 minutes", () => {
+	expect([0, 1, 2, 3, 4, 99].map((failures) => waitAfter(60 * SECOND, failures) / SECOND)).toEqual([
+		60, 60, 120, 240, 300, 300,
+	]);
+});
+
+test("a redirect to another origin doesn't carry the feed's headers there", async () => {
+	const elsewhere = await localFeed();
+	const feed = await localServer(sending("", 302, { location: elsewhere.url }));
+	const server = await runServer({ feeds: [{ url: feed.url, config: { headers: { "X-Key": KEY } } }] });
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 40 });
+	expect([feed.requests[0].headers["x-key"], elsewhere.requests[0].headers["x-key"]]).toEqual([KEY, undefined]);
+});
