@@ -1,0 +1,109 @@
+import {
+	asTyped,
+	type FieldRule,
+	MAX_AMOUNT_LENGTH,
+	readAmount,
+	readField,
+	textIn,
+	type TypedAmount,
+} from "@lira/core";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useWords } from "../modules/words";
+import { useLook } from "../theme/theme";
+import { fittedSize, FONTS, TEXT_SIZES, textWidth } from "../theme/type";
+import { Caption } from "./Caption";
+import { FieldProblem } from "./FieldProblem";
+import { Label } from "./Label";
+import { OtherReading } from "./OtherReading";
+import { TextBox, type TextBoxProps } from "./TextBox";
+
+interface Props extends Pick<
+	TextBoxProps,
+	"testID" | "placeholder" | "autoFocus" | "onFocus" | "onBlur" | "selectTextOnFocus" | "before" | "after" | "boxStyle"
+> {
+	label: string;
+	amount: TypedAmount;
+	onChange: (amount: TypedAmount) => void;
+	rule?: FieldRule;
+	/** Whether being empty is a problem to report. */
+	required?: boolean;
+	/** A problem that the form found. */
+	problem?: string;
+	unit?: string;
+	/** The room for the figure, if it is less than a card's. */
+	room?: number;
+	align?: "left" | "center" | "right";
+	/** For a field whose row already names it. */
+	bare?: boolean;
+	/** The text is a result that the app printed, so it is not in doubt. */
+	printed?: boolean;
+}
+
+const PADDING = 34;
+
+/** The one field for amounts. It keeps the text as typed, and says why it can't be read or how it was read. */
+export const AmountField = ({
+	label,
+	amount,
+	onChange,
+	rule = "positive",
+	required,
+	problem,
+	unit,
+	room,
+	align,
+	bare,
+	printed,
+	after,
+	...box
+}: Props): ReactElement => {
+	const { t, language } = useWords();
+	const { fontScale, innerWidth } = useLook();
+	const text = textIn(amount, language);
+	const reading = printed ? undefined : readAmount(text, language);
+	const own = printed ? undefined : readField(amount, rule).problem;
+	const message = own && (own !== "empty" || required) ? t(`amount.${own}`) : problem;
+	const width = (room ?? innerWidth - PADDING) - textWidth(unit ?? "", TEXT_SIZES.small * fontScale);
+	const fontSize = Math.max(
+		TEXT_SIZES.caps,
+		fittedSize(text || (box.placeholder ?? ""), TEXT_SIZES.title * fontScale, width),
+	);
+
+	return (
+		<View style={styles.field}>
+			{!bare && <Caption aria-hidden>{label}</Caption>}
+			<TextBox
+				aria-label={label}
+				inputMode="decimal"
+				enterKeyHint="done"
+				value={text}
+				// One over the reader's limit, so that a longer paste is refused and not cut into another number.
+				maxLength={MAX_AMOUNT_LENGTH + 1}
+				onChangeText={(typed) => onChange({ text: typed, language })}
+				invalid={Boolean(message)}
+				style={{ fontFamily: FONTS.bold, fontSize, textAlign: align }}
+				after={
+					unit ? (
+						<Label size="small" tone="secondary">
+							{unit}
+						</Label>
+					) : (
+						after
+					)
+				}
+				{...box}
+			/>
+			{message && <FieldProblem text={message} field={box.testID} />}
+			{reading && !reading.problem && reading.other !== undefined && (
+				<OtherReading
+					value={reading.value}
+					other={reading.other}
+					onChoose={(other) => onChange(asTyped(other, language))}
+				/>
+			)}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({ field: { gap: 4 } });

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { RADII } from "../theme/metrics";
+import { themed } from "../theme/theme";
+import { Label } from "./Label";
+import { Tap, type TapProps } from "./Tap";
+
+interface Props extends Pick<TapProps, "onPress" | "testID" | "style" | "aria-label"> {
+	title: string;
+	/** A second, smaller line. */
+	detail?: string;
+	/** Given when the chip is one of a set of choices. */
+	chosen?: boolean;
+	role?: "radio" | "tab";
+	gold?: boolean;
+}
+
+export const Chip = ({ title, detail, chosen, role = "radio", gold, ...rest }: Props): ReactElement => {
+	const styles = useStyles();
+	const choice = chosen === undefined ? {} : { role, [role === "tab" ? "aria-selected" : "aria-checked"]: chosen };
+	const tone = chosen ? "onFill" : gold ? "gold" : "text";
+	return (
+		<Tap {...choice} {...rest}>
+			<View style={[styles.chip, gold && styles.gold, chosen && (gold ? styles.chosenGold : styles.chosen)]}>
+				<Label size="small" bold tone={tone}>
+					{title}
+				</Label>
+				{detail && (
+					<Label size="caps" tone={tone}>
+						{detail}
+					</Label>
+				)}
+			</View>
+		</Tap>
+	);
+};
+
+const useStyles = themed(({ colors }) => ({
+	chip: {
+		minHeight: 36,
+		paddingHorizontal: 9,
+		paddingVertical: 4,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADII.chip,
+		borderWidth: 1,
+		borderColor: colors.hairline,
+		backgroundColor: colors.card,
+	},
+	gold: { backgroundColor: colors.goldTint, borderColor: colors.goldTint },
+	chosen: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
+	chosenGold: { backgroundColor: colors.goldFill, borderColor: colors.goldFill },
+}));

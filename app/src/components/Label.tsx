@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps, type TextStyle } from "react-native";
+import type { Tone } from "../theme/colors";
+import { useLook } from "../theme/theme";
+import { fittedSize, FONTS, LINE_HEIGHT, TEXT_SIZES, type TextSize } from "../theme/type";
+
+export interface LabelProps extends TextProps {
+	size?: TextSize;
+	tone?: Tone;
+	bold?: boolean;
+	align?: TextStyle["textAlign"];
+	/** The most that the system's text size may enlarge it. */
+	maxScale?: number;
+	/** Makes it a figure: it shrinks to this width rather than wrap or be cut. */
+	fit?: number;
+}
+
+/** All of the app's text. */
+export const Label = ({
+	size = "body",
+	tone = "text",
+	bold,
+	align,
+	maxScale = Infinity,
+	fit,
+	style,
+	children,
+	...rest
+}: LabelProps): ReactElement => {
+	const { colors, fontScale } = useLook();
+	const full = TEXT_SIZES[size] * Math.min(fontScale, maxScale);
+	const look: TextStyle = {
+		color: colors[tone],
+		fontFamily: bold ? FONTS.bold : FONTS.regular,
+		fontSize: fit === undefined ? full : fittedSize(String(children), full, fit),
+		lineHeight: Math.round(full * LINE_HEIGHT),
+		textAlign: align,
+	};
+	return (
+		<Text allowFontScaling={false} style={[look, style]} {...rest}>
+			{children}
+		</Text>
+	);
+};

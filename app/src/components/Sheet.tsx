@@ -1,0 +1,79 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWords } from "../modules/words";
+import { RADII } from "../theme/metrics";
+import { themed, useLook } from "../theme/theme";
+import { CHROME_SCALE } from "../theme/type";
+import { IconButton } from "./IconButton";
+import { Label } from "./Label";
+
+interface Props {
+	title: string;
+	onClose: () => void;
+	children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. The Modal gives it the back button, Escape and a screen reader's focus. */
+export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
+	const styles = useStyles();
+	const { t } = useWords();
+	const { cramped } = useLook();
+	const { top, bottom } = useSafeAreaInsets();
+	return (
+		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+			<KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
+				<GestureHandlerRootView style={styles.column}>
+					<Pressable accessible={false} tabIndex={-1} aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+					<BottomSheet
+						snapPoints={[cramped ? "92%" : "75%"]}
+						enableDynamicSizing={false}
+						enablePanDownToClose
+						// Only the handle drags it, so that lists inside scroll as they do anywhere.
+						enableContentPanningGesture={false}
+						accessible={false}
+						accessibilityRole={null}
+						accessibilityLabel={null}
+						backgroundComponent={null}
+						handleComponent={() => (
+							<View style={styles.head}>
+								<View style={styles.grip} />
+							</View>
+						)}
+						onClose={onClose}
+					>
+						<View style={[styles.body, { paddingBottom: bottom }]} testID="sheet">
+							<View style={styles.titleRow}>
+								<Label role="heading" size="title" bold maxScale={CHROME_SCALE} style={styles.title}>
+									{title}
+								</Label>
+								<IconButton icon="close" label={t("action.close")} testID="sheet-close" onPress={onClose} />
+							</View>
+							{children}
+						</View>
+					</BottomSheet>
+				</GestureHandlerRootView>
+			</KeyboardAvoidingView>
+		</Modal>
+	);
+};
+
+const useStyles = themed(({ colors, width }) => ({
+	scrim: { flex: 1, alignItems: "center", backgroundColor: colors.scrim },
+	column: { flex: 1, width, overflow: "hidden" },
+	head: {
+		height: 24,
+		marginBottom: -1,
+		alignItems: "center",
+		justifyContent: "center",
+		borderTopLeftRadius: RADII.sheet,
+		borderTopRightRadius: RADII.sheet,
+		backgroundColor: colors.page,
+	},
+	grip: { width: 36, height: 4, borderRadius: RADII.round, backgroundColor: colors.inactive },
+	body: { flex: 1, backgroundColor: colors.page },
+	titleRow: { flexDirection: "row", alignItems: "center", paddingLeft: 20, paddingRight: 6 },
+	title: { flex: 1 },
+}));

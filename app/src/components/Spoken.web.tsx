@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
+import type { SpokenProps } from "./Spoken";
+
+/** A live region, since announceForAccessibility does nothing on the web. */
+export const Spoken = ({ text, testID }: SpokenProps): ReactElement => (
+	<Text role="status" aria-live="polite" testID={testID} style={styles.unseen}>
+		{text}
+	</Text>
+);
+
+const styles = StyleSheet.create({
+	unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 },
+});

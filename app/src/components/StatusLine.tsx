@@ -1,0 +1,77 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { formatClock } from "../modules/dates";
+import { useWords } from "../modules/words";
+import { selectIsSample, selectLastUpdate, selectStatus, type Status } from "../screens/Markets/modules/selectors";
+import { useAppSelector } from "../store/hooks";
+import type { Tone } from "../theme/colors";
+import { GUTTER, RADII } from "../theme/metrics";
+import { themed, useLook } from "../theme/theme";
+import { CHROME_SCALE } from "../theme/type";
+import { Label } from "./Label";
+
+const TONES: Record<Status, Tone> = { live: "rising", refreshing: "secondary", stale: "warning", offline: "falling" };
+
+interface Props {
+	/** A button at its end. */
+	children?: ReactNode;
+}
+
+/** Whether the prices are live, when they were updated, and whether they are samples. */
+export const StatusLine = ({ children }: Props): ReactElement => {
+	const styles = useStyles();
+	const { colors } = useLook();
+	const { t } = useWords();
+	const status = useAppSelector(selectStatus);
+	const sample = useAppSelector(selectIsSample);
+	const updatedAt = useAppSelector(selectLastUpdate);
+	const inFront = useIsFocused();
+	const id = (testID: string): string | undefined => (inFront ? testID : undefined);
+	const small = { size: "caption", maxScale: CHROME_SCALE } as const;
+
+	return (
+		<View style={styles.line}>
+			<View style={styles.words}>
+				<View style={[styles.dot, { backgroundColor: colors[TONES[status]] }]} />
+				<Label {...small} bold tone={TONES[status]} testID={id("status")}>
+					{t(`status.${status}`) + (sample ? ` · ${t("status.sample")}` : "")}
+				</Label>
+				{updatedAt !== null && (
+					<Label {...small} tone="secondary" testID={id("last-update")} style={styles.time}>
+						{formatClock(updatedAt)}
+					</Label>
+				)}
+				{sample && (
+					<Label {...small} size="caps" bold tone="warning" testID={id("sample-badge")} style={styles.badge}>
+						{t("status.sampleBadge")}
+					</Label>
+				)}
+			</View>
+			{children}
+		</View>
+	);
+};
+
+const useStyles = themed(({ colors }) => ({
+	line: { flexDirection: "row", alignItems: "center", paddingLeft: GUTTER + 4, paddingRight: GUTTER },
+	words: {
+		flex: 1,
+		minHeight: 30,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		alignContent: "center",
+		columnGap: 6,
+		paddingVertical: 2,
+	},
+	dot: { width: 8, height: 8, borderRadius: RADII.round },
+	time: { flexGrow: 1 },
+	badge: {
+		paddingHorizontal: 6,
+		paddingVertical: 2,
+		borderRadius: RADII.pill,
+		overflow: "hidden",
+		backgroundColor: colors.warningFill,
+	},
+}));

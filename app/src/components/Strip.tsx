@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
+import { GUTTER } from "../theme/metrics";
+
+interface Props {
+	role: ViewProps["role"];
+	label: string;
+	children: ReactNode;
+	/** Comes after the items, and is not one of them. */
+	tail?: ReactNode;
+}
+
+/** A row of chips that scrolls sideways. */
+export const Strip = ({ role, label, children, tail }: Props): ReactElement => (
+	<ScrollView
+		horizontal
+		showsHorizontalScrollIndicator={false}
+		keyboardShouldPersistTaps="handled"
+		style={styles.strip}
+		contentContainerStyle={styles.content}
+	>
+		<View role={role} aria-label={label} style={styles.items}>
+			{children}
+		</View>
+		{tail}
+	</ScrollView>
+);
+
+const styles = StyleSheet.create({
+	strip: { flexGrow: 0, flexShrink: 0 },
+	content: { flexGrow: 1, paddingHorizontal: GUTTER, alignItems: "center" },
+	items: { flexGrow: 1, flexDirection: "row", gap: 5 },
+});

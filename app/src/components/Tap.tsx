@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { TARGET } from "../theme/metrics";
+
+export interface TapProps extends Omit<PressableProps, "style"> {
+	style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
+export const Tap = ({ style, disabled, ...rest }: TapProps): ReactElement => (
+	<Pressable
+		role="button"
+		disabled={disabled}
+		style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.off]}
+		{...rest}
+	/>
+);
+
+const styles = StyleSheet.create({
+	target: { minWidth: TARGET, minHeight: TARGET, justifyContent: "center" },
+	pressed: { opacity: 0.55 },
+	off: { opacity: 0.4 },
+});

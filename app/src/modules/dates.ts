@@ -1,0 +1,20 @@
+import type { Language } from "@lira/core";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { enUS } from "date-fns/locale/en-US";
+import { tr } from "date-fns/locale/tr";
+
+const LOCALES = { tr, en: enUS };
+
+export const formatClock = (at: number): string => format(at, "HH:mm:ss");
+
+export const formatDateTime = (at: number, language: Language): string =>
+	format(at, "d MMM yyyy HH:mm:ss", { locale: LOCALES[language] });
+
+/** A calendar date, which is the same in every time zone. */
+export const formatDay = (date: string, language: Language): string =>
+	format(new Date(`${date}T12:00:00`), "d MMM yyyy", { locale: LOCALES[language] });
+
+/** Such as "2 hours ago". */
+export const formatAgo = (age: number, language: Language): string =>
+	formatDistanceStrict(0, age, { addSuffix: true, roundingMethod: "floor", locale: LOCALES[language] });

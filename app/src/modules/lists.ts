@@ -1,0 +1,6 @@
+/** The list with one item moved by `step` places. A move past either end changes nothing. */
+export const moved = <Item>(items: readonly Item[], from: number, step: number): Item[] => {
+	const rest = items.filter((_, at) => at !== from);
+	const to = Math.max(0, from + step);
+	return [...rest.slice(0, to), ...items.slice(from, from + 1).filter(() => from >= 0), ...rest.slice(to)];
+};

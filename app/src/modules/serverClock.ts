@@ -1,0 +1,33 @@
+import { SECOND } from "@lira/core";
+import * as z from "zod/mini";
+
+/** The server's time at one moment of the phone's clock. Ages are measured from it, so the phone's may be wrong. */
+export const clockSchema = z.object({
+	serverTime: z.number(),
+	deviceTime: z.number(),
+	/** The time on the latest reply, believed or not. */
+	lastHeard: z.number(),
+});
+export type ServerClock = z.infer<typeof clockSchema>;
+
+/** Where the steady clock stood when the server's was last read in this run. */
+let mark: { deviceTime: number; steadyTime: number } | null = null;
+
+export const serverNow = (clock: ServerClock | null): number => {
+	if (!clock) return Date.now();
+	// The phone's clock can be set back, and the steady one stops while the phone sleeps. The larger hides no age.
+	const steadily = mark?.deviceTime === clock.deviceTime ? performance.now() - mark.steadyTime : 0;
+	return clock.serverTime + Math.max(0, Date.now() - clock.deviceTime, steadily);
+};
+
+/** The server's time by a reply's Date header, plus the Age that a proxy has kept it for. NaN without one. */
+export const timeOnReply = (headers: Record<string, unknown>): number =>
+	Date.parse(String(headers.date)) + (Number(headers.age) || 0) * SECOND;
+
+/** A cache that replays a reply repeats its time too, so only a time that has moved on is believed. */
+export const hearTime = (clock: ServerClock | null, heard: number): ServerClock | null => {
+	if (Number.isNaN(heard)) return clock;
+	if (clock && heard <= clock.lastHeard) return { ...clock, lastHeard: heard };
+	mark = { deviceTime: Date.now(), steadyTime: performance.now() };
+	return { serverTime: heard, deviceTime: mark.deviceTime, lastHeard: heard };
+};

@@ -1,0 +1,33 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { GUTTER, RADII } from "../theme/metrics";
+import { surface, themed } from "../theme/theme";
+import { FloatingTab } from "./FloatingTab";
+import type { TabName } from "./params";
+
+/** It floats in a strip of its own, so that it never covers a screen's content. */
+export const FloatingTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+	const styles = useStyles();
+
+	const press = (key: string, name: string): void => {
+		// The event is what takes a tab's stack back to its home.
+		navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+		navigation.navigate(name);
+	};
+
+	return (
+		<View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+			<View role="tablist" style={styles.bar}>
+				{state.routes.map(({ key, name }, at) => (
+					<FloatingTab key={key} name={name as TabName} active={at === state.index} onPress={() => press(key, name)} />
+				))}
+			</View>
+		</View>
+	);
+};
+
+const useStyles = themed((theme) => ({
+	strip: { paddingTop: 12, paddingHorizontal: GUTTER, backgroundColor: theme.colors.page },
+	bar: { ...surface(theme, RADII.tabBar), flexDirection: "row" },
+}));

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useWords } from "../modules/words";
+import { useLook } from "../theme/theme";
+import { FloatingTabBar } from "./FloatingTabBar";
+import { LINKS } from "./links";
+import { type TabParams, TABS } from "./params";
+import { TabStack } from "./TabStack";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export const Routes = (): ReactElement => {
+	const { dark, colors } = useLook();
+	const { t } = useWords();
+	const base = dark ? DarkTheme : DefaultTheme;
+	return (
+		<NavigationContainer
+			linking={LINKS}
+			theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+			documentTitle={{ formatter: () => t("appName") }}
+		>
+			<Tabs.Navigator
+				tabBar={(props) => <FloatingTabBar {...props} />}
+				screenOptions={{ headerShown: false, lazy: true }}
+			>
+				{TABS.map((name) => (
+					<Tabs.Screen key={name} name={name} component={TabStack} />
+				))}
+			</Tabs.Navigator>
+		</NavigationContainer>
+	);
+};

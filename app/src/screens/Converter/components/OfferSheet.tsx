@@ -1,0 +1,61 @@
+import { boardPair, formatRate, judgeOffer, NO_AMOUNT, rateOf, readField, yieldAtOffer } from "@lira/core";
+import { type ReactElement, useState } from "react";
+import { AmountField } from "../../../components/AmountField";
+import { Card } from "../../../components/Card";
+import { Label } from "../../../components/Label";
+import { Line } from "../../../components/Line";
+import { OfferVerdictCard } from "../../../components/OfferVerdictCard";
+import { QuoteAge } from "../../../components/QuoteAge";
+import { Scroller } from "../../../components/Scroller";
+import { Sheet } from "../../../components/Sheet";
+import { useWords } from "../../../modules/words";
+import { useAppSelector } from "../../../store/hooks";
+import { selectBook } from "../../Markets/modules/selectors";
+import { selectAmounts, selectSide } from "../modules/selectors";
+
+interface Props {
+	onClose: () => void;
+}
+
+/** Holds a bank's or an exchange office's rate against the converter's result. */
+export const OfferSheet = ({ onClose }: Props): ReactElement => {
+	const { t, money, language } = useWords();
+	const book = useAppSelector(selectBook);
+	const side = useAppSelector(selectSide);
+	const pair = useAppSelector(({ converter }) => converter.pair);
+	const { from, to: market } = useAppSelector(selectAmounts);
+	// Fixed while the sheet is open, so that a refresh can't turn the question round.
+	const [board] = useState(() => boardPair(book, pair));
+	const [offer, setOffer] = useState(NO_AMOUNT);
+
+	const rate = readField(offer, "positive").value;
+	const offered = from && rate !== undefined ? yieldAtOffer(from, pair, board, rate) : null;
+	const verdict = offered && market && judgeOffer(offered, market, "getting");
+
+	return (
+		<Sheet title={t("offer.title")} onClose={onClose}>
+			<Scroller>
+				<Card>
+					<AmountField
+						label={t("converter.offerRate", { ...board })}
+						amount={offer}
+						onChange={setOffer}
+						unit={board.to}
+						placeholder={formatRate(rateOf(book, board, side), language)}
+						testID="offer-rate"
+					/>
+					<Line label={t("converter.youGive")} value={money(from, pair.from)} />
+					<Line label={t("converter.youGet")} value={money(offered, pair.to)} size="title" testID="offer-yield" />
+					<Line label={t(`converter.marketAt.${side}`)} value={money(market, pair.to)} testID="offer-market" />
+					{verdict && <OfferVerdictCard verdict={verdict} stance="getting" unit={pair.to} />}
+					{!from?.sign && (
+						<Label size="small" tone="warning">
+							{t("converter.offerNeedsAmount")}
+						</Label>
+					)}
+					<QuoteAge always codes={[pair.from, pair.to]} />
+				</Card>
+			</Scroller>
+		</Sheet>
+	);
+};

@@ -1,0 +1,63 @@
+import { formatChange, formatRate, type Pair, pairChange, rateOf, shownSign } from "@lira/core";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { shallowEqual } from "react-redux";
+import { Label } from "../../../components/Label";
+import { Tap } from "../../../components/Tap";
+import { trendTone } from "../../../components/trend";
+import { useWords } from "../../../modules/words";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { RADII } from "../../../theme/metrics";
+import { surface, themed } from "../../../theme/theme";
+import { ageNoteOf, selectBook, selectHitch, selectQuotesBehind } from "../../Markets/modules/selectors";
+import { pairChosen } from "../modules/converterSlice";
+import { selectSide } from "../modules/selectors";
+
+interface Props {
+	pair: Pair;
+	current: boolean;
+}
+
+export const PairChip = ({ pair, current }: Props): ReactElement => {
+	const styles = useStyles();
+	const { t, language, ago } = useWords();
+	const dispatch = useAppDispatch();
+	const book = useAppSelector(selectBook);
+	const rate = rateOf(book, pair, useAppSelector(selectSide));
+	// Whenever the prices aren't live, a chip gives its age.
+	const { age } = useAppSelector(
+		(state) => ageNoteOf(state, selectQuotesBehind(state, [pair.from, pair.to]), selectHitch(state) !== null),
+		shallowEqual,
+	);
+	const change = pairChange(book, pair);
+	const warning = rate === null ? t("markets.noQuote") : age ? ago(age) : null;
+
+	return (
+		<Tap
+			role="radio"
+			aria-checked={current}
+			testID={`pair-${pair.from}-${pair.to}`}
+			onPress={() => dispatch(pairChosen(pair))}
+			style={[styles.chip, current && styles.current]}
+		>
+			<View style={styles.head}>
+				<Label size="caps" bold tone={current ? "accent" : "secondary"}>{`${pair.from}/${pair.to}`}</Label>
+				<Label size="caps" bold tone={trendTone(shownSign(change))}>
+					{formatChange(change, language)}
+				</Label>
+			</View>
+			<Label bold>{formatRate(rate, language)}</Label>
+			{warning && (
+				<Label size="caps" tone="warning">
+					{warning}
+				</Label>
+			)}
+		</Tap>
+	);
+};
+
+const useStyles = themed((theme) => ({
+	chip: { ...surface(theme, RADII.row), borderWidth: 1, marginVertical: 3, paddingHorizontal: 10, paddingVertical: 4 },
+	current: { borderColor: theme.colors.accentFill, backgroundColor: theme.colors.accentTint },
+	head: { flexDirection: theme.fontScale > 1.5 ? "column" : "row", justifyContent: "space-between", columnGap: 8 },
+}));

@@ -1,0 +1,20 @@
+import { convert, entryValue, type Exact, reversed, type Side } from "@lira/core";
+import { createSelector } from "@reduxjs/toolkit";
+import type { AppState } from "../../../store/createStore";
+import { selectBook } from "../../Markets/modules/selectors";
+import type { End } from "./converterSlice";
+
+export const selectSide = ({ desk, settings }: AppState): Side => desk.side ?? settings.priceBasis;
+
+export const selectFocus = ({ desk, converter }: AppState): End => desk.focus ?? converter.typedEnd;
+
+/** The exact amount at each end. */
+export const selectAmounts: (state: AppState) => Record<End, Exact | null> = createSelector(
+	[selectBook, selectSide, ({ converter }: AppState) => converter],
+	(book, side, { pair, typedEnd, entry }) => {
+		const typed = entryValue(entry);
+		return typedEnd === "from"
+			? { from: typed, to: convert(book, typed, pair, side) }
+			: { from: convert(book, typed, reversed(pair), side), to: typed };
+	},
+);

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Caption } from "../../../components/Caption";
+import { useWords } from "../../../modules/words";
+import { GUTTER, TARGET } from "../../../theme/metrics";
+import { themed, useLook } from "../../../theme/theme";
+import { priceColumnWidth, ROW_PADDING } from "../modules/rowLayout";
+
+/** Absent where the rows are stacked, and name their own prices. */
+export const ColumnHeads = (): ReactElement | null => {
+	const styles = useStyles();
+	const { t } = useWords();
+	if (useLook().cramped) return null;
+	return (
+		<View aria-hidden style={styles.heads}>
+			<Caption size="caption" style={styles.name}>
+				{t("markets.name")}
+			</Caption>
+			{(["buy", "sell"] as const).map((side) => (
+				<Caption key={side} size="caption" align="right" style={styles.column}>
+					{t(`side.${side}`)}
+				</Caption>
+			))}
+		</View>
+	);
+};
+
+const useStyles = themed((theme) => ({
+	heads: {
+		flexDirection: "row",
+		gap: 4,
+		paddingLeft: GUTTER + ROW_PADDING,
+		paddingRight: GUTTER + TARGET,
+		paddingTop: 4,
+	},
+	name: { flex: 1 },
+	column: { width: priceColumnWidth(theme) },
+}));

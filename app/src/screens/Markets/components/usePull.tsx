@@ -1,0 +1,20 @@
+import { type ReactElement, useState } from "react";
+import type { RefreshControlProps } from "react-native";
+import { useAppDispatch } from "../../../store/hooks";
+import { useLook } from "../../../theme/theme";
+import { refreshPrices } from "../modules/refresh";
+import { PullToRefresh } from "./PullToRefresh";
+
+/** A list's refreshControl. It spins only for a pull, never for a poll. */
+export const usePull = (): ReactElement<RefreshControlProps> => {
+	const dispatch = useAppDispatch();
+	const { accentIcon } = useLook().colors;
+	const [pulling, setPulling] = useState(false);
+
+	const refresh = (): void => {
+		setPulling(true);
+		void dispatch(refreshPrices()).then(() => setPulling(false));
+	};
+
+	return <PullToRefresh refreshing={pulling} onRefresh={refresh} tintColor={accentIcon} colors={[accentIcon]} />;
+};

@@ -1,0 +1,74 @@
+import { type Book, freshnessOf, isStale, MINUTE, type Quote, quotesBehind, toBook } from "@lira/core";
+import { createSelector } from "@reduxjs/toolkit";
+import { serverNow } from "../../../modules/serverClock";
+import type { AppState } from "../../../store/createStore";
+import type { CallOutcome } from "./connectionSlice";
+
+export type Status = "live" | "refreshing" | "stale" | "offline";
+/** Why the prices on screen are not live. */
+export type Hitch = Exclude<CallOutcome, "ok"> | "feedsDown" | "updating";
+
+const NO_REPLY: readonly (Hitch | null)[] = ["noNetwork", "unreachable", "timeout", "noServer"];
+
+export const selectBook: (state: AppState) => Book = createSelector(
+	({ snapshot }: AppState) => snapshot.saved,
+	(saved) => toBook(saved?.quotes ?? []),
+);
+
+export const selectIsSample = ({ snapshot }: AppState): boolean => snapshot.saved?.sample === true;
+
+const selectOpeningTime: (state: AppState) => number = createSelector(
+	({ snapshot }: AppState) => snapshot.clock,
+	serverNow,
+);
+
+/** The server's time, to within a few seconds. */
+export const selectNow = (state: AppState): number => state.connection.now ?? selectOpeningTime(state);
+
+export const selectFetchedAt = ({ snapshot }: AppState): number | null =>
+	snapshot.saved && Date.parse(snapshot.saved.fetchedAt);
+
+export const selectHitch = (state: AppState): Hitch | null => {
+	const { outcome, refreshing } = state.connection;
+	if (outcome && outcome !== "ok") return outcome;
+	const { saved } = state.snapshot;
+	if (!saved || !isStale(saved, selectNow(state))) return null;
+	// Prices that grew old while the app was away are about to be replaced.
+	const isOverdue = (state.connection.checkedAt ?? 0) < selectNow(state) - 2 * MINUTE;
+	return !outcome || (refreshing && isOverdue) ? "updating" : "feedsDown";
+};
+
+export const selectStatus = (state: AppState): Status => {
+	const { outcome, refreshing } = state.connection;
+	if (refreshing || !outcome) return "refreshing";
+	const hitch = selectHitch(state);
+	if (!hitch) return "live";
+	return NO_REPLY.includes(hitch) ? "offline" : "stale";
+};
+
+/** While live, the latest successful refresh. Otherwise, when the prices were fetched. */
+export const selectLastUpdate = (state: AppState): number | null =>
+	(selectHitch(state) ? null : state.connection.checkedAt) ?? selectFetchedAt(state);
+
+/** In whole minutes, so that it changes no more often than its label does. */
+export const ageSince = (state: AppState, at: number): number =>
+	Math.max(0, Math.floor((selectNow(state) - at) / MINUTE) * MINUTE);
+
+/** What must be said about the quotes behind a figure. Compare it shallowly. */
+export interface AgeNote {
+	/** Null when the quotes are current, unless it was asked for. */
+	age: number | null;
+	frozen: boolean;
+	daily: boolean;
+	closed: boolean;
+}
+
+export const ageNoteOf = (state: AppState, quotes: readonly Quote[], always: boolean = false): AgeNote => {
+	const freshness = freshnessOf(quotes, selectNow(state), selectIsSample(state));
+	if (!freshness) return { age: null, frozen: false, daily: false, closed: false };
+	const { asOf, frozen, daily, closed } = freshness;
+	return { age: always || frozen || daily ? ageSince(state, asOf) : null, frozen, daily, closed };
+};
+
+export const selectQuotesBehind = (state: AppState, codes: readonly string[]): Quote[] =>
+	quotesBehind(selectBook(state), codes);

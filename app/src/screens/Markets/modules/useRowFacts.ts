@@ -1,0 +1,59 @@
+import { dailyChange, type Exact, formatChange, formatRate, instrumentOf } from "@lira/core";
+import { shallowEqual } from "react-redux";
+import { ageWords } from "../../../components/ageWords";
+import { useWords } from "../../../modules/words";
+import { useAppSelector } from "../../../store/hooks";
+import { ageNoteOf, selectBook } from "./selectors";
+
+export interface RowFacts {
+	name: string;
+	buy: string;
+	sell: string;
+	change: Exact | null;
+	/** The code, and what else there is to say of the price. */
+	detail: string;
+	/** The quote's own age, or that its market is closed. */
+	age: string;
+	frozen: boolean;
+	level: number | null;
+	/** The whole row, for a screen reader. */
+	sentence: string;
+}
+
+/** It selects only what a row shows, so a refresh that leaves those alone doesn't render the row again. */
+export const useRowFacts = (code: string): RowFacts => {
+	const words = useWords();
+	const { buy, sell, prevClose, usdPrice, ...note } = useAppSelector((state) => {
+		const quote = selectBook(state)[code];
+		const { buy = null, sell = null, prevClose = null, usdPrice = null } = quote ?? {};
+		return { buy, sell, prevClose, usdPrice, ...ageNoteOf(state, quote ? [quote] : []) };
+	}, shallowEqual);
+
+	const { t, language, price } = words;
+	const name = words.name(code);
+	const change = sell === null ? null : dailyChange({ sell, prevClose });
+	const age = ageWords(note, words).join(" · ");
+	const remarks = [
+		sell === null && t("markets.noQuote"),
+		instrumentOf(code).quoteUnit === "USD" && t("markets.inDollars"),
+		usdPrice !== null && `$${formatRate(usdPrice, language)}`,
+	].filter(Boolean);
+	const figures = [
+		buy === sell
+			? `${t("markets.onePrice")} ${price(sell, code)}`
+			: `${t("side.buy")} ${price(buy, code)}, ${t("side.sell")} ${price(sell, code)}`,
+		`${t("markets.change")} ${change ? formatChange(change, language) : t("unknown")}`,
+	];
+
+	return {
+		name,
+		buy: price(buy, code),
+		sell: price(sell, code),
+		change,
+		detail: [code, ...remarks].join(" · "),
+		age,
+		frozen: note.frozen,
+		level: buy === null || sell === null ? null : buy + sell,
+		sentence: [name, ...(sell === null ? [] : figures), ...remarks, age].filter(Boolean).join(", "),
+	};
+};

@@ -1,0 +1,45 @@
+import type { Reducer, UnknownAction } from "@reduxjs/toolkit";
+import { type PersistConfig, type PersistedState, persistReducer, type PersistState } from "redux-persist";
+import type { Vault } from "./vault";
+
+/** Keeps a slice in a vault. What the user does before a slow read ends is played again on top of what it brings. */
+export const persisted = <State extends object>(
+	reducer: Reducer<State>,
+	vault: Vault<State>,
+): Reducer<State & { _persist: PersistState }> => {
+	let isRead = false;
+	let early: UnknownAction[] = [];
+
+	const recording: Reducer<State> = (state, action) => {
+		// Even an action that changes nothing yet may change what the read brings.
+		if (!isRead && !action.type.startsWith("persist/")) early.push(action);
+		return reducer(state, action);
+	};
+
+	const read = async (): Promise<PersistedState> => {
+		const stored = await vault.read();
+		if (!stored) {
+			isRead = true;
+			early = [];
+		}
+		return stored as PersistedState;
+	};
+
+	const config: PersistConfig<State> = {
+		key: vault.format.key,
+		storage: {
+			getItem: read,
+			setItem: (_key: string, state: unknown) => vault.write(state),
+			removeItem: async () => undefined,
+		},
+		getStoredState: read,
+		serialize: false,
+		// The default treats a slow read as an empty one, and then writes over the data.
+		timeout: 0,
+		stateReconciler: (stored: State) => {
+			isRead = true;
+			return early.splice(0).reduce<State>((state, action) => reducer(state, action), stored);
+		},
+	};
+	return persistReducer(config, recording);
+};

@@ -1,0 +1,38 @@
+import * as z from "zod/mini";
+
+export type StoredKey =
+	| "snapshot"
+	| "favorites"
+	| "settings"
+	| "device"
+	| "converter"
+	| "gold"
+	| "charts"
+	| "holdings"
+	| "alarms"
+	| "entitlement";
+
+/** How one slice is kept on the device: as `{version, data}` under a key of its own. */
+export interface StoredFormat<State> {
+	key: StoredKey;
+	schema: z.ZodMiniType<State>;
+	/** The first takes version 1 to version 2, and so on. Adding one is what raises the version. */
+	migrations: readonly ((older: unknown) => unknown)[];
+}
+
+export class NewerFormatError extends Error {}
+
+const envelopeSchema = z.object({ version: z.int().check(z.minimum(1)), data: z.unknown() });
+
+export const versionOf = ({ migrations }: StoredFormat<unknown>): number => migrations.length + 1;
+
+/** Throws rather than give anything that isn't whole. */
+export const decode = <State>(format: StoredFormat<State>, text: string): State => {
+	const { version, data } = envelopeSchema.parse(JSON.parse(text));
+	if (version > versionOf(format)) throw new NewerFormatError();
+	return format.schema.parse(format.migrations.slice(version - 1).reduce((older, migrate) => migrate(older), data));
+};
+
+/** It goes through the schema, so that what is written can be read, and equal states give equal text. */
+export const encode = <State>(format: StoredFormat<State>, state: unknown): string =>
+	JSON.stringify({ version: versionOf(format), data: format.schema.parse(state) });
