@@ -2,16 +2,16 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@lira/core";
 import type { Context } from "./context";
 import { messageOf } from "./errors";
-import { keepPolling } from "./feeds/poller";
-import { Market, type MarketSetup } from "./quotes/market";
+import type { MarketSetup } from "./quotes/market";
 import { loadPublication } from "./quotes/store";
+import { Term } from "./term";
 
 const ROUND = SECOND;
 
 /** The work between requests. The server that leads polls the feeds, and the others follow what it stores. */
 export class Duty {
 	private readonly stopped = new AbortController();
-	private term: { end: AbortController; done: Promise<unknown> } | null = null;
+	private term: Term | null = null;
 	private rounds: Promise<void> = Promise.resolve();
 	private failing = false;
 
@@ -49,7 +49,8 @@ export class Duty {
 			});
 			if (!leading) await this.stepDown();
 			if (!this.term) await this.setup.board.publish(await loadPublication(this.context.db));
-			if (leading && !this.term) await this.stepUp();
+			if (leading) this.term ??= await Term.begin(this.context, this.setup);
+			await this.term?.keepSchedule();
 			this.failing = false;
 		} catch (error) {
 			if (!this.failing) this.context.log.error(`The database doesn't answer: ${messageOf(error)}`);
@@ -57,18 +58,8 @@ export class Duty {
 		}
 	}
 
-	private async stepUp(): Promise<void> {
-		const market = await Market.load(this.context, this.setup);
-		const end = new AbortController();
-		const polls = this.setup.feeds.map((feed) =>
-			keepPolling(feed, (outcome) => market.record(feed, outcome), end.signal),
-		);
-		this.term = { end, done: Promise.all(polls) };
-	}
-
 	private async stepDown(): Promise<void> {
-		this.term?.end.abort();
-		await this.term?.done;
+		await this.term?.end();
 		this.term = null;
 	}
 }

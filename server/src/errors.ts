@@ -7,3 +7,13 @@ export const messageOf = (error: unknown): string =>
 /** A system error's code, such as ECONNREFUSED. Unlike its message, it never holds an address or a key. */
 export const codeOf = (error: unknown): string | undefined =>
 	error instanceof Error && "code" in error && typeof error.code === "string" ? error.code : undefined;
+
+/** A request that is turned down, with a message for its sender. */
+export class Refusal extends Error {
+	constructor(
+		readonly statusCode: number,
+		message: string,
+	) {
+		super(message);
+	}
+}

@@ -2,6 +2,7 @@ import type { AddressInfo } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@lira/core";
 import { type Logger, pino } from "pino";
+import { mailboxGateway } from "./alarms/mailbox";
 import { openDatabase } from "./database/open";
 import { Duty } from "./duty";
 import { codeOf, OperatorError } from "./errors";
@@ -58,8 +59,8 @@ export const startServer = async (settings: Settings, options: ServerOptions = {
 	} = options;
 	const feeds = settings.FEEDS ? await loadFeeds(settings.FEEDS) : [createSampleFeed(now)];
 	const sample = !settings.FEEDS;
-	const { db, leads, close } = await openDatabase(settings);
-	const context = { db, log, now };
+	const { db, locksRows, leads, close } = await openDatabase(settings);
+	const context = { db, locksRows, push: mailboxGateway, log, now };
 	const board = new Board();
 	const duty = new Duty(context, { feeds, sample, board }, leads);
 	let api: Api | undefined;

@@ -1,7 +1,11 @@
 import Big from "big.js";
+import * as z from "zod/mini";
 
 export type ExactLike = Exact | number | string;
 export type Rounding = "halfUp" | "down";
+
+/** A plain decimal, such as "12.5". */
+export const decimalSchema = z.string().check(z.regex(/^\d+(\.\d+)?$/));
 
 // A constructor of our own, because division reads its precision from the constructor.
 const Decimal = Big();
@@ -36,6 +40,12 @@ export class Exact {
 			byBottom.set(key, byBottom.get(key)?.plus(value) ?? value);
 		}
 		return [...byBottom.values()].reduce((total, value) => total.plus(value), Exact.ZERO);
+	}
+
+	/** The sum of the figures that are known. Null if none is. */
+	static sumOfKnown(values: readonly (Exact | null)[]): Exact | null {
+		const known = values.filter((value) => value !== null);
+		return known.length > 0 ? Exact.sum(known) : null;
 	}
 
 	plus(addend: ExactLike): Exact {

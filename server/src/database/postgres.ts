@@ -15,7 +15,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 const ignore = (): void => undefined;
 
 /** The polling role is an advisory lock on a connection of its own, so that it ends when its holder does. */
-const createLeadership = (connectionString: string): Omit<Connection, "db"> => {
+const createLeadership = (connectionString: string): Pick<Connection, "leads" | "close"> => {
 	let client: pg.Client | null = null;
 	let held = false;
 
@@ -67,6 +67,7 @@ export const openPostgres = async (connectionString: string): Promise<Connection
 	const leadership = createLeadership(connectionString);
 	return {
 		db,
+		locksRows: true,
 		leads: leadership.leads,
 		close: async () => {
 			await Promise.all([leadership.close(), db.destroy()]);

@@ -23,5 +23,5 @@ export const openSqlite = async (dataDir: string): Promise<Connection> => {
 	dialect.createAdapter = () => new TransactionalAdapter();
 	const db = new Kysely<Tables>({ dialect });
 	await migrate(db);
-	return { db, leads: async () => true, close: () => db.destroy() };
+	return { db, locksRows: false, leads: async () => true, close: () => db.destroy() };
 };

@@ -1,5 +1,25 @@
+import type { Direction } from "@lira/core";
+
+/** Times are milliseconds since the epoch, and flags are 0 or 1, because SQLite binds neither dates nor booleans. */
 export interface Tables {
-	/** One row. */
-	market: { kind: "sample" | "real"; /** A Publication, as JSON. */ publication: string | null };
-	feed_states: { name: string; /** A FeedState, as JSON. */ state: string };
+	/** One row. `publication` is a Publication, as JSON. */
+	market: { kind: "sample" | "real"; publication: string | null };
+	/** `state` is a FeedState, as JSON. */
+	feed_states: { name: string; state: string };
+	/** The last sell price in each `bucket` of `step` milliseconds. */
+	price_points: { step: number; code: string; bucket: number; ts: number; close: number };
+	/** `owner` is a hash of the installId, which is itself never stored. */
+	devices: { owner: string; summary_since: number | null; collected_summary: string | null };
+	alarms: {
+		owner: string;
+		id: string;
+		code: string;
+		direction: Direction;
+		level: number;
+		enabled: 0 | 1;
+		created_at: string;
+		triggered_at: number | null;
+	};
+	/** `body` is a Message, as JSON. */
+	messages: { interest: string; id: string; body: string; sent_at: number; expires_at: number | null };
 }

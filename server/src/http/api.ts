@@ -14,13 +14,3 @@ export type Api = FastifyInstance<
 	FastifyBaseLogger,
 	ZodTypeProvider
 >;
-
-/** A request that is turned down, with a message for its sender. */
-export class Refusal extends Error {
-	constructor(
-		readonly statusCode: number,
-		message: string,
-	) {
-		super(message);
-	}
-}

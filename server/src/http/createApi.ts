@@ -13,6 +13,8 @@ import { messageOf, OperatorError } from "../errors";
 import type { Board } from "../quotes/board";
 import { healthOf } from "../quotes/health";
 import type { Api } from "./api";
+import { addDeviceRoutes } from "./deviceRoutes";
+import { addHistoryRoute } from "./historyRoute";
 import { answerProblems } from "./problems";
 import { addQuotesRoute } from "./quotesRoute";
 import { addWebApp } from "./webApp";
@@ -53,6 +55,8 @@ export const createApi = async (
 	});
 
 	addQuotesRoute(api, context, board);
+	addHistoryRoute(api, context, board);
+	addDeviceRoutes(api, context, board);
 	api.get(
 		"/health",
 		{ schema: { summary: "The state of the prices and of each feed", response: { 200: healthSchema } } },

@@ -2,7 +2,8 @@ import { STATUS_CODES } from "node:http";
 import type { Problem } from "@lira/core";
 import type { FastifyError, FastifyReply } from "fastify";
 import type { Context } from "../context";
-import { type Api, Refusal } from "./api";
+import { Refusal } from "../errors";
+import type { Api } from "./api";
 
 const sendProblem = (reply: FastifyReply, statusCode: number, message: string): FastifyReply => {
 	const problem: Problem = { statusCode, error: STATUS_CODES[statusCode] ?? "Error", message };

@@ -1,8 +1,9 @@
 import { negotiate } from "@fastify/accept-negotiator";
 import { problemSchema, SECOND, snapshotSchema } from "@lira/core";
 import type { Context } from "../context";
+import { Refusal } from "../errors";
 import type { Board, Encoding, PreparedReply } from "../quotes/board";
-import { type Api, Refusal } from "./api";
+import type { Api } from "./api";
 
 const ENCODINGS: Encoding[] = ["br", "gzip", "identity"];
 // A proxy may share a reply for a few seconds, and says so in Age. A phone or a browser always asks again.

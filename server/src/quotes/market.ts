@@ -3,6 +3,7 @@ import type { Context } from "../context";
 import { messageOf } from "../errors";
 import type { PollOutcome } from "../feeds/poller";
 import type { Feed } from "../feeds/reply";
+import { recordQuotes } from "../history/store";
 import type { Board } from "./board";
 import { combineFeeds, newestGoodQuote } from "./combine";
 import { type FeedState, NEW_FEED_STATE } from "./feedState";
@@ -69,6 +70,7 @@ export class Market {
 				await requireKind(db, this.setup.sample);
 				await saveFeedState(db, name, state);
 				await savePublication(db, publication);
+				if (!this.setup.sample) await recordQuotes(db, publication.snapshot?.quotes ?? [], this.context.now());
 			});
 		} catch (error) {
 			this.context.log.error({ feed: name }, `The poll could not be stored: ${messageOf(error)}`);

@@ -1,9 +1,11 @@
 import { type Migration, Migrator } from "kysely";
 import type { Database } from "../../context";
+import { alarms } from "./alarms";
+import { history } from "./history";
 import { quotes } from "./quotes";
 
 /** Run in the order of their names. A released migration is never changed: add one instead. */
-const MIGRATIONS: Record<string, Migration> = { "001-quotes": quotes };
+const MIGRATIONS: Record<string, Migration> = { "001-quotes": quotes, "002-history": history, "003-alarms": alarms };
 
 export const migrate = async (db: Database): Promise<void> => {
 	const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();

@@ -1,4 +1,5 @@
 import type { Migration } from "kysely";
+import { required } from "./columns";
 
 export const quotes: Migration = {
 	async up(db) {
@@ -11,7 +12,7 @@ export const quotes: Migration = {
 		await db.schema
 			.createTable("feed_states")
 			.addColumn("name", "text", (column) => column.primaryKey())
-			.addColumn("state", "text", (column) => column.notNull())
+			.addColumn("state", "text", required)
 			.execute();
 	},
 };

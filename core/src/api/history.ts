@@ -1,0 +1,11 @@
+import * as z from "zod/mini";
+import { instantSchema, instrumentCodeSchema, priceSchema } from "./quotes";
+
+export const RANGES = ["1D", "1W", "1M", "3M", "1Y"] as const;
+export type Range = (typeof RANGES)[number];
+
+export const pricePointSchema = z.object({ code: instrumentCodeSchema, ts: instantSchema, close: priceSchema });
+export type PricePoint = z.infer<typeof pricePointSchema>;
+
+/** Oldest first. */
+export const historySchema = z.array(pricePointSchema);

@@ -1,0 +1,90 @@
+import * as z from "zod/mini";
+import { instrumentOf } from "../instruments/catalog";
+import { COINS } from "../instruments/metals";
+import { decimalSchema, Exact, percentChange } from "../numbers/exact";
+import { type Book, liraPrice, type Side } from "../prices/book";
+
+export const KARATS = [8, 14, 18, 21, 22, 24] as const;
+export type Karat = (typeof KARATS)[number];
+
+/** The stamp on each karat, in thousandths. */
+export const HALLMARKS: Record<Karat, number> = { 8: 333, 14: 585, 18: 750, 21: 875, 22: 916, 24: 995 };
+
+/** The karats that the market quotes by the gram. */
+export const KARAT_QUOTES: Partial<Record<Karat, string>> = { 14: "AYAR14", 18: "AYAR18", 22: "AYAR22" };
+
+export const COIN_CODES: readonly string[] = COINS.map(({ code }) => code);
+
+export const karatSchema = z.literal(KARATS);
+export const coinSchema = z.string().check(z.refine((code) => COIN_CODES.includes(code)));
+
+export const goldItemSchema = z.discriminatedUnion("kind", [
+	z.object({
+		kind: z.literal("jewelry"),
+		karat: karatSchema,
+		/** Of each piece. */ grams: decimalSchema,
+		count: decimalSchema,
+	}),
+	z.object({ kind: z.literal("coin"), code: coinSchema, count: decimalSchema }),
+]);
+export type GoldItem = z.infer<typeof goldItemSchema>;
+
+/** The instrument whose price an item's value rests on. */
+export const pricedBy = (item: GoldItem): string => (item.kind === "coin" ? item.code : "GRA");
+
+export const grossGrams = (item: GoldItem): Exact =>
+	Exact.of(item.count).times(item.kind === "coin" ? (instrumentOf(item.code).goldGrams ?? 0) : item.grams);
+
+export const fineGrams = (item: GoldItem): Exact =>
+	grossGrams(item).times(item.kind === "coin" ? (instrumentOf(item.code).purity ?? 0) : Exact.of(item.karat).over(24));
+
+/** Jewelry is worth its fine gold at the gram price. A coin is worth its own quote. */
+export const goldValue = (book: Book, item: GoldItem, side: Side): Exact | null =>
+	liraPrice(book, pricedBy(item), side)?.times(item.kind === "coin" ? item.count : fineGrams(item)) ?? null;
+
+export interface CoinPremium {
+	/** In lira, for one coin. */
+	amount: Exact;
+	percent: Exact;
+}
+
+/** How much more a coin costs than the gold in it. */
+export const coinPremium = (book: Book, code: string, side: Side): CoinPremium | null => {
+	const price = liraPrice(book, code, side);
+	const melted = liraPrice(book, "GRA", side)?.times(fineGrams({ kind: "coin", code, count: "1" }));
+	return price && melted ? { amount: price.minus(melted), percent: percentChange(price, melted) } : null;
+};
+
+/** What buying an item and selling it back at once would cost. Null where the feed gives one price. */
+export const roundTripCost = (book: Book, item: GoldItem): Exact | null => {
+	const cost = goldValue(book, item, "sell")?.minus(goldValue(book, item, "buy") ?? 0);
+	return cost?.sign ? cost : null;
+};
+
+export const WORKMANSHIP_UNITS = ["lira", "milyem"] as const;
+export type WorkmanshipUnit = (typeof WORKMANSHIP_UNITS)[number];
+
+/** `rate` is lira per gram, or milyem: thousandths of a gram of fine gold per gram. */
+export const workmanshipCost = (book: Book, grams: string, rate: string, unit: WorkmanshipUnit): Exact | null => {
+	const perGram = unit === "lira" ? Exact.of(rate) : liraPrice(book, "GRA", "sell")?.times(rate).over(1000);
+	return perGram?.times(grams) ?? null;
+};
+
+export interface GoldTotal {
+	/** Null if no item has a price. */
+	value: Record<Side, Exact | null>;
+	fineGrams: Exact;
+	grossGrams: Exact;
+	/** The instruments without a quote, whose items the value leaves out. */
+	unpriced: string[];
+}
+
+export const goldTotal = (book: Book, items: readonly GoldItem[]): GoldTotal => {
+	const total = (side: Side): Exact | null => Exact.sumOfKnown(items.map((item) => goldValue(book, item, side)));
+	return {
+		value: { buy: total("buy"), sell: total("sell") },
+		fineGrams: Exact.sum(items.map(fineGrams)),
+		grossGrams: Exact.sum(items.map(grossGrams)),
+		unpriced: [...new Set(items.map(pricedBy))].filter((code) => !book[code]),
+	};
+};

@@ -1,0 +1,60 @@
+import type { Message } from "@lira/core";
+import type { Context } from "../context";
+import { interestOf, type PushGateway, SUMMARY_INTEREST } from "./pushGateway";
+
+const MAX_MESSAGES_PER_CALL = 200;
+
+/** The local PushGateway. It keeps each message until the app has collected and acknowledged it. */
+export const mailboxGateway: PushGateway = {
+	async send(transaction, envelopes) {
+		if (envelopes.length === 0) return;
+		const rows = envelopes.map(({ interest, message, sentAt, expiresAt }) => ({
+			interest,
+			id: message.id,
+			body: JSON.stringify(message),
+			sent_at: sentAt,
+			expires_at: expiresAt,
+		}));
+		await transaction
+			.insertInto("messages")
+			.values(rows)
+			.onConflict((conflict) => conflict.doNothing())
+			.execute();
+	},
+};
+
+/** A summary is one row for all devices. Each gets it if it had the summary on by then, until it has collected it. */
+export const waitingMessages = async ({ db, now }: Context, owner: string): Promise<Message[]> => {
+	const own = await db
+		.selectFrom("messages")
+		.select("body")
+		.where("interest", "=", interestOf(owner))
+		.orderBy("sent_at")
+		.limit(MAX_MESSAGES_PER_CALL)
+		.execute();
+	const summaries = await db
+		.selectFrom("messages")
+		.innerJoin("devices", (join) => join.on("owner", "=", owner).onRef("summary_since", "<=", "sent_at"))
+		.select("body")
+		.where("interest", "=", SUMMARY_INTEREST)
+		.where("expires_at", ">", now())
+		.where((where) =>
+			where.or([where("collected_summary", "is", null), where("collected_summary", "<", where.ref("id"))]),
+		)
+		.execute();
+	return [...own, ...summaries].map(({ body }) => JSON.parse(body) as Message);
+};
+
+export const acknowledge = async ({ db }: Context, owner: string, id: string): Promise<void> => {
+	await db.deleteFrom("messages").where("interest", "=", interestOf(owner)).where("id", "=", id).execute();
+	await db
+		.updateTable("devices")
+		.set({ collected_summary: id })
+		.where("owner", "=", owner)
+		.where((where) =>
+			where.exists(
+				where.selectFrom("messages").select("id").where("interest", "=", SUMMARY_INTEREST).where("id", "=", id),
+			),
+		)
+		.execute();
+};

@@ -1,0 +1,108 @@
+import { type Alarm, type Device, LIMITS, type QuoteSnapshot, toIso } from "@lira/core";
+import { sql } from "kysely";
+import type { Context, Database } from "../context";
+import type { Tables } from "../database/tables";
+import { Refusal } from "../errors";
+import { currentQuotes, fireBatch } from "./fire";
+import { interestOf, SUMMARY_INTEREST } from "./pushGateway";
+
+const MAX_ALARMS_PER_DEVICE = 500;
+
+type Row = Tables["alarms"];
+export type AlarmEdit = Omit<Alarm, "state">;
+
+const toAlarm = ({ id, code, direction, level, enabled, created_at, triggered_at }: Row): Alarm => ({
+	id,
+	code,
+	direction,
+	level,
+	enabled: enabled === 1,
+	state: triggered_at === null ? "active" : "triggered",
+	createdAt: created_at,
+	triggeredAt: triggered_at === null ? null : toIso(triggered_at),
+});
+
+export const listAlarms = async ({ db }: Context, owner: string): Promise<Alarm[]> =>
+	(
+		await db.selectFrom("alarms").selectAll().where("owner", "=", owner).orderBy("created_at").orderBy("id").execute()
+	).map(toAlarm);
+
+export const deleteAlarm = async ({ db }: Context, owner: string, id: string): Promise<void> => {
+	await db.deleteFrom("alarms").where("owner", "=", owner).where("id", "=", id).execute();
+};
+
+/** Writing the device's row makes its other requests wait, so that racing ones can't pass a limit together. */
+const lockDevice = async (db: Database, owner: string): Promise<void> => {
+	await db
+		.insertInto("devices")
+		.values({ owner })
+		.onConflict((conflict) => conflict.column("owner").doUpdateSet({ owner }))
+		.execute();
+};
+
+const refusePastLimits = async (db: Database, owner: string, { id, enabled }: AlarmEdit): Promise<void> => {
+	const others = await db
+		.selectFrom("alarms")
+		.select("enabled")
+		.where("owner", "=", owner)
+		.where("id", "!=", id)
+		.execute();
+	const limit = LIMITS.pro.alarms;
+	if (enabled && others.filter((other) => other.enabled === 1).length >= limit)
+		throw new Refusal(409, `A device can have at most ${limit} enabled alarms`);
+	if (others.length >= MAX_ALARMS_PER_DEVICE)
+		throw new Refusal(422, `A device can keep at most ${MAX_ALARMS_PER_DEVICE} alarms. Delete some first.`);
+};
+
+/** Stores an alarm, and fires it at once if it is already true. Answers the alarm as it then stands. */
+export const putAlarm = (
+	context: Context,
+	owner: string,
+	edit: AlarmEdit,
+	snapshot: QuoteSnapshot | null,
+): Promise<Alarm> =>
+	context.db.transaction().execute(async (db) => {
+		const { id, code, direction, level, enabled, createdAt, triggeredAt } = edit;
+		const own = db.selectFrom("alarms").selectAll().where("owner", "=", owner).where("id", "=", id);
+		await lockDevice(db, owner);
+		const stored = await (context.locksRows ? own.forUpdate() : own).executeTakeFirst();
+
+		// It has fired since the sender last saw it, so this edit must not arm it again.
+		const seenFiring = triggeredAt === null ? null : Date.parse(triggeredAt);
+		if (stored && stored.triggered_at !== null && stored.triggered_at !== seenFiring) return toAlarm(stored);
+
+		await refusePastLimits(db, owner, edit);
+		const fields = {
+			code,
+			direction,
+			level,
+			enabled: enabled ? 1 : 0,
+			triggered_at: enabled ? null : stored ? stored.triggered_at : seenFiring,
+		} as const;
+		await db
+			.insertInto("alarms")
+			.values({ owner, id, created_at: createdAt, ...fields })
+			.onConflict((conflict) => conflict.columns(["owner", "id"]).doUpdateSet(fields))
+			.execute();
+
+		const quote = currentQuotes(snapshot, context.now()).find((each) => each.code === code);
+		if (quote && enabled)
+			await fireBatch({ ...context, db }, { quote, direction, sample: snapshot?.sample === true }, { owner, id });
+		return toAlarm(await own.executeTakeFirstOrThrow());
+	});
+
+export const saveDevice = async ({ db, now }: Context, owner: string, summaryOn: boolean): Promise<Device> => {
+	await db
+		.insertInto("devices")
+		.values({ owner, summary_since: summaryOn ? now() : null })
+		// Saying "on" again keeps the first time, and with it any summary that is waiting.
+		.onConflict((conflict) =>
+			conflict
+				.column("owner")
+				.doUpdateSet({
+					summary_since: summaryOn ? sql`coalesce(devices.summary_since, excluded.summary_since)` : null,
+				}),
+		)
+		.execute();
+	return { summaryOn, pushInterests: [interestOf(owner), ...(summaryOn ? [SUMMARY_INTEREST] : [])] };
+};

@@ -1,0 +1,88 @@
+import { foldText, type Language, readDecimal } from "@lira/core";
+import { OperatorError } from "../../errors";
+import { type DateOrder, DATE_ORDERS, readDateCell } from "./dates";
+import { digitsOf, isFigure, type Row, type Table } from "./table";
+
+// What a file leaves unsaid is settled from its own content. Where that can't be done, the user is asked.
+
+export const DECIMAL_MARKS = { point: "en", comma: "tr" } as const satisfies Record<string, Language>;
+export type DecimalMark = keyof typeof DECIMAL_MARKS;
+
+/** Headers of a sell price, and then of a close. The central bank's sell series has an S after its currency. */
+const PRICE_HEADERS = [
+	/\b(sell|selling|ask|satis)\b|\bdk [a-z]{3} s\b/,
+	/^(close|closing|kapanis|simdi|son|last)\b/,
+	/^(price|fiyat|rate|kur|value|deger)\b/,
+];
+
+const plainHeader = (cell: string): string =>
+	foldText(cell)
+		.replace(/[^a-z0-9]+/g, " ")
+		.trim();
+
+export const choosePriceColumn = ({ header, rows }: Table, wanted: string | undefined): number => {
+	const numeric = [
+		...new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, at) => (isFigure(cell) ? at : [])))),
+	].sort((one, other) => one - other);
+	const list = (columns: number[]): string =>
+		columns.map((at) => `${at + 1}${header[at] ? ` (${header[at]})` : ""}`).join(", ");
+	const named = (matches: (name: string) => boolean): number[] =>
+		numeric.filter((at) => matches(plainHeader(header[at] ?? "")));
+
+	const candidates =
+		wanted === undefined
+			? ([...PRICE_HEADERS.map((pattern) => named((name) => pattern.test(name))), numeric].find(
+					(columns) => columns.length > 0,
+				) ?? [])
+			: /^\d+$/.test(wanted)
+				? numeric.filter((at) => at + 1 === Number(wanted))
+				: named((name) => name === plainHeader(wanted));
+	const [column] = candidates;
+	if (column === undefined)
+		throw new OperatorError(`--column ${wanted} is none of the columns with numbers: ${list(numeric)}.`);
+	if (candidates.length > 1)
+		throw new OperatorError(
+			`The close could be in any of the columns ${list(candidates)}. Choose one with --column NAME or --column NUMBER.`,
+		);
+	return column;
+};
+
+/** The decimal mark that a cell proves, if any. */
+const markShownBy = (cell: string): DecimalMark | undefined => {
+	const digits = digitsOf(cell);
+	const reading = isFigure(cell) ? readDecimal(digits, "en") : null;
+	const last = /[.,](?=\d*$)/.exec(digits)?.[0];
+	if (!reading || reading.other !== undefined || !last) return undefined;
+	const groups = digits.indexOf(last) < digits.lastIndexOf(last);
+	return (last === ".") !== groups ? "point" : "comma";
+};
+
+export const chooseDecimalMark = (rows: Row[], column: number): DecimalMark => {
+	const priceOf = ({ cells }: Row): string => cells[column] ?? "";
+	const doubtful = rows.find((row) => readDecimal(digitsOf(priceOf(row)), "en")?.other !== undefined);
+	if (!doubtful) return "point";
+
+	const marksIn = (cells: string[]): DecimalMark[] => [...new Set(cells.flatMap((cell) => markShownBy(cell) ?? []))];
+	const own = marksIn(rows.map(priceOf));
+	const [mark, rival] = own.length > 0 ? own : marksIn(rows.flatMap(({ cells }) => cells));
+	if (mark && !rival) return mark;
+	throw new OperatorError(
+		`Line ${doubtful.line}: the mark in "${priceOf(doubtful)}" could be a decimal mark or group thousands. Settle it with --decimal point or --decimal comma.`,
+	);
+};
+
+export const chooseDateOrder = ({ rows, dateColumn }: Table): DateOrder => {
+	const dated = rows.flatMap(({ line, cells }) => {
+		const readings = readDateCell(cells[dateColumn] ?? "");
+		return readings ? { line, cell: cells[dateColumn], ...readings } : [];
+	});
+	const [order, rival] = DATE_ORDERS.filter((each) => dated.every((date) => date[each]));
+	const doubtful = dated.find(({ dmy, mdy }) => dmy !== mdy);
+	if (order && !(rival && doubtful)) return order;
+	const cause = order
+		? "could have the day or the month first"
+		: "and other dates disagree on whether the day or the month is first";
+	throw new OperatorError(
+		`Line ${doubtful?.line}: "${doubtful?.cell}" ${cause}. Settle it with --date-order dmy or --date-order mdy.`,
+	);
+};

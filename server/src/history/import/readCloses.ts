@@ -1,0 +1,74 @@
+import { readDecimal } from "@lira/core";
+import { OperatorError } from "../../errors";
+import { isPlausibleBeside, isPrice } from "../../quotes/rules";
+import { chooseDateOrder, chooseDecimalMark, choosePriceColumn, DECIMAL_MARKS, type DecimalMark } from "./conventions";
+import { type DateOrder, readDateCell } from "./dates";
+import { digitsOf, isFigure, readTable, type Row } from "./table";
+
+export interface ReadOptions {
+	/** Rows before this date are left out. */
+	from?: string;
+	column?: string;
+	dateOrder?: DateOrder;
+	decimal?: DecimalMark;
+}
+
+export interface DailyClose {
+	date: string;
+	close: number;
+}
+
+/** How files mark a day without a price. */
+const NO_PRICE = /^(|null|nan|none|nd|#?n\/?a|#yok|[-–—.]+)$/i;
+
+const refuse = ({ line }: Row, problem: string): never => {
+	throw new OperatorError(`Line ${line}: ${problem}.`);
+};
+
+const refuseBreaks = (closes: DailyClose[]): void => {
+	const at = closes.findLastIndex(({ close }, index) => !isPlausibleBeside(close, closes[index - 1]?.close ?? close));
+	const [before, after] = [closes[at - 1], closes[at]];
+	if (!before || !after) return;
+	throw new OperatorError(
+		`On ${after.date} the close goes from ${before.close} to ${after.close}, over 5 times off: the unit changed, or one of the two is wrong. ` +
+			`Mend the file, or leave the earlier rows out with --from ${after.date}.`,
+	);
+};
+
+/** A file's daily closes, oldest first. It refuses the whole file rather than drop or guess a price. */
+export const readCloses = (text: string, today: string, options: ReadOptions): DailyClose[] => {
+	const table = readTable(text);
+	const { header, rows, dateColumn } = table;
+	const column = choosePriceColumn(table, options.column);
+	const order = options.dateOrder ?? chooseDateOrder(table);
+	const marks = DECIMAL_MARKS[options.decimal ?? chooseDecimalMark(rows, column)];
+	const closes = new Map<string, number>();
+
+	for (const row of rows) {
+		const [dateCell = "", priceCell = ""] = [row.cells[dateColumn], row.cells[column]];
+		const readings = readDateCell(dateCell);
+		// A note, a repeated header, or a total or an average under the rows.
+		if (!readings && !(isFigure(priceCell) && /^(\d|$)|\d{4}$/.test(dateCell))) continue;
+		const date = readings?.[order] ?? refuse(row, `"${dateCell}" is not a date`);
+		if (date < (options.from ?? "") || NO_PRICE.test(priceCell)) continue;
+
+		if (header.length > 0 && row.cells.findLastIndex(Boolean) >= header.length)
+			refuse(
+				row,
+				"it has more cells than the header. Quote numbers that have a comma, or separate cells with semicolons",
+			);
+		if (date > today) refuse(row, `${date} is in the future`);
+		const close = /[-−%]/.test(priceCell) ? NaN : Number(readDecimal(digitsOf(priceCell), marks)?.value);
+		if (!isPrice(close)) refuse(row, `"${priceCell}" is not a price`);
+		if ((closes.get(date) ?? close) !== close) refuse(row, `${date} has two closes, ${closes.get(date)} and ${close}`);
+		closes.set(date, close);
+	}
+
+	if (closes.size === 0)
+		throw new OperatorError(`The file has no close${options.from ? ` on or after ${options.from}` : ""}.`);
+	const sorted = [...closes]
+		.map(([date, close]) => ({ date, close }))
+		.sort((one, other) => (one.date < other.date ? -1 : 1));
+	refuseBreaks(sorted);
+	return sorted;
+};

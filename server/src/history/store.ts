@@ -1,0 +1,93 @@
+import { DAY, HOUR, ISTANBUL_OFFSET, MINUTE, type Quote, SECOND } from "@lira/core";
+import type { Database } from "../context";
+
+export interface Point {
+	ts: number;
+	close: number;
+}
+
+/**
+ * Each poll is written at every step, over that step's earlier price in the same bucket. Thinning is then only
+ * a matter of dropping the finer steps as they age.
+ */
+const KEPT_FOR = new Map([
+	[SECOND, 15 * MINUTE],
+	[MINUTE, 25 * HOUR],
+	[HOUR, 8 * DAY],
+	[DAY, Infinity],
+]);
+const ROWS_PER_INSERT = 1000;
+
+/** Days are Istanbul's. */
+const bucketOf = (ts: number, step: number): number => Math.floor((ts + ISTANBUL_OFFSET) / step);
+
+export const savePoints = async (
+	db: Database,
+	step: number,
+	points: readonly (Point & { code: string })[],
+): Promise<void> => {
+	for (let at = 0; at < points.length; at += ROWS_PER_INSERT) {
+		await db
+			.insertInto("price_points")
+			.values(
+				points
+					.slice(at, at + ROWS_PER_INSERT)
+					.map(({ code, ts, close }) => ({ step, code, bucket: bucketOf(ts, step), ts, close })),
+			)
+			.onConflict((conflict) =>
+				conflict
+					.columns(["step", "code", "bucket"])
+					.doUpdateSet(({ ref }) => ({ ts: ref("excluded.ts"), close: ref("excluded.close") }))
+					.whereRef("excluded.ts", ">=", "price_points.ts"),
+			)
+			.execute();
+	}
+};
+
+/** Records each quote at its own time, so that a frozen one adds nothing. */
+export const recordQuotes = async (db: Database, quotes: readonly Quote[], now: number): Promise<void> => {
+	if (quotes.length === 0) return;
+	const points = quotes.map(({ code, updatedAt, sell }) => ({ code, ts: Date.parse(updatedAt), close: sell }));
+	const codes = quotes.map(({ code }) => code);
+	for (const [step, keptFor] of KEPT_FOR) {
+		await savePoints(db, step, points);
+		if (keptFor === Infinity) continue;
+		await db
+			.deleteFrom("price_points")
+			.where("step", "=", step)
+			.where("code", "in", codes)
+			.where("bucket", "<", bucketOf(now - keptFor, step))
+			.execute();
+	}
+};
+
+/** The points since `from`, at `finest` and every coarser step, oldest first. */
+export const loadPoints = async (db: Database, code: string, finest: number, from: number): Promise<Point[]> => {
+	const steps = [...KEPT_FOR.keys()].filter((step) => step >= finest);
+	const lists = await Promise.all(
+		steps.map((step) =>
+			db
+				.selectFrom("price_points")
+				.select(["ts", "close"])
+				.where("step", "=", step)
+				.where("code", "=", code)
+				.where("bucket", ">=", bucketOf(from, step))
+				.execute(),
+		),
+	);
+	// A coarse point is also the last fine one of its bucket.
+	const byTime = new Map(lists.flat().map((point) => [point.ts, point]));
+	return [...byTime.values()].filter(({ ts }) => ts >= from).sort((one, other) => one.ts - other.ts);
+};
+
+/** The last daily close before the day of `at`. */
+export const loadCloseBefore = (db: Database, code: string, at: number): Promise<Point | undefined> =>
+	db
+		.selectFrom("price_points")
+		.select(["ts", "close"])
+		.where("step", "=", DAY)
+		.where("code", "=", code)
+		.where("bucket", "<", bucketOf(at, DAY))
+		.orderBy("bucket", "desc")
+		.limit(1)
+		.executeTakeFirst();

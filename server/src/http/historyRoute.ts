@@ -1,0 +1,36 @@
+import compress from "@fastify/compress";
+import { historySchema, isInstrument, problemSchema, RANGES, toIso } from "@lira/core";
+import * as z from "zod";
+import type { Context } from "../context";
+import { sampleHistory, storedHistory } from "../history/ranges";
+import type { Board } from "../quotes/board";
+import type { Api } from "./api";
+
+const schema = {
+	summary: "An instrument's sell prices over a range, oldest first, in at most 400 points",
+	querystring: z.object({
+		code: z.string().toUpperCase().refine(isInstrument, "is not an instrument's code"),
+		range: z
+			.string()
+			.toUpperCase()
+			.pipe(z.enum(RANGES, `must be one of ${RANGES.join(", ")}`))
+			.describe(RANGES.join(", ")),
+	}),
+	response: { 200: historySchema, 400: problemSchema },
+};
+
+export const addHistoryRoute = (api: Api, { db, now }: Context, board: Board): void => {
+	api.register(async (scope: Api) => {
+		await scope.register(compress, { encodings: ["gzip"], globalDecompression: false });
+		scope.get("/history", { schema }, async ({ query: { code, range } }, reply) => {
+			const { snapshot } = board.publication;
+			const sampleQuote = snapshot?.sample && snapshot.quotes.find((quote) => quote.code === code);
+			const points = sampleQuote
+				? sampleHistory(sampleQuote, range, now())
+				: await storedHistory(db, code, range, now());
+			return reply
+				.header("cache-control", "no-cache")
+				.send(points.map(({ ts, close }) => ({ code, ts: toIso(ts), close })));
+		});
+	});
+};

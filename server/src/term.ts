@@ -1,0 +1,62 @@
+import PQueue from "p-queue";
+import { fireAlarms } from "./alarms/fire";
+import { dueSummary, sendSummary } from "./alarms/summary";
+import type { Context } from "./context";
+import { messageOf } from "./errors";
+import { keepPolling, type PollOutcome } from "./feeds/poller";
+import type { Feed } from "./feeds/reply";
+import { Market, type MarketSetup } from "./quotes/market";
+
+/** One stretch as the leading server: it polls the feeds, fires the alarms and sends the summaries. */
+export class Term {
+	private readonly over = new AbortController();
+	/** Apart from the polls, so that a wave of alarms doesn't hold prices up. */
+	private readonly firing = new PQueue({ concurrency: 1 });
+	private readonly unheard: Set<Feed>;
+	private readonly polls: Promise<void>[];
+	private lastSlot: number | undefined;
+
+	private constructor(
+		private readonly context: Context,
+		private readonly setup: MarketSetup,
+		private readonly market: Market,
+	) {
+		this.unheard = new Set(setup.feeds);
+		this.polls = setup.feeds.map((feed) =>
+			keepPolling(feed, (outcome) => this.record(feed, outcome), this.over.signal),
+		);
+	}
+
+	static async begin(context: Context, setup: MarketSetup): Promise<Term> {
+		return new Term(context, setup, await Market.load(context, setup));
+	}
+
+	/** Sends a summary that is due. After a start it first waits for each feed's poll, so as not to send stored prices. */
+	async keepSchedule(): Promise<void> {
+		const due = dueSummary(this.context.now());
+		const { snapshot } = this.setup.board.publication;
+		if (!due || due.slot === this.lastSlot || !snapshot || this.unheard.size > 0) return;
+		await sendSummary(this.context, due, snapshot);
+		this.lastSlot = due.slot;
+	}
+
+	async end(): Promise<void> {
+		this.over.abort();
+		await Promise.all(this.polls);
+		await this.firing.onIdle();
+	}
+
+	private async record(feed: Feed, outcome: PollOutcome): Promise<boolean> {
+		const gavePrices = await this.market.record(feed, outcome);
+		this.unheard.delete(feed);
+		const { snapshot } = this.setup.board.publication;
+		if (snapshot) {
+			this.firing
+				.add(() => fireAlarms(this.context, snapshot, this.over.signal))
+				.catch((error: unknown) =>
+					this.context.log.error(`Alarms could not be fired, and wait for the next poll: ${messageOf(error)}`),
+				);
+		}
+		return gavePrices;
+	}
+}
