@@ -8,12 +8,10 @@ import {
 	type TypedAmount,
 } from "@lira/core";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { useWords } from "../modules/words";
 import { useLook } from "../theme/theme";
 import { fittedSize, FONTS, TEXT_SIZES, textWidth } from "../theme/type";
-import { Caption } from "./Caption";
-import { FieldProblem } from "./FieldProblem";
+import { Field } from "./Field";
 import { Label } from "./Label";
 import { OtherReading } from "./OtherReading";
 import { TextBox, type TextBoxProps } from "./TextBox";
@@ -71,8 +69,7 @@ export const AmountField = ({
 	);
 
 	return (
-		<View style={styles.field}>
-			{!bare && <Caption aria-hidden>{label}</Caption>}
+		<Field label={bare ? undefined : label} problem={message} field={box.testID}>
 			<TextBox
 				aria-label={label}
 				inputMode="decimal"
@@ -94,7 +91,6 @@ export const AmountField = ({
 				}
 				{...box}
 			/>
-			{message && <FieldProblem text={message} field={box.testID} />}
 			{reading && !reading.problem && reading.other !== undefined && (
 				<OtherReading
 					value={reading.value}
@@ -102,8 +98,6 @@ export const AmountField = ({
 					onChoose={(other) => onChange(asTyped(other, language))}
 				/>
 			)}
-		</View>
+		</Field>
 	);
 };
-
-const styles = StyleSheet.create({ field: { gap: 4 } });

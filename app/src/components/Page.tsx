@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { Frame } from "./Frame";
+import { Frame, type FrameProps } from "./Frame";
 import { Notices } from "./Notices";
-import type { PageHeaderProps } from "./PageHeader";
 import { Scroller } from "./Scroller";
 import { StatusLine } from "./StatusLine";
 
-interface Props extends PageHeaderProps {
+interface Props extends FrameProps {
 	/** Whether it shows a price or a result, and so the status and the age banner. */
 	priced?: boolean;
-	children: ReactNode;
 	/** Stays under the part that scrolls. */
 	footer?: ReactNode;
 }

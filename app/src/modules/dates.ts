@@ -11,9 +11,15 @@ export const formatClock = (at: number): string => format(at, "HH:mm:ss");
 export const formatDateTime = (at: number, language: Language): string =>
 	format(at, "d MMM yyyy HH:mm:ss", { locale: LOCALES[language] });
 
+export const formatShortTime = (at: number, withHours: boolean, language: Language): string =>
+	format(at, withHours ? "d MMM HH:mm" : "d MMM yyyy", { locale: LOCALES[language] });
+
+/** A calendar date on the phone's own clock, as a date picker takes it. */
+export const middayOf = (date: string): Date => new Date(`${date}T12:00:00`);
+
 /** A calendar date, which is the same in every time zone. */
 export const formatDay = (date: string, language: Language): string =>
-	format(new Date(`${date}T12:00:00`), "d MMM yyyy", { locale: LOCALES[language] });
+	formatShortTime(middayOf(date).getTime(), false, language);
 
 /** Such as "2 hours ago". */
 export const formatAgo = (age: number, language: Language): string =>

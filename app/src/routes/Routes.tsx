@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { later } from "../modules/later";
 import { useWords } from "../modules/words";
 import { useLook } from "../theme/theme";
 import { FloatingTabBar } from "./FloatingTabBar";
@@ -8,6 +9,7 @@ import { LINKS } from "./links";
 import { type TabParams, TABS } from "./params";
 import { TabStack } from "./TabStack";
 
+const AlarmKeeper = later("AlarmKeeper");
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export const Routes = (): ReactElement => {
@@ -28,6 +30,7 @@ export const Routes = (): ReactElement => {
 					<Tabs.Screen key={name} name={name} component={TabStack} />
 				))}
 			</Tabs.Navigator>
+			<AlarmKeeper />
 		</NavigationContainer>
 	);
 };

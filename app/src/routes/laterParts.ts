@@ -1,7 +1,17 @@
 export { Artwork } from "../components/marks/Artwork";
+export { AlarmEditorScreen } from "../screens/Alarms/AlarmEditorScreen";
+export { AlarmKeeper } from "../screens/Alarms/AlarmKeeper";
 export { AlarmsScreen } from "../screens/Alarms/AlarmsScreen";
 export { AssetsScreen } from "../screens/Assets/AssetsScreen";
+export { HoldingEditorScreen } from "../screens/Assets/HoldingEditorScreen";
 export { ConverterScreen } from "../screens/Converter/ConverterScreen";
+export { DetailScreen } from "../screens/Detail/DetailScreen";
+export { GoldScreen } from "../screens/Gold/GoldScreen";
+export { IndicatorsScreen } from "../screens/Indicators/IndicatorsScreen";
 export { FavoritesList } from "../screens/Markets/components/FavoritesList";
 export { TickerTape } from "../screens/Markets/components/TickerTape";
 export { MoreScreen } from "../screens/More/MoreScreen";
+export { PaywallScreen } from "../screens/Paywall/PaywallScreen";
+export { SettingsScreen } from "../screens/Settings/SettingsScreen";
+export { StatisticsScreen } from "../screens/Statistics/StatisticsScreen";
+export { WhatIfScreen } from "../screens/WhatIf/WhatIfScreen";

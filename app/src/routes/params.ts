@@ -14,6 +14,15 @@ export type ScreenParams = {
 	Assets: undefined;
 	Alarms: undefined;
 	More: undefined;
+	Detail: { code: string };
+	Statistics: undefined;
+	Indicators: undefined;
+	HoldingEditor: { id?: string } | undefined;
+	AlarmEditor: { code?: string } | undefined;
+	Gold: undefined;
+	WhatIf: undefined;
+	Settings: undefined;
+	Paywall: undefined;
 };
 
 export const TABS = ["markets", "converter", "assets", "alarms", "more"] as const;

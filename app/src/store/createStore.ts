@@ -1,18 +1,26 @@
 import {
 	combineReducers,
 	configureStore,
+	createListenerMiddleware,
 	type EnhancedStore,
+	type UnsubscribeListener,
 	type Reducer,
 	type ThunkDispatch,
 	type UnknownAction,
 } from "@reduxjs/toolkit";
 import { persistStore, type PersistState, REHYDRATE } from "redux-persist";
 import { deviceFormat, deviceSlice } from "../modules/device";
+import { alarmsFormat, alarmsSlice } from "../screens/Alarms/modules/alarmsSlice";
+import { inboxSlice } from "../screens/Alarms/modules/inboxSlice";
+import { holdingsFormat, holdingsSlice } from "../screens/Assets/modules/holdingsSlice";
 import { converterFormat, converterSlice } from "../screens/Converter/modules/converterSlice";
 import { deskSlice } from "../screens/Converter/modules/deskSlice";
+import { chartsFormat, chartsSlice } from "../screens/Detail/modules/chartsSlice";
+import { goldFormat, goldSlice } from "../screens/Gold/modules/goldSlice";
 import { connectionSlice } from "../screens/Markets/modules/connectionSlice";
 import { favoritesFormat, favoritesSlice } from "../screens/Markets/modules/favoritesSlice";
 import { snapshotFormat, snapshotSlice } from "../screens/Markets/modules/snapshotSlice";
+import { entitlementFormat, entitlementSlice } from "../screens/Paywall/modules/entitlementSlice";
 import { settingsFormat, settingsSlice } from "../screens/Settings/modules/settingsSlice";
 import { watchOtherWriters } from "./otherTabs";
 import { persisted } from "./persisted";
@@ -39,22 +47,33 @@ const createReducer = (vaults: Vaults) => {
 		favorites: kept(favoritesSlice, favoritesFormat),
 		device: kept(deviceSlice, deviceFormat),
 		converter: kept(converterSlice, converterFormat),
+		gold: kept(goldSlice, goldFormat),
+		holdings: kept(holdingsSlice, holdingsFormat),
+		alarms: kept(alarmsSlice, alarmsFormat),
+		entitlement: kept(entitlementSlice, entitlementFormat),
+		charts: kept(chartsSlice, chartsFormat),
 		// Gone when the app closes.
 		connection: connectionSlice.reducer,
 		desk: deskSlice.reducer,
+		inbox: inboxSlice.reducer,
 		storage: storageSlice.reducer,
 	});
 };
 
 export type AppState = ReturnType<ReturnType<typeof createReducer>>;
-export type AppStore = EnhancedStore<AppState> & { dispatch: ThunkDispatch<AppState, Vaults, UnknownAction> };
+type Listening = (action: { type: "listenerMiddleware/add" }) => UnsubscribeListener;
+export type AppStore = {
+	dispatch: Listening & ThunkDispatch<AppState, Vaults, UnknownAction>;
+} & EnhancedStore<AppState>;
 
 export const createStore = (): AppStore => {
 	const vaults: Vaults = new Map();
 	const store = configureStore({
 		reducer: createReducer(vaults),
 		middleware: (defaults) =>
-			defaults({ thunk: { extraArgument: vaults }, serializableCheck: false, immutableCheck: false }),
+			defaults({ thunk: { extraArgument: vaults }, serializableCheck: false, immutableCheck: false }).prepend(
+				createListenerMiddleware().middleware,
+			),
 		devTools: __DEV__,
 	});
 

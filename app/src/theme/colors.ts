@@ -3,8 +3,8 @@ const SHARED = {
 	accentFillEnd: "#FF9A3D",
 	goldFill: "#C99A2E",
 	onFill: "#0F1419",
+	thumb: "#FFFFFF",
 	scrim: "rgba(0, 0, 0, 0.55)",
-	clear: "rgba(0, 0, 0, 0)",
 	glow: "rgba(240, 116, 0, 0.45)",
 };
 

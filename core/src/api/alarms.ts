@@ -4,6 +4,9 @@ import { instantSchema, instrumentCodeSchema, priceSchema } from "./quotes";
 export const DIRECTIONS = ["above", "below"] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
+/** Enabled or not, on one device. */
+export const MAX_ALARMS_KEPT = 500;
+
 export const alarmSchema = z.object({
 	id: z.guid(),
 	code: instrumentCodeSchema,

@@ -1,12 +1,10 @@
-import { type Alarm, type Device, LIMITS, type QuoteSnapshot, toIso } from "@lira/core";
+import { type Alarm, type Device, LIMITS, MAX_ALARMS_KEPT, type QuoteSnapshot, toIso } from "@lira/core";
 import { sql } from "kysely";
 import type { Context, Database } from "../context";
 import type { Tables } from "../database/tables";
 import { Refusal } from "../errors";
 import { currentQuotes, fireBatch } from "./fire";
 import { interestOf, SUMMARY_INTEREST } from "./pushGateway";
-
-const MAX_ALARMS_PER_DEVICE = 500;
 
 type Row = Tables["alarms"];
 export type AlarmEdit = Omit<Alarm, "state">;
@@ -50,8 +48,8 @@ const refusePastLimits = async (db: Database, owner: string, { id, enabled }: Al
 	const limit = LIMITS.pro.alarms;
 	if (enabled && others.filter((other) => other.enabled === 1).length >= limit)
 		throw new Refusal(409, `A device can have at most ${limit} enabled alarms`);
-	if (others.length >= MAX_ALARMS_PER_DEVICE)
-		throw new Refusal(422, `A device can keep at most ${MAX_ALARMS_PER_DEVICE} alarms. Delete some first.`);
+	if (others.length >= MAX_ALARMS_KEPT)
+		throw new Refusal(422, `A device can keep at most ${MAX_ALARMS_KEPT} alarms. Delete some first.`);
 };
 
 /** Stores an alarm, and fires it at once if it is already true. Answers the alarm as it then stands. */

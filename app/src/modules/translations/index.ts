@@ -1,11 +1,21 @@
 import type { Language } from "@lira/core";
 import { createInstance } from "i18next";
+import { analysis } from "./analysis";
 import { common } from "./common";
 import { converter } from "./converter";
+import { gold } from "./gold";
+import { personal } from "./personal";
 import { prices } from "./prices";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the keys' type is read from here
-const wordsIn = (language: Language) => ({ ...common[language], ...prices[language], converter: converter[language] });
+const wordsIn = (language: Language) => ({
+	...common[language],
+	...prices[language],
+	...analysis[language],
+	...personal[language],
+	converter: converter[language],
+	gold: gold[language],
+});
 
 declare module "i18next" {
 	interface CustomTypeOptions {

@@ -1,13 +1,67 @@
-import type { ReactElement } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useCallback } from "react";
+import { StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
-import { Page } from "../../components/Page";
+import { Frame } from "../../components/Frame";
+import { Label } from "../../components/Label";
+import { MainButton } from "../../components/MainButton";
+import { Notices } from "../../components/Notices";
+import { PermissionBanner } from "../../components/PermissionBanner";
 import { useWords } from "../../modules/words";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { GUTTER } from "../../theme/metrics";
+import { selectAlarmLimit } from "../Paywall/modules/entitlementSlice";
+import { AlarmRow } from "./components/AlarmRow";
+import { selectEnabledCount } from "./modules/alarmsSlice";
+import { syncAlarms } from "./modules/sync";
+import { useNewAlarm } from "./modules/useNewAlarm";
 
 export const AlarmsScreen = (): ReactElement => {
 	const { t } = useWords();
+	const dispatch = useAppDispatch();
+	const newAlarm = useNewAlarm();
+	const alarms = useAppSelector((state) => state.alarms.items);
+	const used = useAppSelector(selectEnabledCount);
+	const limit = useAppSelector(selectAlarmLimit);
+	useFocusEffect(useCallback(() => void dispatch(syncAlarms()), [dispatch]));
+
 	return (
-		<Page title={t("tabs.alarms")}>
-			<EmptyState icon="notifications-outline" title={t("alarms.empty")} />
-		</Page>
+		<Frame ad title={t("tabs.alarms")}>
+			<FlashList
+				data={alarms}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => <AlarmRow alarm={item} />}
+				maintainVisibleContentPosition={{ disabled: true }}
+				ListHeaderComponent={
+					<>
+						<Notices priced={false} />
+						<PermissionBanner />
+						<View style={styles.top}>
+							<Label bold tone="secondary" testID="alarms-counter">
+								{t("alarms.counter", { used, limit })}
+							</Label>
+							<MainButton icon="add" title={t("alarms.add")} testID="alarms-new" onPress={() => newAlarm()} />
+						</View>
+					</>
+				}
+				ListEmptyComponent={
+					<EmptyState icon="notifications-outline" title={t("alarms.empty")} hint={t("alarms.emptyHint")} />
+				}
+			/>
+		</Frame>
 	);
 };
+
+const styles = StyleSheet.create({
+	top: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: 8,
+		margin: GUTTER,
+		marginBottom: 6,
+		paddingLeft: 4,
+	},
+});

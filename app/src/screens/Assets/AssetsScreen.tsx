@@ -1,13 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { EmptyState } from "../../components/EmptyState";
-import { Page } from "../../components/Page";
+import { Frame } from "../../components/Frame";
+import { MainButton } from "../../components/MainButton";
+import { Notices } from "../../components/Notices";
+import { StatusLine } from "../../components/StatusLine";
+import { UndoBar } from "../../components/UndoBar";
 import { useWords } from "../../modules/words";
+import type { ScreenProps } from "../../routes/params";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { GUTTER, RADII } from "../../theme/metrics";
+import { selectCanAddHolding } from "../Paywall/modules/entitlementSlice";
+import { HoldingRow } from "./components/HoldingRow";
+import { PortfolioSummary } from "./components/PortfolioSummary";
+import { deletionClosed, selectHoldings } from "./modules/holdingsSlice";
 
-export const AssetsScreen = (): ReactElement => {
-	const { t } = useWords();
+export const AssetsScreen = ({ navigation }: ScreenProps<"Assets">): ReactElement => {
+	const { t, name } = useWords();
+	const dispatch = useAppDispatch();
+	const holdings = useAppSelector(selectHoldings);
+	const isRead = useAppSelector((state) => state.holdings._persist.rehydrated);
+	const deleted = useAppSelector((state) => state.holdings.undo?.holding);
+	const canAdd = useAppSelector(selectCanAddHolding);
+	const hasAny = holdings.length > 0;
+
+	const add = (): void => (canAdd ? navigation.navigate("HoldingEditor") : navigation.navigate("Paywall"));
+	const open = (id: string): void => navigation.navigate("HoldingEditor", { id });
+	const closeUndo = (undone: boolean): void => void dispatch(deletionClosed({ undone }));
+
 	return (
-		<Page title={t("tabs.assets")}>
-			<EmptyState icon="wallet-outline" title={t("assets.empty")} />
-		</Page>
+		<Frame ad title={t("tabs.assets")}>
+			{hasAny && <StatusLine />}
+			<GestureHandlerRootView style={styles.list}>
+				<FlashList
+					testID="holdings"
+					data={holdings}
+					keyExtractor={({ id }) => id}
+					renderItem={({ item }) => <HoldingRow holding={item} onOpen={open} />}
+					maintainVisibleContentPosition={{ disabled: true }}
+					ListHeaderComponent={
+						<>
+							<Notices priced={hasAny} />
+							{hasAny && <PortfolioSummary />}
+						</>
+					}
+					ListEmptyComponent={
+						isRead ? (
+							<EmptyState
+								icon="wallet-outline"
+								title={t("assets.empty")}
+								hint={t("assets.emptyHint")}
+								action={{ title: t("assets.add"), onPress: add, testID: "assets-add" }}
+							/>
+						) : null
+					}
+					// Room for the last row to scroll clear of the add pill.
+					ListFooterComponent={<View style={styles.clearance} />}
+				/>
+				{hasAny && (
+					<MainButton icon="add" title={t("assets.add")} testID="assets-add" onPress={add} style={styles.add} />
+				)}
+			</GestureHandlerRootView>
+			{deleted && (
+				<UndoBar
+					text={t("assets.deleted", { name: name(deleted.code) })}
+					onUndo={() => closeUndo(true)}
+					onClose={() => closeUndo(false)}
+				/>
+			)}
+		</Frame>
 	);
 };
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	clearance: { height: 72 },
+	add: { position: "absolute", right: GUTTER, bottom: 8, borderRadius: RADII.round },
+});

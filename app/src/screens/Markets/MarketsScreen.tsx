@@ -6,6 +6,7 @@ import { Chip } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { Frame } from "../../components/Frame";
 import { IconButton } from "../../components/IconButton";
+import { LinkButton } from "../../components/LinkButton";
 import { NoPrices } from "../../components/NoPrices";
 import { Notices } from "../../components/Notices";
 import { SearchField } from "../../components/SearchField";
@@ -41,8 +42,7 @@ export const MarketsScreen = (): ReactElement => {
 		setQuery("");
 		dispatch(settingsChanged({ marketChip }));
 	};
-	const open = (code: string): void =>
-		navigation.navigate("converter", { screen: "Converter", params: { from: code, to: "TRY" } });
+	const open = (code: string): void => navigation.navigate("Detail", { code });
 
 	const searching = query.trim() !== "";
 	const showsFavorites = chip === "favorites" && !searching;
@@ -64,8 +64,28 @@ export const MarketsScreen = (): ReactElement => {
 			<NoPrices />
 		);
 
+	const actions = (
+		<>
+			<SearchField query={query} onChange={setQuery} testID="market-search" style={styles.search} />
+			<IconButton
+				icon="bar-chart-outline"
+				tone="text"
+				label={t("statistics.title")}
+				testID="open-statistics"
+				onPress={() => navigation.navigate("Statistics")}
+			/>
+			<IconButton
+				icon="speedometer-outline"
+				tone="text"
+				label={t("indicators.title")}
+				testID="open-indicators"
+				onPress={() => navigation.navigate("Indicators")}
+			/>
+		</>
+	);
+
 	return (
-		<Frame actions={<SearchField query={query} onChange={setQuery} testID="market-search" style={styles.search} />}>
+		<Frame ad actions={actions}>
 			{hasPrices && !cramped && <TickerBand />}
 			<StatusLine>
 				<IconButton
@@ -98,6 +118,16 @@ export const MarketsScreen = (): ReactElement => {
 					<>
 						<Notices priced />
 						{hasPrices && cramped && <TickerBand />}
+						{chip === "gold" && !searching && (
+							<LinkButton
+								icon="calculator-outline"
+								tone="gold"
+								title={t("gold.title")}
+								testID="open-gold"
+								onPress={() => navigation.navigate("more", { screen: "Gold", initial: false })}
+								style={styles.link}
+							/>
+						)}
 						{codes.length > 0 && <ColumnHeads />}
 					</>
 				}
@@ -106,4 +136,4 @@ export const MarketsScreen = (): ReactElement => {
 	);
 };
 
-const styles = StyleSheet.create({ search: { flex: 1 } });
+const styles = StyleSheet.create({ search: { flex: 1 }, link: { paddingHorizontal: 20 } });

@@ -1,0 +1,49 @@
+import type { Exact } from "@lira/core";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLook } from "../theme/theme";
+import { ChangePill } from "./ChangePill";
+import { Label } from "./Label";
+import { Mark } from "./marks/Mark";
+import { QuoteAge } from "./QuoteAge";
+
+interface Props {
+	title: string;
+	/** The instrument, if it is about one. */
+	code?: string;
+	figure?: string;
+	change: Exact | null;
+	testID?: string;
+}
+
+/** A line in a card: what it is about, perhaps a figure, and a change. */
+export const ChangeRow = ({ title, code, figure, change, testID }: Props): ReactElement => {
+	const { innerWidth, fontScale } = useLook();
+	return (
+		<View accessible style={styles.row} testID={testID}>
+			{code && <Mark code={code} size={24} />}
+			<View style={[styles.title, { flexBasis: 80 * fontScale }]}>
+				<Label size="small">{title}</Label>
+				{code && <QuoteAge codes={[code]} />}
+			</View>
+			{figure && (
+				<Label size="small" bold fit={innerWidth}>
+					{figure}
+				</Label>
+			)}
+			<ChangePill percent={change} />
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	row: {
+		minHeight: 32,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		columnGap: 8,
+	},
+	title: { flexGrow: 1, flexShrink: 1 },
+});

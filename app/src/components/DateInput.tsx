@@ -1,0 +1,57 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { lightFormat } from "date-fns/lightFormat";
+import { type ReactElement, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { formatDay, middayOf } from "../modules/dates";
+import { useWords } from "../modules/words";
+import { useLook } from "../theme/theme";
+import { ChoiceBox } from "./ChoiceBox";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+
+export interface DateInputProps {
+	label: string;
+	/** YYYY-MM-DD, or empty. */
+	date: string;
+	onChange: (date: string) => void;
+	testID: string;
+}
+
+/** The system's date picker: a dialog on Android, and a calendar in the page on iOS. */
+export const DateInput = ({ label, date, onChange, testID }: DateInputProps): ReactElement => {
+	const { t, language } = useWords();
+	const { dark, colors } = useLook();
+	const [picking, setPicking] = useState<Date | null>(null);
+	return (
+		<>
+			<View style={styles.row}>
+				<ChoiceBox
+					label={label}
+					value={date ? formatDay(date, language) : t("date.choose")}
+					before={<Icon name="calendar-outline" />}
+					testID={testID}
+					onPress={() => setPicking(picking ? null : date ? middayOf(date) : new Date())}
+				/>
+				{date !== "" && <IconButton icon="close" label={t("action.clear")} onPress={() => onChange("")} />}
+			</View>
+			{picking && (
+				<DateTimePicker
+					mode="date"
+					value={picking}
+					display={Platform.OS === "ios" ? "inline" : "default"}
+					locale={language}
+					themeVariant={dark ? "dark" : "light"}
+					accentColor={colors.accentIcon}
+					onDismiss={() => setPicking(null)}
+					onValueChange={(_event, picked) => {
+						// On iOS, turning to another month or year is a change too, so its calendar stays open.
+						setPicking(Platform.OS === "ios" ? picked : null);
+						onChange(lightFormat(picked, "yyyy-MM-dd"));
+					}}
+				/>
+			)}
+		</>
+	);
+};
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" } });

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLook } from "../theme/theme";
+import type { TextSize } from "../theme/type";
+import { Label } from "./Label";
+
+interface Props {
+	label: string;
+	figure: string;
+	unit?: string;
+	size?: TextSize;
+	testID?: string;
+	/** Stands after the figure, such as a change. */
+	children?: ReactNode;
+}
+
+/** A card's main figure. */
+export const Headline = ({ label, figure, unit, size = "price", testID, children }: Props): ReactElement => (
+	<View accessible aria-live="polite">
+		<Label size="small" tone="secondary">
+			{label}
+		</Label>
+		<View style={styles.figures}>
+			<Label size={size} bold maxScale={1.5} fit={useLook().innerWidth} testID={testID}>
+				{figure}
+			</Label>
+			{unit && (
+				<Label size="small" tone="secondary">
+					{unit}
+				</Label>
+			)}
+			{children}
+		</View>
+	</View>
+);
+
+const styles = StyleSheet.create({
+	figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+});

@@ -1,0 +1,47 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+import { useWords } from "../modules/words";
+import { Card } from "./Card";
+import { Label } from "./Label";
+import { LinkButton } from "./LinkButton";
+import { MainButton } from "./MainButton";
+import { Scroller } from "./Scroller";
+import { Sheet } from "./Sheet";
+
+interface Props {
+	/** The form holds something that isn't saved. */
+	unsaved: boolean;
+	/** The form is finished, so its screen closes. */
+	done: boolean;
+}
+
+/** Asks before a form's screen is left with typed text, and closes it once it is done. */
+export const LeaveGuard = ({ unsaved, done }: Props): ReactElement | null => {
+	const { t } = useWords();
+	const navigation = useNavigation();
+	const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+	usePreventRemove(unsaved && !done, ({ data }) => setLeaving(data.action));
+
+	useEffect(() => {
+		if (done) navigation.goBack();
+	}, [done, navigation]);
+
+	if (!leaving) return null;
+	return (
+		<Sheet title={t("discard.title")} onClose={() => setLeaving(null)}>
+			<Scroller>
+				<Card>
+					<Label>{t("discard.hint")}</Label>
+					<MainButton title={t("discard.stay")} testID="discard-stay" onPress={() => setLeaving(null)} />
+					<LinkButton
+						icon="trash-outline"
+						tone="falling"
+						title={t("discard.leave")}
+						testID="discard-leave"
+						onPress={() => navigation.dispatch(leaving)}
+					/>
+				</Card>
+			</Scroller>
+		</Sheet>
+	);
+};

@@ -1,0 +1,52 @@
+import { openSettings } from "expo-linking";
+import {
+	AndroidImportance,
+	getPermissionsAsync,
+	requestPermissionsAsync,
+	scheduleNotificationAsync,
+	setNotificationChannelAsync,
+	setNotificationHandler,
+} from "expo-notifications";
+import { Platform } from "react-native";
+import type { Permission } from "./pushGateway";
+
+const CHANNEL = "messages";
+
+export interface Notice {
+	title: string;
+	body: string;
+}
+
+/** Android lists the channel under this name, and version 13 asks for permission only once a channel exists. */
+export const prepareSystemNotifications = async (channelName: string): Promise<void> => {
+	setNotificationHandler({
+		handleNotification: async () => ({
+			shouldShowBanner: true,
+			shouldShowList: true,
+			shouldPlaySound: true,
+			shouldSetBadge: false,
+		}),
+	});
+	if (Platform.OS === "android")
+		await setNotificationChannelAsync(CHANNEL, { name: channelName, importance: AndroidImportance.HIGH });
+};
+
+export const askSystemPermission = async (): Promise<Permission> =>
+	(await requestPermissionsAsync()).granted ? "granted" : "denied";
+
+/** Without asking. Null before the user has been asked. */
+export const readSystemPermission = async (): Promise<Permission | null> => {
+	const { granted, status } = await getPermissionsAsync();
+	return granted ? "granted" : status === "denied" ? "denied" : null;
+};
+
+export const showSystemNotification = async (id: string, notice: Notice): Promise<void> => {
+	await scheduleNotificationAsync({
+		identifier: id,
+		content: { ...notice, sound: true },
+		trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
+	});
+};
+
+/** Null where there are no system settings to open. */
+export const openSystemSettings: (() => Promise<void>) | null = openSettings;

@@ -1,0 +1,112 @@
+import {
+	asTyped,
+	type Direction,
+	Exact,
+	instrumentOf,
+	INSTRUMENTS,
+	isInstrument,
+	MAX_ALARMS_KEPT,
+	MAX_DECIMALS,
+	NO_AMOUNT,
+	readField,
+	toIso,
+	type TypedAmount,
+} from "@lira/core";
+import { type ReactElement, useState } from "react";
+import { AmountField } from "../../components/AmountField";
+import { Card } from "../../components/Card";
+import { InstrumentField } from "../../components/InstrumentField";
+import { LeaveGuard } from "../../components/LeaveGuard";
+import { Line } from "../../components/Line";
+import { MainButton } from "../../components/MainButton";
+import { Note } from "../../components/Note";
+import { Page } from "../../components/Page";
+import { QuoteAge } from "../../components/QuoteAge";
+import { newId } from "../../modules/ids";
+import { useWords } from "../../modules/words";
+import type { ScreenProps } from "../../routes/params";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectBook } from "../Markets/modules/selectors";
+import { DirectionCards } from "./components/DirectionCards";
+import { alarmAdded } from "./modules/alarmsSlice";
+import { askPermission } from "./modules/messages";
+import { selectCanEnableAlarm } from "./modules/useNewAlarm";
+
+export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEditor">): ReactElement => {
+	const { t, price, language } = useWords();
+	const dispatch = useAppDispatch();
+	const canEnable = useAppSelector(selectCanEnableAlarm);
+	const isFull = useAppSelector(({ alarms }) => alarms.items.length >= MAX_ALARMS_KEPT);
+	const code = route.params?.code && isInstrument(route.params.code) ? route.params.code : "USD";
+	const sell = useAppSelector(selectBook)[code]?.sell;
+	const [direction, setDirection] = useState<Direction>("above");
+	// Until the user types, the level follows the price.
+	const [typed, setTyped] = useState<{ code: string; level: TypedAmount } | null>(null);
+	const [done, setDone] = useState(false);
+	const [id] = useState(newId);
+
+	const current = sell === undefined ? undefined : Exact.of(sell).round(MAX_DECIMALS);
+	const amount = typed?.code === code ? typed.level : current ? asTyped(current, language) : NO_AMOUNT;
+	const level = readField(amount, "positive").value;
+	const isSame = level !== undefined && level === current;
+	const isTrue =
+		level !== undefined &&
+		sell !== undefined &&
+		!isSame &&
+		Exact.of(sell).compare(level) === (direction === "above" ? 1 : -1);
+
+	const save = (): void => {
+		if (!canEnable) return navigation.navigate("Paywall");
+		dispatch(
+			alarmAdded({
+				id,
+				code,
+				direction,
+				level: Number(level),
+				enabled: true,
+				state: "active",
+				createdAt: toIso(Date.now()),
+				triggeredAt: null,
+			}),
+		);
+		void dispatch(askPermission());
+		setDone(true);
+	};
+
+	return (
+		<Page back priced title={t("alarms.addTitle")}>
+			<LeaveGuard unsaved={typed !== null} done={done} />
+			<Card style={{ gap: 12 }}>
+				<InstrumentField
+					label={t("assets.instrument")}
+					code={code}
+					among={INSTRUMENTS}
+					onChange={(chosen) => navigation.setParams({ code: chosen })}
+					testID="alarm-instrument"
+				/>
+				<Line label={t("alarms.current")} value={price(sell ?? null, code)} size="body" />
+				<QuoteAge codes={[code]} />
+				<DirectionCards direction={direction} onChange={setDirection} />
+				<AmountField
+					required={typed !== null}
+					label={t("alarms.level")}
+					unit={instrumentOf(code).quoteUnit}
+					amount={amount}
+					onChange={(changed) => setTyped({ code, level: changed })}
+					onFocus={() => setTyped({ code, level: amount })}
+					testID="alarm-level"
+				/>
+				{(isSame || isTrue) && (
+					<Note testID="alarm-hint">{t(isSame ? "alarms.sameAsPrice" : "alarms.alreadyTrue")}</Note>
+				)}
+				{isFull && <Note warning>{t("alarms.tooMany", { max: MAX_ALARMS_KEPT })}</Note>}
+				<MainButton
+					title={t("action.save")}
+					testID="alarm-save"
+					disabled={level === undefined || isSame || isFull || done}
+					onPress={save}
+				/>
+			</Card>
+		</Page>
+	);
+};

@@ -1,0 +1,92 @@
+import { type Alarm, Exact, instrumentOf, writeDecimal } from "@lira/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { IconButton } from "../../../components/IconButton";
+import { Label } from "../../../components/Label";
+import { Mark } from "../../../components/marks/Mark";
+import { Toggle } from "../../../components/Toggle";
+import { formatShortTime } from "../../../modules/dates";
+import { useWords } from "../../../modules/words";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { GUTTER, RADII } from "../../../theme/metrics";
+import { surface, themed } from "../../../theme/theme";
+import { alarmDeleted, alarmTurned } from "../modules/alarmsSlice";
+import { selectCanEnableAlarm } from "../modules/useNewAlarm";
+
+const TONES = {
+	active: "rising",
+	triggered: "accent",
+	off: "secondary",
+	queued: "warning",
+	leaving: "warning",
+} as const;
+
+interface Props {
+	alarm: Alarm;
+}
+
+export const AlarmRow = ({
+	alarm: { id, code, direction, level, enabled, state, triggeredAt },
+}: Props): ReactElement => {
+	const styles = useStyles();
+	const { t, name, language } = useWords();
+	const dispatch = useAppDispatch();
+	const navigation = useNavigation();
+	const isQueued = useAppSelector(({ alarms }) => id in alarms.queued);
+	const canEnable = useAppSelector(selectCanEnableAlarm);
+
+	const standing =
+		state === "triggered" ? state : enabled ? (isQueued ? "queued" : "active") : isQueued ? "leaving" : "off";
+	// The level as it was typed, since a rounded one could seem to have fired early or late.
+	const condition = `${t(`alarms.directions.${direction}`)}: ${writeDecimal(Exact.of(level).toString(), language)} ${instrumentOf(code).quoteUnit}`;
+	const whole = `${name(code)}, ${condition}`;
+
+	return (
+		<View style={styles.row} testID="alarm">
+			<Mark code={code} />
+			<View accessible style={styles.words}>
+				<Label bold>{name(code)}</Label>
+				<Label size="small">{condition}</Label>
+				<Label size="caption" bold tone={TONES[standing]} testID="alarm-state">
+					{t(`alarms.states.${standing}`) +
+						(standing === "triggered" && triggeredAt
+							? ` · ${formatShortTime(Date.parse(triggeredAt), true, language)}`
+							: "")}
+				</Label>
+			</View>
+			<View style={styles.controls}>
+				<Toggle
+					label={t("alarms.toggle", { alarm: whole })}
+					on={enabled}
+					testID="alarm-toggle"
+					onChange={(on) =>
+						on && !canEnable ? navigation.navigate("Paywall") : dispatch(alarmTurned({ id, enabled: on }))
+					}
+				/>
+				<IconButton
+					icon="trash-outline"
+					label={t("action.remove", { name: whole })}
+					testID="alarm-delete"
+					onPress={() => dispatch(alarmDeleted(id))}
+				/>
+			</View>
+		</View>
+	);
+};
+
+const useStyles = themed((theme) => ({
+	row: {
+		...surface(theme, RADII.row),
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: 10,
+		marginHorizontal: GUTTER,
+		marginVertical: 4,
+		paddingLeft: 12,
+		paddingVertical: 8,
+	},
+	words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * theme.fontScale },
+	controls: { flexDirection: "row", marginLeft: "auto" },
+}));

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from "react";
+import { useForm, useFormState } from "react-hook-form";
+import { Card } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { LeaveGuard } from "../../components/LeaveGuard";
+import { LinkButton } from "../../components/LinkButton";
+import { MainButton } from "../../components/MainButton";
+import { Page } from "../../components/Page";
+import { newId } from "../../modules/ids";
+import { useWords } from "../../modules/words";
+import type { ScreenProps } from "../../routes/params";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectCanAddHolding } from "../Paywall/modules/entitlementSlice";
+import { HoldingFields } from "./components/HoldingFields";
+import { formOf, type HoldingForm, holdingFrom } from "./modules/holdingForm";
+import { holdingDeleted, holdingSaved, selectHoldings } from "./modules/holdingsSlice";
+
+export const HoldingEditorScreen = ({ route, navigation }: ScreenProps<"HoldingEditor">): ReactElement => {
+	const { t, language } = useWords();
+	const dispatch = useAppDispatch();
+	const id = route.params?.id;
+	const stored = useAppSelector((state) => selectHoldings(state).find((holding) => holding.id === id));
+	const canAdd = useAppSelector(selectCanAddHolding);
+	const { control, handleSubmit } = useForm<HoldingForm>({
+		mode: "onChange",
+		values: formOf(stored, language),
+		resetOptions: { keepDirtyValues: true },
+	});
+	const { isDirty, isSubmitted } = useFormState({ control });
+	const [done, setDone] = useState(false);
+	// Made once, so that a double tap on Save can't add the holding twice.
+	const [freshId] = useState(newId);
+
+	const save = handleSubmit((form) => {
+		const holding = holdingFrom(id ?? freshId, form);
+		if (!holding || done) return;
+		if (!stored && !canAdd) return navigation.navigate("Paywall");
+		dispatch(holdingSaved(holding));
+		setDone(true);
+	});
+
+	return (
+		<Page back title={t(id ? "assets.editTitle" : "assets.addTitle")}>
+			<LeaveGuard unsaved={isDirty} done={done} />
+			{id && !stored ? (
+				!done && <EmptyState icon="help" title={t("assets.gone")} />
+			) : (
+				<Card style={{ gap: 12 }}>
+					<HoldingFields control={control} tried={isSubmitted} />
+					<MainButton title={t("action.save")} testID="holding-save" onPress={() => void save()} />
+					{stored && (
+						<LinkButton
+							icon="trash-outline"
+							tone="falling"
+							title={t("assets.delete")}
+							testID="holding-delete"
+							onPress={() => {
+								dispatch(holdingDeleted(stored.id));
+								setDone(true);
+							}}
+						/>
+					)}
+				</Card>
+			)}
+		</Page>
+	);
+};

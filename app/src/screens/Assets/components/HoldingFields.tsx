@@ -1,0 +1,84 @@
+import { HOLDING_KINDS, kindOf, UNITS } from "@lira/core";
+import type { ReactElement } from "react";
+import { type Control, useController } from "react-hook-form";
+import { AmountField } from "../../../components/AmountField";
+import { DateInput } from "../../../components/DateInput";
+import { Field } from "../../../components/Field";
+import { InstrumentField } from "../../../components/InstrumentField";
+import { Segments } from "../../../components/Segments";
+import { TextBox } from "../../../components/TextBox";
+import { useToday } from "../../../modules/useToday";
+import { useWords } from "../../../modules/words";
+import { dateProblem, FIRST_OF_KIND, type HoldingForm, MAX_NOTE_LENGTH } from "../modules/holdingForm";
+
+interface Props {
+	control: Control<HoldingForm>;
+	/** Save has been tried, so an empty quantity is now a problem. */
+	tried: boolean;
+}
+
+export const HoldingFields = ({ control, tried }: Props): ReactElement => {
+	const { t } = useWords();
+	const today = useToday();
+	const { field: code } = useController({ control, name: "code" });
+	const { field: quantity } = useController({ control, name: "quantity" });
+	const { field: unitCost } = useController({ control, name: "unitCost" });
+	const { field: note } = useController({ control, name: "note" });
+	const validate = (value: string): string | true => {
+		const problem = dateProblem(value, today, Date.now());
+		return problem ? t(`date.${problem}`) : true;
+	};
+	const { field: date, fieldState } = useController({ control, name: "date", rules: { validate } });
+	const kind = kindOf(code.value);
+
+	return (
+		<>
+			<Field label={t("assets.kind")}>
+				<Segments
+					label={t("assets.kind")}
+					values={HOLDING_KINDS}
+					value={kind}
+					titleOf={(each) => t(`assets.kinds.${each}`)}
+					onChange={(each) => each !== kind && code.onChange(FIRST_OF_KIND[each])}
+					testID="holding-kind"
+				/>
+			</Field>
+			<InstrumentField
+				label={t("assets.instrument")}
+				code={code.value}
+				among={UNITS.filter((unit) => kindOf(unit.code) === kind)}
+				onChange={code.onChange}
+				testID="holding-instrument"
+			/>
+			<AmountField
+				required={tried}
+				label={t("assets.quantity")}
+				unit={code.value}
+				amount={quantity.value}
+				onChange={quantity.onChange}
+				testID="holding-quantity"
+			/>
+			<AmountField
+				required={tried && unitCost.value.text.trim() !== ""}
+				rule="any"
+				label={t("assets.unitCost")}
+				unit="TRY"
+				amount={unitCost.value}
+				onChange={unitCost.onChange}
+				testID="holding-cost"
+			/>
+			<Field label={t("assets.date")} problem={fieldState.error?.message} field="holding-date">
+				<DateInput label={t("assets.date")} date={date.value} onChange={date.onChange} testID="holding-date" />
+			</Field>
+			<Field label={t("assets.note")}>
+				<TextBox
+					aria-label={t("assets.note")}
+					value={note.value}
+					onChangeText={note.onChange}
+					maxLength={MAX_NOTE_LENGTH}
+					testID="holding-note"
+				/>
+			</Field>
+		</>
+	);
+};

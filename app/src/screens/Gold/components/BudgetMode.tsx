@@ -1,0 +1,58 @@
+import { coinPremium, Exact, formatAmount, formatRate, planBudget, readField, writeDecimal } from "@lira/core";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { AmountField } from "../../../components/AmountField";
+import { Card } from "../../../components/Card";
+import { Headline } from "../../../components/Headline";
+import { Note } from "../../../components/Note";
+import { QuoteAge } from "../../../components/QuoteAge";
+import { useWords } from "../../../modules/words";
+import { useGoldForm } from "../modules/useGoldForm";
+import { ForeignWorth } from "./ForeignWorth";
+import { PurchaseCard } from "./PurchaseCard";
+
+export const BudgetMode = (): ReactElement => {
+	const { t, name, language } = useWords();
+	const { form, change, book } = useGoldForm();
+	const budget = readField(form.budget, "positive").value;
+	const plan = budget ? planBudget(book, Exact.of(budget)) : null;
+	const working = budget ? `${writeDecimal(budget, language)} ÷ ${formatRate(book.GRA?.sell ?? null, language)}` : " ";
+
+	return (
+		<>
+			<Card>
+				<View>
+					<Headline
+						label={t("gold.buys")}
+						figure={formatAmount(plan?.grams ?? null, "GRA", language, "down")}
+						unit="g"
+						testID="gold-result"
+					/>
+					<Note warning={!book.GRA} testID="gold-working">
+						{book.GRA ? working : t("gold.noQuote", { names: name("GRA") })}
+					</Note>
+					<QuoteAge codes={["GRA"]} />
+				</View>
+				<AmountField
+					required
+					label={t("gold.budget")}
+					unit="TRY"
+					amount={form.budget}
+					onChange={(typed) => change({ budget: typed })}
+					testID="gold-budget"
+				/>
+				<Note>{t("gold.budgetSide")}</Note>
+				<ForeignWorth lira={budget ? Exact.of(budget) : null} side="sell" />
+			</Card>
+			{plan?.coins.map(({ code, purchase }) => (
+				<PurchaseCard
+					key={code}
+					code={code}
+					purchase={purchase}
+					premium={coinPremium(book, code, "sell")}
+					best={code === plan.best}
+				/>
+			))}
+		</>
+	);
+};

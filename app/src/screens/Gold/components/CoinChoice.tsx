@@ -1,0 +1,37 @@
+import { COIN_CODES } from "@lira/core";
+import type { ReactElement } from "react";
+import { Chip } from "../../../components/Chip";
+import { Field } from "../../../components/Field";
+import { useWords } from "../../../modules/words";
+import { ChipGrid, GROWING } from "./ChipGrid";
+
+const WORD_FOR_GOLD = / (Gold Coin|Altını?)$/;
+
+interface Props {
+	coin: string;
+	onChange: (coin: string) => void;
+	/** What its testIDs start with. */
+	scope: "gold" | "line";
+}
+
+export const CoinChoice = ({ coin, onChange, scope }: Props): ReactElement => {
+	const { t, name } = useWords();
+	return (
+		<Field label={t("gold.coin")}>
+			<ChipGrid role="radiogroup" label={t("gold.coin")}>
+				{COIN_CODES.map((code) => (
+					<Chip
+						key={code}
+						gold
+						title={name(code).replace(WORD_FOR_GOLD, "")}
+						aria-label={name(code)}
+						chosen={code === coin}
+						testID={`${scope}-coin-${code}`}
+						onPress={() => onChange(code)}
+						style={GROWING}
+					/>
+				))}
+			</ChipGrid>
+		</Field>
+	);
+};

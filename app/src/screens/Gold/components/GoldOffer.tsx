@@ -1,0 +1,47 @@
+import { Exact, judgeOffer, readField } from "@lira/core";
+import type { ReactElement } from "react";
+import { AmountField } from "../../../components/AmountField";
+import { Card } from "../../../components/Card";
+import { Label } from "../../../components/Label";
+import { Line } from "../../../components/Line";
+import { OfferVerdictCard } from "../../../components/OfferVerdictCard";
+import { useWords } from "../../../modules/words";
+import { useGoldForm } from "../modules/useGoldForm";
+
+interface Props {
+	field: "jewelryOffer" | "coinsOffer" | "listOffer";
+	/** What the offer is held against, and its name. */
+	value: Exact | null;
+	valueLabel?: string;
+	grams: Exact | null;
+}
+
+/** The jeweller's figure against the value. */
+export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElement => {
+	const { t, money } = useWords();
+	const { form, change, side } = useGoldForm();
+	const stance = side === "buy" ? "getting" : "paying";
+	const offered = readField(form[field], "positive").value;
+	const verdict = offered && value ? judgeOffer(Exact.of(offered), value, stance) : null;
+
+	return (
+		<Card>
+			<Label role="heading" size="section" bold>
+				{t("offer.title")}
+			</Label>
+			<AmountField
+				label={t(`gold.offerField.${stance}`)}
+				unit="TRY"
+				amount={form[field]}
+				onChange={(typed) => change({ [field]: typed })}
+				testID="gold-offer"
+			/>
+			{offered && <Line label={valueLabel ?? t("offer.market")} value={money(value, "TRY")} />}
+			{verdict && grams && (
+				<OfferVerdictCard verdict={verdict} stance={stance} unit="TRY">
+					<Line label={t("gold.perGram")} value={money(verdict.gap.over(grams), "TRY")} testID="offer-gap-per-gram" />
+				</OfferVerdictCard>
+			)}
+		</Card>
+	);
+};

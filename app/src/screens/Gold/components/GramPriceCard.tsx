@@ -1,0 +1,39 @@
+import { dailyChange, formatRate, SIDES } from "@lira/core";
+import type { ReactElement } from "react";
+import { Card } from "../../../components/Card";
+import { ChangePill } from "../../../components/ChangePill";
+import { Headline } from "../../../components/Headline";
+import { QuoteAge } from "../../../components/QuoteAge";
+import { Segments } from "../../../components/Segments";
+import { useWords } from "../../../modules/words";
+import { useGoldForm } from "../modules/useGoldForm";
+
+const STANCES = { buy: "selling", sell: "buying" } as const;
+
+export const GramPriceCard = (): ReactElement => {
+	const { t, language } = useWords();
+	const { book, side, change } = useGoldForm();
+	return (
+		<Card style={{ paddingVertical: 12, gap: 4 }}>
+			<Headline
+				size="hero"
+				label={t(`gold.gramPrice.${side}`)}
+				figure={formatRate(book.GRA?.[side] ?? null, language)}
+				unit="TRY"
+				testID="gold-price"
+			>
+				<ChangePill percent={book.GRA ? dailyChange(book.GRA) : null} />
+			</Headline>
+			<QuoteAge always withSource codes={["GRA"]} testID="gold-age" />
+			<Segments
+				label={t("gold.side")}
+				values={SIDES.map((each) => STANCES[each])}
+				value={STANCES[side]}
+				titleOf={(stance) => t(`gold.${stance}`)}
+				onChange={(stance) => change({ side: stance === "selling" ? "buy" : "sell" })}
+				testID="gold-side"
+				style={{ marginTop: 4 }}
+			/>
+		</Card>
+	);
+};

@@ -1,0 +1,39 @@
+import { formatAmount, type GoldItem, goldValue } from "@lira/core";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Headline } from "../../../components/Headline";
+import { Note } from "../../../components/Note";
+import { QuoteAge } from "../../../components/QuoteAge";
+import { useWords } from "../../../modules/words";
+import { workingOf } from "../modules/itemWords";
+import { useGoldForm } from "../modules/useGoldForm";
+
+interface Props {
+	label: string;
+	/** Null while a field can't be read. */
+	item: GoldItem | null;
+	/** The instrument that it is priced by. */
+	code: string;
+}
+
+/** An item's value, with its working. It stands above the fields, where the keyboard can't cover it. */
+export const ItemResult = ({ label, item, code }: Props): ReactElement => {
+	const words = useWords();
+	const { t, name, language } = words;
+	const { book, side } = useGoldForm();
+	return (
+		<View>
+			<Headline
+				label={label}
+				figure={formatAmount(item && goldValue(book, item, side), "TRY", language)}
+				unit="TRY"
+				testID="gold-result"
+			/>
+			<Note warning={!book[code]} testID="gold-working">
+				{/* A space keeps the line's height, so that the fields don't jump while one is empty. */}
+				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, words) : " "}
+			</Note>
+			<QuoteAge withSource always={code !== "GRA"} codes={[code]} />
+		</View>
+	);
+};

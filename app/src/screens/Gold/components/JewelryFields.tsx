@@ -1,0 +1,61 @@
+import { asTyped, HALLMARKS, type Karat, KARATS, type TypedAmount } from "@lira/core";
+import type { ReactElement } from "react";
+import { AmountField } from "../../../components/AmountField";
+import { Chip } from "../../../components/Chip";
+import { Field } from "../../../components/Field";
+import { useWords } from "../../../modules/words";
+import { ChipGrid, GROWING } from "./ChipGrid";
+
+const QUICK_GRAMS = [1, 5, 10, 20, 50];
+
+interface Props {
+	karat: Karat;
+	grams: TypedAmount;
+	onChange: (changes: { karat?: Karat; grams?: TypedAmount }) => void;
+	/** What its testIDs start with. */
+	scope: "gold" | "line";
+}
+
+export const JewelryFields = ({ karat, grams, onChange, scope }: Props): ReactElement => {
+	const { t, language } = useWords();
+	return (
+		<>
+			<AmountField
+				required
+				label={t(scope === "gold" ? "gold.grams" : "gold.gramsEach")}
+				unit="g"
+				amount={grams}
+				onChange={(typed) => onChange({ grams: typed })}
+				testID={`${scope}-grams`}
+			/>
+			<ChipGrid role="group" label={t("converter.presets")}>
+				{QUICK_GRAMS.map((quick) => (
+					<Chip
+						key={quick}
+						title={`${quick} g`}
+						testID={`${scope}-quick-${quick}`}
+						onPress={() => onChange({ grams: asTyped(quick, language) })}
+						style={GROWING}
+					/>
+				))}
+			</ChipGrid>
+			<Field label={t("gold.karat")}>
+				<ChipGrid role="radiogroup" label={t("gold.karat")}>
+					{KARATS.map((each) => (
+						<Chip
+							key={each}
+							gold
+							title={t("gold.karatOf", { karat: each })}
+							detail={String(HALLMARKS[each])}
+							aria-label={t("gold.karatSpoken", { karat: each, hallmark: HALLMARKS[each] })}
+							chosen={each === karat}
+							testID={`${scope}-karat-${each}`}
+							onPress={() => onChange({ karat: each })}
+							style={GROWING}
+						/>
+					))}
+				</ChipGrid>
+			</Field>
+		</>
+	);
+};

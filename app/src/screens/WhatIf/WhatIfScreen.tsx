@@ -1,0 +1,53 @@
+import { asTyped, INSTRUMENTS, isCalendarDate, readField, whatIfDateProblem, yearBefore } from "@lira/core";
+import { type ReactElement, useState } from "react";
+import { AmountField } from "../../components/AmountField";
+import { Card } from "../../components/Card";
+import { DateInput } from "../../components/DateInput";
+import { Disclaimer } from "../../components/Disclaimer";
+import { Field } from "../../components/Field";
+import { InstrumentField } from "../../components/InstrumentField";
+import { Page } from "../../components/Page";
+import { useToday } from "../../modules/useToday";
+import { useWords } from "../../modules/words";
+import { WhatIfResults } from "./components/WhatIfResults";
+
+const DATE_PROBLEMS = { future: "date.future", outOfRange: "whatIf.outOfRange", missing: "whatIf.pickDate" } as const;
+
+export const WhatIfScreen = (): ReactElement => {
+	const { t, language } = useWords();
+	const today = useToday();
+	const [code, setCode] = useState("GRA");
+	const [chosenDate, setDate] = useState<string | null>(null);
+	const [typed, setTyped] = useState(asTyped(10_000, language));
+
+	const date = chosenDate ?? yearBefore(today);
+	const problem = isCalendarDate(date) ? whatIfDateProblem(date, today) : "missing";
+	const amount = readField(typed, "positive").value;
+
+	return (
+		<Page back priced title={t("whatIf.title")}>
+			<Card>
+				<InstrumentField
+					label={t("whatIf.instrument")}
+					code={code}
+					among={INSTRUMENTS}
+					onChange={setCode}
+					testID="what-if-instrument"
+				/>
+				<Field label={t("whatIf.date")} problem={problem && t(DATE_PROBLEMS[problem])} field="what-if-date">
+					<DateInput label={t("whatIf.date")} date={date} onChange={setDate} testID="what-if-date" />
+				</Field>
+				<AmountField
+					required
+					label={t("whatIf.amount")}
+					unit="TRY"
+					amount={typed}
+					onChange={setTyped}
+					testID="what-if-amount"
+				/>
+			</Card>
+			<WhatIfResults code={code} stake={amount && !problem ? { date, amount } : null} />
+			<Disclaimer />
+		</Page>
+	);
+};
