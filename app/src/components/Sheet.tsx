@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "../modules/words";
@@ -9,6 +9,9 @@ import { themed, useLook } from "../theme/theme";
 import { CHROME_SCALE } from "../theme/type";
 import { IconButton } from "./IconButton";
 import { Label } from "./Label";
+
+// A browser scrolls a box with hidden overflow to show a focused field, which would lift the sheet off the bottom.
+const CLIPPED = { overflow: Platform.OS === "web" ? "clip" : "hidden" } as ViewStyle;
 
 interface Props {
 	title: string;
@@ -25,12 +28,15 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 	return (
 		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
 			<KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
-				<GestureHandlerRootView style={styles.column}>
+				<GestureHandlerRootView style={[styles.column, CLIPPED]}>
 					<Pressable accessible={false} tabIndex={-1} aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
 					<BottomSheet
 						snapPoints={[cramped ? "92%" : "75%"]}
 						enableDynamicSizing={false}
 						enablePanDownToClose
+						// Otherwise the library adds boxes with hidden overflow of its own.
+						detached
+						enableOverDrag={false}
 						// Only the handle drags it, so that lists inside scroll as they do anywhere.
 						enableContentPanningGesture={false}
 						accessible={false}
@@ -62,7 +68,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 
 const useStyles = themed(({ colors, width }) => ({
 	scrim: { flex: 1, alignItems: "center", backgroundColor: colors.scrim },
-	column: { flex: 1, width, overflow: "hidden" },
+	column: { flex: 1, width },
 	head: {
 		height: 24,
 		marginBottom: -1,
