@@ -1,8 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
 import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 import { GUTTER } from "../theme/metrics";
+import { useLook } from "../theme/theme";
+
+export interface StripHandle {
+	/** Scrolls no further than it must to show one of the items. */
+	reveal: (item: View) => void;
+}
 
 interface Props {
+	ref?: Ref<StripHandle>;
 	role: ViewProps["role"];
 	label: string;
 	children: ReactNode;
@@ -11,20 +18,42 @@ interface Props {
 }
 
 /** A row of chips that scrolls sideways. */
-export const Strip = ({ role, label, children, tail }: Props): ReactElement => (
-	<ScrollView
-		horizontal
-		showsHorizontalScrollIndicator={false}
-		keyboardShouldPersistTaps="handled"
-		style={styles.strip}
-		contentContainerStyle={styles.content}
-	>
-		<View role={role} aria-label={label} style={styles.items}>
-			{children}
-		</View>
-		{tail}
-	</ScrollView>
-);
+export const Strip = ({ ref, role, label, children, tail }: Props): ReactElement => {
+	const { width } = useLook();
+	const scroller = useRef<ScrollView>(null);
+	const items = useRef<View>(null);
+	const scrolled = useRef(0);
+
+	useImperativeHandle(ref, () => ({
+		reveal: (item) => {
+			if (!items.current) return;
+			item.measureLayout(items.current, (left, _top, itemWidth) => {
+				const x = Math.min(left, Math.max(scrolled.current, left + itemWidth + 2 * GUTTER - width));
+				if (x !== scrolled.current) scroller.current?.scrollTo({ x, animated: false });
+			});
+		},
+	}));
+
+	return (
+		<ScrollView
+			ref={scroller}
+			onScroll={({ nativeEvent }) => {
+				scrolled.current = nativeEvent.contentOffset.x;
+			}}
+			scrollEventThrottle={32}
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.strip}
+			contentContainerStyle={styles.content}
+		>
+			<View ref={items} role={role} aria-label={label} style={styles.items}>
+				{children}
+			</View>
+			{tail}
+		</ScrollView>
+	);
+};
 
 const styles = StyleSheet.create({
 	strip: { flexGrow: 0, flexShrink: 0 },

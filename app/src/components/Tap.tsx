@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from "react-native";
 import { TARGET } from "../theme/metrics";
 
 export interface TapProps extends Omit<PressableProps, "style"> {
+	ref?: Ref<View>;
 	style?: StyleProp<ViewStyle>;
 }
 

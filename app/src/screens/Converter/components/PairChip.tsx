@@ -1,8 +1,9 @@
 import { formatChange, formatRate, type Pair, pairChange, rateOf, shownSign } from "@lira/core";
-import type { ReactElement } from "react";
+import { type ReactElement, type RefObject, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Label } from "../../../components/Label";
+import type { StripHandle } from "../../../components/Strip";
 import { Tap } from "../../../components/Tap";
 import { trendTone } from "../../../components/trend";
 import { useWords } from "../../../modules/words";
@@ -16,9 +17,10 @@ import { selectSide } from "../modules/selectors";
 interface Props {
 	pair: Pair;
 	current: boolean;
+	strip: RefObject<StripHandle | null>;
 }
 
-export const PairChip = ({ pair, current }: Props): ReactElement => {
+export const PairChip = ({ pair, current, strip }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t, language, ago } = useWords();
 	const dispatch = useAppDispatch();
@@ -29,11 +31,17 @@ export const PairChip = ({ pair, current }: Props): ReactElement => {
 		(state) => ageNoteOf(state, selectQuotesBehind(state, [pair.from, pair.to]), selectHitch(state) !== null),
 		shallowEqual,
 	);
+	const view = useRef<View>(null);
+	useEffect(() => {
+		if (current && view.current) strip.current?.reveal(view.current);
+	}, [current, strip]);
+
 	const change = pairChange(book, pair);
 	const warning = rate === null ? t("markets.noQuote") : age ? ago(age) : null;
 
 	return (
 		<Tap
+			ref={view}
 			role="radio"
 			aria-checked={current}
 			testID={`pair-${pair.from}-${pair.to}`}

@@ -1,8 +1,8 @@
 import { isSamePair } from "@lira/core";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { ArrangeSheet } from "../../../components/ArrangeSheet";
 import { IconButton } from "../../../components/IconButton";
-import { Strip } from "../../../components/Strip";
+import { Strip, type StripHandle } from "../../../components/Strip";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { chipMoved, isPopular, unpinned } from "../modules/converterSlice";
@@ -13,11 +13,13 @@ export const PairStrip = (): ReactElement => {
 	const dispatch = useAppDispatch();
 	const chips = useAppSelector(({ converter }) => converter.chips);
 	const pair = useAppSelector(({ converter }) => converter.pair);
+	const strip = useRef<StripHandle>(null);
 	const [arranging, setArranging] = useState(false);
 
 	return (
 		<>
 			<Strip
+				ref={strip}
 				role="radiogroup"
 				label={t("converter.pairs")}
 				tail={
@@ -30,7 +32,7 @@ export const PairStrip = (): ReactElement => {
 				}
 			>
 				{chips.map((chip) => (
-					<PairChip key={`${chip.from}-${chip.to}`} pair={chip} current={isSamePair(chip, pair)} />
+					<PairChip key={`${chip.from}-${chip.to}`} pair={chip} strip={strip} current={isSamePair(chip, pair)} />
 				))}
 			</Strip>
 			{arranging && (
