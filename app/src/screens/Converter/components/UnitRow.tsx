@@ -26,6 +26,7 @@ export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 	const { t, name, language } = useWords();
 	const dispatch = useAppDispatch();
 	const typed = useAppSelector(({ converter: { typedRow } }) => (typedRow.unit === unit ? typedRow.amount : null));
+	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
 	const printed = useAppSelector((state) => selectPrintedRows(state, language)[unit]);
 	// While a row has the focus its text holds still, so that a refresh never disturbs a selection or an edit.
 	const [held, setHeld] = useState<string | null>(null);
@@ -68,7 +69,7 @@ export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 					/>
 				</View>
 			</View>
-			<QuoteAge codes={[unit]} />
+			<QuoteAge codes={[typedUnit, unit]} />
 		</View>
 	);
 });
