@@ -10,7 +10,7 @@ import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { keyPressed } from "../modules/actions";
 import { type End, unitChosen } from "../modules/converterSlice";
-import { selectSide } from "../modules/selectors";
+import { selectFocus, selectSide } from "../modules/selectors";
 import { useKeepInSight } from "../modules/useKeepInSight";
 import { usePhysicalKeys } from "../modules/usePhysicalKeys";
 import { ConverterCard } from "./ConverterCard";
@@ -27,7 +27,7 @@ export const QuickMode = (): ReactElement => {
 	const pair = useAppSelector(({ converter }) => converter.pair);
 	const side = useAppSelector(selectSide);
 	const [sheet, setSheet] = useState<End | "offer" | null>(null);
-	const { attach, measure, onScroll, reveal } = useKeepInSight();
+	const { attach, measure, onScroll, reveal } = useKeepInSight(useAppSelector(selectFocus));
 
 	const press = (key: Key): void => {
 		dispatch(keyPressed(key));

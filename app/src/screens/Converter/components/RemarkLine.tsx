@@ -6,6 +6,7 @@ import { OtherReading } from "../../../components/OtherReading";
 import { Spoken } from "../../../components/Spoken";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { CHROME_SCALE } from "../../../theme/type";
 import { amountSet } from "../modules/actions";
 import type { Remark } from "../modules/deskSlice";
 
@@ -32,6 +33,7 @@ export const RemarkLine = (): ReactElement => {
 					aria-hidden
 					size="caption"
 					bold
+					maxScale={CHROME_SCALE}
 					tone={remark?.kind === "copied" ? "rising" : "warning"}
 					testID="converter-remark"
 				>

@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView } from "react-native";
+import type { End } from "./converterSlice";
 
 /** The card's padding, above and below the amounts. */
 const MARGIN = 12;
@@ -16,18 +17,19 @@ export interface InSight {
 	attach: (scroller: ScrollView | null) => void;
 	measure: (part: keyof Measures, event: LayoutChangeEvent) => void;
 	onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
-	/** Scrolls no further than it must to show both amounts. Where they don't fit, the lower one wins. */
+	/** Scrolls no further than it must to show both amounts. Where they don't fit, the result wins. */
 	reveal: () => void;
 }
 
-export const useKeepInSight = (): InSight => {
+export const useKeepInSight = (typingInto: End): InSight => {
 	const scroller = useRef<ScrollView | null>(null);
 	const measures = useRef<Measures>({ above: 0, amounts: 0, window: 0, scrolled: 0 });
 	const isTyping = useRef(false);
 
 	const reveal = (): void => {
 		const { above, amounts, window, scrolled } = measures.current;
-		const y = Math.max(Math.min(scrolled, above), above + amounts + MARGIN - window);
+		const showingLower = Math.max(Math.min(scrolled, above), above + amounts + MARGIN - window);
+		const y = typingInto === "from" ? showingLower : Math.min(showingLower, above);
 		isTyping.current = true;
 		if (window > 0 && Math.abs(y - scrolled) > 1) scroller.current?.scrollTo({ y, animated: false });
 	};
