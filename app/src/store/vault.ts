@@ -11,6 +11,9 @@ export class Vault<State> {
 	readonly storageKey: string;
 	onTrouble: (trouble: StorageTrouble | null) => void = () => undefined;
 
+	/** Called once it is known that there is no stored state to wait for. */
+	onEmpty: () => void = () => undefined;
+
 	private locked = true;
 	/** What the key holds, so that an unchanged state isn't written again. */
 	private held: string | null = null;
@@ -39,6 +42,7 @@ export class Vault<State> {
 			const state = text === null ? undefined : decode(this.format, text);
 			this.held = text;
 			this.locked = false;
+			if (text === null) this.onEmpty();
 			this.onTrouble(null);
 			return state;
 		} catch (error) {
