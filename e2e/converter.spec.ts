@@ -1,0 +1,162 @@
+import { expect, open, test } from "./support/fixtures";
+import {
+	expectAmounts,
+	expectOrder,
+	expectSaved,
+	idsInOrder,
+	leaveAndReturn,
+	pickUnit,
+	star,
+	tapKeys,
+} from "./support/steps";
+
+test("the exchange line shows where it differs from the chosen side", async ({ page }) => {
+	await open(page, "/app/converter?from=USD&to=TRY&amount=100");
+	await expect(page.getByTestId("converter-exchange")).toHaveText("3,995.00 TRY");
+	await page.getByTestId("converter-side-buy").click();
+	await expectAmounts(page, "100", "3,995.00");
+	await expect(page.getByTestId("converter-exchange")).toBeHidden();
+	await tapKeys(page, "C.7");
+	await expectAmounts(page, "0.7", "27.97");
+	await expect(page.getByText("Prices are for information only.")).toBeVisible();
+});
+
+test("a price in dollars goes through USD/TRY, and a tiny result keeps its digits", async ({ page }) => {
+	await open(page, "/app/converter?from=ONS&to=TRY&amount=1");
+	await page.getByTestId("converter-side-buy").click();
+	await expectAmounts(page, "1", "99,875.00");
+	await open(page, "/app/converter?from=TRY&to=BTC&amount=1");
+	await expectAmounts(page, "1", "0.00000025");
+});
+
+test("an offer is held against the market in money and in %, whichever way the money goes", async ({ page }) => {
+	const expectOffer = async (rate, figures) => {
+		await page.getByLabel("Offered rate: 1 USD in TRY").fill(rate);
+		for (const [at, id] of ["yield", "verdict", "gap", "gap-percent"].entries())
+			await expect(page.getByTestId(`offer-${id}`)).toContainText(figures[at]);
+	};
+	await open(page, "/app/converter?from=USD&to=TRY&amount=1000");
+	await page.getByTestId("converter-compare").click();
+	await expectOffer("39,5", ["39,500.00 TRY", "less than the market", "500.00 TRY", "1.25%"]);
+	await expectOffer("41", ["41,000.00 TRY", "more than the market", "1,000.00 TRY", "2.50%"]);
+	await page.getByTestId("offer-rate").fill("0");
+	await expect(page.getByText("The amount must be more than 0.")).toBeVisible();
+	await expect(page.getByTestId("offer-verdict")).toBeHidden();
+
+	await page.getByTestId("sheet-close").click();
+	await page.getByTestId("converter-swap").click();
+	await page.getByTestId("converter-compare").click();
+	await expectOffer("50", ["20.00 USD", "less than the market", "5.00 USD", "20.00%"]);
+});
+
+test("a sheet stays on the bottom edge when its field takes the focus as it opens", async ({ page }) => {
+	await open(page, "/app/converter");
+	await page.getByTestId("converter-compare").click();
+	await page.getByTestId("offer-rate").fill("39");
+	await expect(page.getByTestId("offer-yield")).toBeInViewport();
+	// 75% of the height, less the handle.
+	await expect.poll(async () => Math.round((await page.getByTestId("sheet").boundingBox()).y)).toBe(234);
+	await page.getByTestId("offer-gap").evaluate((element) => element.scrollIntoView());
+	expect(Math.round((await page.getByTestId("sheet").boundingBox()).y)).toBe(234);
+});
+
+test("the picker lists favorites, recent units and categories, each row with its price", async ({ page }) => {
+	await open(page, "/");
+	await star(page, ["GRA", "XU100"]);
+	await page.getByTestId("tab-converter").click();
+	await page.getByTestId("converter-from").click();
+	await pickUnit(page, "BTC");
+	await page.getByTestId("converter-to").click();
+	const sheet = page.getByTestId("sheet");
+	await expect(sheet.getByRole("heading")).toContainText([/Convert to/i, /Favorites/i, /Recent/i, /Currency/i]);
+	await expect.poll(async () => (await idsInOrder(sheet, "pick-")).slice(0, 4)).toEqual(["GRA", "BTC", "TRY", "USD"]);
+	await expect(page.getByTestId("pick-GRA").first()).toContainText("3,310.00");
+
+	await page.getByTestId("picker-search").fill("XU100");
+	await expect(sheet.getByText("Nothing matches that")).toBeVisible();
+	await page.getByTestId("picker-search").fill("avro");
+	await page.keyboard.press("Enter");
+	await expectAmounts(page, "1", "90,909.09");
+});
+
+test("the pair, the amount and the mode come back after a restart", async ({ page }) => {
+	await open(page, "/app/converter?from=EUR&to=USD&amount=5");
+	await expectAmounts(page, "5", "5.50");
+	await tapKeys(page, "250");
+	await expectSaved(page, "converter", { entry: { typed: "250" } });
+	await page.reload();
+	await expectAmounts(page, "250", "275.00");
+	await page.getByTestId("converter-mode-multi").click();
+	await expectSaved(page, "converter", { mode: "multi" });
+	await page.reload();
+	await expect(page.getByTestId("multi-USD")).toBeVisible();
+
+	await page.goto("/app/converter?from=gra&to=tl&amount=2,5");
+	await expectAmounts(page, "2.5", "8,275.00");
+	await expect(page.getByTestId("link-ignored")).toBeHidden();
+});
+
+test("a link with an unknown code or a bad amount says what it ignored, and keeps the rest", async ({ page }) => {
+	await open(page, "/app/converter?from=EUR&to=XYZ&amount=1e5");
+	const notice = page.getByTestId("link-ignored");
+	await expect(notice).toContainText("Ignored in the link: unknown unit “XYZ”, the amount “1e5”.");
+	await expectAmounts(page, "1", "44.00");
+	await notice.getByRole("button", { name: "Close" }).click();
+	await expect(notice).toBeHidden();
+
+	await expectSaved(page, "converter", { pair: { from: "EUR" } });
+	await open(page, "/app/converter?from=XU100&amount=10");
+	await expect(notice).toContainText("unknown unit “XU100”.");
+	await expectAmounts(page, "10", "440.00");
+});
+
+test.describe("multi mode", () => {
+	test.beforeEach(async ({ page }) => {
+		await open(page, "/app/converter");
+		await page.getByTestId("converter-mode-multi").click();
+	});
+
+	const rows = (page) => page.locator("input[data-testid^=multi-]");
+	const expectRows = (page, values) =>
+		expect.poll(() => rows(page).evaluateAll((fields) => fields.map(({ value }) => value))).toEqual(values);
+
+	test("moving between rows never makes the amounts drift", async ({ page }) => {
+		await page.getByTestId("multi-TRY").fill("1000");
+		await expectRows(page, ["1000", "25.00", "22.73", "0.3021"]);
+		for (const code of ["GRA", "EUR", "USD", "TRY"]) await page.getByTestId(`multi-${code}`).click();
+		await expectRows(page, ["1000", "25.00", "22.73", "0.3021"]);
+	});
+
+	test("a row keeps text that it can't read and says why, and offers the other reading", async ({ page }) => {
+		await page.getByTestId("multi-USD").fill("1.2.3");
+		await expect(page.getByText("The points and commas don't make a number.")).toBeVisible();
+		await expectRows(page, ["", "1.2.3", "", ""]);
+		await page.getByTestId("multi-USD").fill("50.000");
+		await expect(page.getByTestId("multi-TRY")).toHaveValue("2,000.00");
+		await page.getByRole("button", { name: "I meant 50000" }).click();
+		await expect(page.getByTestId("multi-TRY")).toHaveValue("2,000,000.00");
+	});
+
+	test("a refresh updates the other rows while one is being typed into", async ({ page, market }) => {
+		await page.getByTestId("multi-EUR").click();
+		await expect(page.getByTestId("multi-EUR")).toHaveJSProperty("selectionStart", 0);
+		await page.keyboard.type("10.");
+		await market.setPrices({ EUR: [44.9, 45, 44.2] });
+		await leaveAndReturn(page);
+		await expect(page.getByTestId("multi-TRY")).toHaveValue("450.00");
+		await page.keyboard.type("5");
+		await expectRows(page, ["472.50", "11.81", "10.5", "0.1427"]);
+	});
+
+	test("units are added, removed and reordered, and the list is saved", async ({ page }) => {
+		await page.getByTestId("multi-add").click();
+		await pickUnit(page, "BTC");
+		await page.getByTestId("multi-arrange").click();
+		await page.getByRole("button", { name: "Remove Euro" }).click();
+		await page.getByRole("button", { name: "Move Bitcoin up" }).click();
+		await expectOrder(page, "arrange-", ["TRY", "USD", "BTC", "GRA"]);
+		await expectSaved(page, "converter", { units: ["TRY", "USD", "BTC", "GRA"] });
+		await page.reload();
+		await expectRows(page, ["4,000.00", "100", "0.001", "1.2085"]);
+	});
+});

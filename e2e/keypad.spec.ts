@@ -1,0 +1,175 @@
+import { expect, open, test } from "./support/fixtures";
+import { brokenFigures, doubleTextSize, expectAmounts, leaveAndReturn, tapKeys } from "./support/steps";
+
+test("the keys calculate, with the expression in view and the result following each key", async ({ page }) => {
+	await open(page, "/app/converter");
+	const expression = page.getByTestId("converter-expression");
+	await tapKeys(page, "2+3*4");
+	await expect(expression).toHaveText("2 + 3 × 4");
+	await expectAmounts(page, "14", "560.00");
+	await tapKeys(page, "=");
+	await expect(expression).toBeHidden();
+	await expectAmounts(page, "14", "560.00");
+
+	await tapKeys(page, "C80+");
+	await expectAmounts(page, "80", "3,200.00");
+	await tapKeys(page, "*.5");
+	await expectAmounts(page, "40", "1,600.00");
+	await tapKeys(page, "C200/0");
+	await expectAmounts(page, "—", "—");
+	await tapKeys(page, ".5");
+	await expectAmounts(page, "400", "16,000.00");
+	await tapKeys(page, "C1-5");
+	await expectAmounts(page, "—", "—");
+	await tapKeys(page, "<<");
+	await expectAmounts(page, "1", "40.00");
+});
+
+test("the physical keyboard types, with grouping, and leaves a sheet's field alone", async ({ page }) => {
+	await open(page, "/app/converter");
+	await page.keyboard.type("1234567,5");
+	await expectAmounts(page, "1,234,567.5", "49,382,700.00");
+	await page.keyboard.press("Escape");
+	await page.keyboard.type("6*79");
+	await page.keyboard.press("Backspace");
+	await page.keyboard.press("Enter");
+	await expect(page.getByTestId("converter-expression")).toBeHidden();
+	await expectAmounts(page, "42", "1,680.00");
+
+	await page.getByTestId("converter-from").click();
+	await page.getByTestId("picker-search").pressSequentially("22");
+	await expect(page.getByTestId("pick-AYAR22")).toBeVisible();
+	await page.keyboard.press("Escape");
+	await expect(page.getByTestId("sheet")).toBeHidden();
+	await expectAmounts(page, "42", "1,680.00");
+});
+
+test("a key past 12 digits or 8 decimals is ignored, with a hint", async ({ page }) => {
+	await open(page, "/app/converter");
+	await page.keyboard.type("1234567890123");
+	await expectAmounts(page, "123,456,789,012", "4,938,271,560,480.00");
+	await expect(page.getByTestId("converter-remark")).toHaveText("Up to 12 digits before the decimal mark.");
+	await page.keyboard.type(".123456789");
+	await expect(page.getByTestId("converter-amount")).toHaveText("123,456,789,012.12345678");
+	await expect(page.getByTestId("converter-remark")).toHaveText("Up to 8 digits after the decimal mark.");
+	await tapKeys(page, "<");
+	await expect(page.getByTestId("converter-remark")).toBeHidden();
+});
+
+test("either side can be typed into, and a screen reader is told the other with its unit", async ({ page }) => {
+	await open(page, "/app/converter");
+	const spoken = page.getByTestId("converter-spoken");
+	await expect(spoken).toHaveAttribute("aria-live", "polite");
+	await tapKeys(page, "100");
+	await expect(spoken).toHaveText("4,000.00 Turkish Lira");
+	await page.getByTestId("converter-result").click();
+	await tapKeys(page, "500");
+	await expectAmounts(page, "12.50", "500");
+	await expect(spoken).toHaveText("12.50 US Dollar");
+	await tapKeys(page, "/0");
+	await expect(spoken).toHaveText("No result");
+});
+
+test("a refresh updates the result and leaves a half-typed calculation alone", async ({ page, market }) => {
+	await open(page, "/app/converter");
+	await tapKeys(page, "10+2.");
+	await market.setPrices({ USD: [40.9, 41, 39.8] });
+	await leaveAndReturn(page);
+	await expectAmounts(page, "12", "492.00");
+	await tapKeys(page, "5");
+	await expect(page.getByTestId("converter-expression")).toHaveText("10 + 2.5");
+	await expectAmounts(page, "12.5", "512.50");
+});
+
+test("presets set the amount, and gold and crypto get small ones first", async ({ page }) => {
+	await open(page, "/app/converter");
+	const presets = page.getByRole("group", { name: "Preset amounts" }).getByRole("button");
+	await expect(presets).toHaveText(["100", "500", "1,000", "5,000"]);
+	await page.getByTestId("preset-5000").click();
+	await expectAmounts(page, "5,000", "200,000.00");
+	for (const [code, result] of Object.entries({ GRA: "16,550.00", BTC: "20,000,000.00" })) {
+		await page.getByTestId(`pair-${code}-TRY`).click();
+		await expect(presets).toHaveText(["1", "5", "10", "100", "500", "1,000", "5,000"]);
+		await page.getByTestId("preset-5").click();
+		await expectAmounts(page, "5", result);
+	}
+});
+
+test.describe("on a Turkish phone, with the clipboard", () => {
+	test.use({ locale: "tr-TR", permissions: ["clipboard-read", "clipboard-write"] });
+
+	const paste = async (page, text) => {
+		await page.evaluate((each) => navigator.clipboard.writeText(each), text);
+		await page.getByTestId("converter-paste").click();
+	};
+	const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+	test("an amount is pasted in any ordinary form, and a bad one is refused", async ({ page }) => {
+		await open(page, "/app/converter");
+		await paste(page, "1,250.50");
+		await expectAmounts(page, "1.250,5", "50.020,00");
+		await paste(page, "₺4.000,00");
+		await expectAmounts(page, "4.000", "160.000,00");
+		await paste(page, "1.2.3");
+		await expect(page.getByTestId("converter-remark")).toContainText("“1.2.3” yapıştırılmadı.");
+		await expectAmounts(page, "4.000", "160.000,00");
+
+		await paste(page, "50.000");
+		await expectAmounts(page, "50.000", "2.000.000,00");
+		await expect(page.getByTestId("other-reading")).toContainText("50000 olarak okundu.");
+		await page.getByRole("button", { name: "50 demek istedim" }).click();
+		await expectAmounts(page, "50", "2.000,00");
+	});
+
+	test("the result is copied by its button, and the shortcuts copy and paste", async ({ page }) => {
+		await open(page, "/app/converter");
+		await tapKeys(page, "100");
+		await page.getByTestId("converter-copy").click();
+		await expect(page.getByTestId("converter-remark")).toHaveText("4.000,00 kopyalandı.");
+		expect(await clipboard(page)).toBe("4.000,00");
+		await page.keyboard.press("ControlOrMeta+v");
+		await expectAmounts(page, "4.000", "160.000,00");
+		await page.keyboard.press("ControlOrMeta+c");
+		await expect.poll(() => clipboard(page)).toBe("160.000,00");
+	});
+});
+
+for (const locale of ["en-US", "tr-TR"]) {
+	test.describe(`in ${locale}`, () => {
+		test.use({ locale });
+
+		test("the card, the pairs, the presets and the keys fit 390 by 844, clear of the tab bar", async ({ page }) => {
+			await open(page, "/app/converter");
+			await expect(page.getByTestId("converter-exchange")).toBeVisible();
+			const scroller = page.getByTestId("converter-page");
+			expect(await scroller.evaluate(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight)).toBe(0);
+			const [key, tab] = await Promise.all(["key-0", "tab-converter"].map((id) => page.getByTestId(id).boundingBox()));
+			expect(key.y + key.height).toBeLessThanOrEqual(tab.y);
+			expect(key.height).toBeGreaterThanOrEqual(48);
+		});
+
+		test("at 320 by 568 with 200% text, the result stays whole and in sight while typing", async ({
+			page,
+			context,
+		}) => {
+			await page.setViewportSize({ width: 320, height: 568 });
+			await doubleTextSize(page);
+			await open(page, "/app/converter");
+			await context.setOffline(true);
+			await page.getByTestId("pair-BTC-TRY").click();
+			for (const keys of ["9", "99999999999", "9", "*2"]) {
+				await tapKeys(page, keys);
+				await expect(page.getByTestId("converter-result")).toBeInViewport({ ratio: 0.95 });
+				expect(await brokenFigures(page.getByTestId("converter-result"))).toEqual([]);
+			}
+			await expect(page.getByTestId("converter-result")).toHaveText(/^7.999.999.999.992.000.000.00$/);
+
+			// Typing into the lower side makes the upper one the result.
+			await page.getByTestId("converter-swap").click();
+			await page.getByTestId("converter-result").click();
+			await tapKeys(page, "C9999999999999");
+			await expect(page.getByTestId("converter-amount")).toHaveText(/^3.999.999.999.996.000.000.00$/);
+			await expect(page.getByTestId("converter-amount")).toBeInViewport({ ratio: 0.95 });
+		});
+	});
+}

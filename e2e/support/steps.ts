@@ -1,0 +1,127 @@
+import { chromium } from "@playwright/test";
+import { LAUNCH_OPTIONS, PHONE } from "./chromium";
+import { expect, START } from "./fixtures";
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+
+/** A quote's fields that date it `age` before the server's start. */
+export const aged = (age, more = {}) => ({ updatedAt: new Date(START - age).toISOString(), ...more });
+
+export const expectStatus = (page, status) => expect(page.getByTestId("status")).toHaveText(status);
+
+/** What the app has saved under a key. */
+export const stored = (page, key) =>
+	page.evaluate((name) => JSON.parse(localStorage.getItem(name) ?? "{}").data, `lira:${key}`);
+
+/** Saving follows a change by a moment, so a test waits for it before a restart. */
+export const expectSaved = (page, key, fields) => expect.poll(() => stored(page, key)).toMatchObject(fields);
+
+export const setInFront = (page, inFront) =>
+	page.evaluate(
+		(value) => {
+			Object.defineProperty(document, "visibilityState", { value, configurable: true });
+			document.dispatchEvent(new Event("visibilitychange"));
+		},
+		inFront ? "visible" : "hidden",
+	);
+
+/** Makes any screen call for prices, without touching it. */
+export const leaveAndReturn = async (page) => {
+	await setInFront(page, false);
+	await setInFront(page, true);
+};
+
+/** Moves the server's clock and the phone's on together. The page needs `page.clock.install()`. */
+export const passTime = async (page, market, span) => {
+	market.setTime(market.now() + span);
+	await page.clock.fastForward(span);
+};
+
+/** Call it before the page loads. */
+export const doubleTextSize = async (page) => {
+	const session = await page.context().newCDPSession(page);
+	await session.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+};
+
+/** A browser whose storage and service worker outlast it, in the folder `profile`. */
+export const launchPhone = (profile, options = {}) =>
+	chromium.launchPersistentContext(profile, { ...LAUNCH_OPTIONS, ...PHONE, serviceWorkers: "allow", ...options });
+
+export const waitUntilKeptForOffline = (page) =>
+	page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+
+/** The ends of the testIDs that start with `prefix`, in reading order. Lists place their rows out of DOM order. */
+export const idsInOrder = (scope, prefix) =>
+	scope
+		.locator(`[data-testid^="${prefix}"]`)
+		.filter({ visible: true })
+		.evaluateAll(
+			(elements, skipped) =>
+				elements
+					.map((element) => ({ id: element.dataset.testid.slice(skipped), box: element.getBoundingClientRect() }))
+					.sort((one, other) => Math.round(one.box.y - other.box.y) || one.box.x - other.box.x)
+					.map(({ id }) => id),
+			prefix.length,
+		);
+
+export const expectOrder = (scope, prefix, ids) => expect.poll(() => idsInOrder(scope, prefix)).toEqual(ids);
+
+/** Stars each instrument from a search, and opens Favorites. */
+export const star = async (page, codes) => {
+	for (const code of codes) {
+		await page.getByTestId("market-search").fill(code);
+		await page.getByTestId(`star-${code}`).click();
+	}
+	await page.getByTestId("chip-favorites").click();
+};
+
+const KEY_NAMES = {
+	".": "point",
+	"+": "plus",
+	"-": "minus",
+	"*": "times",
+	"/": "divide",
+	"=": "equals",
+	C: "clear",
+	"<": "back",
+};
+
+/** Taps the converter's keys. `C` clears, and `<` is backspace. */
+export const tapKeys = async (page, keys) => {
+	for (const key of keys) await page.getByTestId(`key-${KEY_NAMES[key] ?? key}`).click();
+};
+
+export const expectAmounts = async (page, amount, result) => {
+	await expect(page.getByTestId("converter-amount")).toHaveText(amount);
+	await expect(page.getByTestId("converter-result")).toHaveText(result);
+};
+
+/** Picks a unit in the sheet that is open. */
+export const pickUnit = async (page, code) => {
+	await page.getByTestId("picker-search").fill(code);
+	await page.getByTestId(`pick-${code}`).click();
+	await expect(page.getByTestId("sheet")).toBeHidden();
+};
+
+/** The figures in `scope` that wrap between two digits, or reach past its sides. */
+export const brokenFigures = (scope) =>
+	scope.evaluate((root) => {
+		const bounds = root.getBoundingClientRect();
+		const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+		const broken = [];
+		while (texts.nextNode()) {
+			const node = texts.currentNode;
+			if (node.parentElement.closest("[role=status]")) continue;
+			for (const { 0: figure, index } of node.data.matchAll(/\d[\d.,]*\d/g)) {
+				const range = new Range();
+				range.setStart(node, index);
+				range.setEnd(node, index + figure.length);
+				const { left, right } = range.getBoundingClientRect();
+				if (range.getClientRects().length > 1 || left < bounds.left - 1 || right > bounds.right + 1)
+					broken.push(figure);
+			}
+		}
+		return broken;
+	});
