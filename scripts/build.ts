@@ -1,30 +1,12 @@
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { build } from "esbuild";
 import { buildWeb } from "./buildWeb";
+import { bundleProgram } from "./bundleProgram";
 import { ROOT } from "./expo";
 import { filesIn } from "./files";
 
 const SHARED_INPUTS = ["package.json", "package-lock.json", "scripts", "core/src"];
-
-const buildCommand = async (): Promise<void> => {
-	await build({
-		absWorkingDir: ROOT,
-		entryPoints: { cli: "server/src/cli/main.ts" },
-		outdir: "dist",
-		bundle: true,
-		platform: "node",
-		format: "esm",
-		target: "node20",
-		external: ["better-sqlite3", "pg-native"],
-		legalComments: "linked",
-		// The bundled CommonJS libraries need `require` for Node's own modules.
-		banner: {
-			js: '#!/usr/bin/env node\nimport { createRequire as createBundleRequire } from "node:module";\nconst require = createBundleRequire(import.meta.url);',
-		},
-	});
-};
 
 /** With --if-stale, a part whose inputs haven't changed is left as it is. */
 const buildPart = async (name: string, inputs: string[], make: () => Promise<void>): Promise<void> => {
@@ -39,7 +21,7 @@ const buildPart = async (name: string, inputs: string[], make: () => Promise<voi
 	writeFileSync(stampPath, stamp);
 };
 
-await buildPart("server", ["server/src"], buildCommand);
+await buildPart("server", ["server/src"], () => bundleProgram("server/src/cli/main.ts", "dist/cli.js"));
 await buildPart(
 	"app",
 	["app/src", "app/public", "app/assets", "app/index.ts", "app/app.config.ts", "app/metro.config.js"],
