@@ -1,6 +1,7 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useInFront } from "../modules/inFront";
 import { ads } from "../modules/services/ads";
 import { useWords } from "../modules/words";
 import { selectShowsAds } from "../screens/Paywall/modules/entitlementSlice";
@@ -14,7 +15,7 @@ export const AdSlot = (): ReactElement | null => {
 	const styles = useStyles();
 	const { t } = useWords();
 	const navigation = useNavigation();
-	const inFront = useIsFocused();
+	const inFront = useInFront();
 	if (!useAppSelector(selectShowsAds)) return null;
 	return (
 		<View style={styles.slot} testID={inFront ? "ad-banner" : undefined}>

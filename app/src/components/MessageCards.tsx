@@ -1,6 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { useInFront } from "../modules/inFront";
 import { useWords } from "../modules/words";
 import { messageDismissed } from "../screens/Alarms/modules/inboxSlice";
 import { wordMessage } from "../screens/Alarms/modules/wordMessage";
@@ -13,7 +13,7 @@ export const MessageCards = (): ReactElement | null => {
 	const words = useWords();
 	const dispatch = useAppDispatch();
 	const messages = useAppSelector(({ inbox }) => inbox.messages);
-	if (!useIsFocused() || messages.length === 0) return null;
+	if (!useInFront() || messages.length === 0) return null;
 	return (
 		<ScrollView style={styles.cards}>
 			{messages.map((message) => {

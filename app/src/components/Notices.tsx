@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useInFront } from "../modules/inFront";
 import { AgeBanner } from "./AgeBanner";
 import { StorageNotices } from "./StorageNotices";
 
@@ -10,7 +10,7 @@ interface Props {
 
 /** The warnings at the top of a screen. Only the screen in front has them, so that each stands once. */
 export const Notices = ({ priced }: Props): ReactElement | null =>
-	useIsFocused() ? (
+	useInFront() ? (
 		<>
 			{priced && <AgeBanner />}
 			<StorageNotices />

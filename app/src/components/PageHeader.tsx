@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "../modules/words";
-import { GUTTER } from "../theme/metrics";
+import { GUTTER, HEADER_HEIGHT } from "../theme/metrics";
 import { themed } from "../theme/theme";
 import { CHROME_SCALE } from "../theme/type";
 import { IconButton } from "./IconButton";
@@ -45,7 +45,7 @@ export const PageHeader = ({ title, back, actions }: PageHeaderProps): ReactElem
 
 const useStyles = themed(({ colors }) => ({
 	header: { backgroundColor: colors.header },
-	bar: { minHeight: 58, flexDirection: "row", alignItems: "center", paddingHorizontal: GUTTER },
+	bar: { minHeight: HEADER_HEIGHT, flexDirection: "row", alignItems: "center", paddingHorizontal: GUTTER },
 	withBack: { paddingLeft: 0 },
 	title: { flex: 1, paddingLeft: 4 },
 }));

@@ -1,7 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { formatClock } from "../modules/dates";
+import { useInFront } from "../modules/inFront";
 import { useWords } from "../modules/words";
 import { selectIsSample, selectLastUpdate, selectStatus, type Status } from "../screens/Markets/modules/selectors";
 import { useAppSelector } from "../store/hooks";
@@ -26,7 +26,7 @@ export const StatusLine = ({ children }: Props): ReactElement => {
 	const status = useAppSelector(selectStatus);
 	const sample = useAppSelector(selectIsSample);
 	const updatedAt = useAppSelector(selectLastUpdate);
-	const inFront = useIsFocused();
+	const inFront = useInFront();
 	const id = (testID: string): string | undefined => (inFront ? testID : undefined);
 	const small = { size: "caption", maxScale: CHROME_SCALE } as const;
 

@@ -1,24 +1,29 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import type { ReactElement } from "react";
-import { later } from "../modules/later";
+import type { ReactElement, ReactNode } from "react";
 import { useWords } from "../modules/words";
+import { AlarmKeeper } from "../screens/Alarms/AlarmKeeper";
 import { useLook } from "../theme/theme";
 import { FloatingTabBar } from "./FloatingTabBar";
 import { LINKS } from "./links";
 import { type TabParams, TABS } from "./params";
 import { TabStack } from "./TabStack";
 
-const AlarmKeeper = later("AlarmKeeper");
 const Tabs = createBottomTabNavigator<TabParams>();
 
-export const Routes = (): ReactElement => {
+interface Props {
+	/** Shown while a phone looks for the link that opened the app. */
+	meanwhile: ReactNode;
+}
+
+export const Routes = ({ meanwhile }: Props): ReactElement => {
 	const { dark, colors } = useLook();
 	const { t } = useWords();
 	const base = dark ? DarkTheme : DefaultTheme;
 	return (
 		<NavigationContainer
 			linking={LINKS}
+			fallback={meanwhile}
 			theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
 			documentTitle={{ formatter: () => t("appName") }}
 		>

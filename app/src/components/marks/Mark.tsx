@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { later } from "../../modules/later";
+import { useLaterParts } from "../../modules/later";
 import { RADII } from "../../theme/metrics";
 import { useLook } from "../../theme/theme";
-
-const Artwork = later("Artwork");
 
 interface Props {
 	code: string;
@@ -14,6 +12,7 @@ interface Props {
 /** An instrument's flag, logo or gold mark. */
 export const Mark = ({ code, size = 32 }: Props): ReactElement => {
 	const { colors } = useLook();
+	const later = useLaterParts();
 	const tile = {
 		width: size,
 		height: size,
@@ -23,7 +22,7 @@ export const Mark = ({ code, size = 32 }: Props): ReactElement => {
 	};
 	return (
 		<View aria-hidden style={[tile, { overflow: "hidden" }]}>
-			<Artwork code={code} size={size} />
+			{later && <later.Artwork code={code} size={size} />}
 		</View>
 	);
 };

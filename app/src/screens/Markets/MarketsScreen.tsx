@@ -1,4 +1,4 @@
-import { codesIn, INSTRUMENTS, searchInstruments } from "@lira/core";
+import { INSTRUMENTS, searchInstruments } from "@lira/core";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -12,18 +12,17 @@ import { Notices } from "../../components/Notices";
 import { SearchField } from "../../components/SearchField";
 import { StatusLine } from "../../components/StatusLine";
 import { Strip } from "../../components/Strip";
-import { later } from "../../modules/later";
 import { useWords } from "../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { useLook } from "../../theme/theme";
 import { MARKET_CHIPS, type MarketChip, settingsChanged } from "../Settings/modules/settingsSlice";
 import { ColumnHeads } from "./components/ColumnHeads";
+import { FavoritesList } from "./components/FavoritesList";
 import { PriceList } from "./components/PriceList";
 import { TickerBand } from "./components/TickerBand";
+import { codesOnChip, selectOpeningChip } from "./modules/chips";
 import { selectFavorites } from "./modules/favoritesSlice";
 import { refreshPrices } from "./modules/refresh";
-
-const FavoritesList = later("FavoritesList", PriceList);
 
 export const MarketsScreen = (): ReactElement => {
 	const { t } = useWords();
@@ -32,9 +31,7 @@ export const MarketsScreen = (): ReactElement => {
 	const navigation = useNavigation();
 	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
 	const favorites = useAppSelector(selectFavorites);
-	const lastUsed = useAppSelector(({ settings }) => settings.marketChip);
-	// It opens on Currency until there is a favorite, and then on the chip last used.
-	const [chip, setChip] = useState<MarketChip>(favorites.length > 0 ? lastUsed : "currency");
+	const [chip, setChip] = useState(useAppSelector(selectOpeningChip));
 	const [query, setQuery] = useState("");
 
 	const choose = (marketChip: MarketChip): void => {
@@ -46,7 +43,7 @@ export const MarketsScreen = (): ReactElement => {
 
 	const searching = query.trim() !== "";
 	const showsFavorites = chip === "favorites" && !searching;
-	const listed = searching ? searchInstruments(query, INSTRUMENTS) : chip === "favorites" ? favorites : codesIn(chip);
+	const listed = searching ? searchInstruments(query, INSTRUMENTS) : codesOnChip(chip, favorites);
 	const codes = hasPrices ? listed : [];
 	const List = showsFavorites && codes.length > 0 ? FavoritesList : PriceList;
 

@@ -1,48 +1,52 @@
-import { NO_FIGURE, textIn } from "@lira/core";
+import { textIn } from "@lira/core";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { AmountField } from "../../../components/AmountField";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
 import { QuoteAge } from "../../../components/QuoteAge";
+import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER, RADII } from "../../../theme/metrics";
 import { surface, themed, useLook } from "../../../theme/theme";
 import { fittedSize, TEXT_SIZES } from "../../../theme/type";
 import { rowTyped } from "../modules/converterSlice";
-import { selectPrintedRows } from "../modules/multi";
+import { selectPrintedRows, textToEdit } from "../modules/multi";
+import { PrintedAmount } from "./PrintedAmount";
 
-const NAME_WIDTH = 138;
+const NAME_WIDTH = 142;
 const SMALLEST_BESIDE_NAME = 13;
 
 interface Props {
 	unit: string;
 }
 
+/** It is a text field only while it is typed into, since updating thirty fields on each key is too slow. */
 export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 	const styles = useStyles();
 	const { innerWidth, cramped } = useLook();
 	const { t, name, language } = useWords();
 	const dispatch = useAppDispatch();
-	const typed = useAppSelector(({ converter: { typedRow } }) => (typedRow.unit === unit ? typedRow.amount : null));
 	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
-	const printed = useAppSelector((state) => selectPrintedRows(state, language)[unit]);
-	// While a row has the focus its text holds still, so that a refresh never disturbs a selection or an edit.
+	const typed = useAppSelector(({ converter: { typedRow } }) => (typedRow.unit === unit ? typedRow.amount : null));
+	// The text that a tap began to edit. It holds still, so that a refresh never disturbs a selection.
 	const [held, setHeld] = useState<string | null>(null);
+	const amount = typed ?? (held === null ? null : { text: held, language });
 
-	const result = printed?.text ?? NO_FIGURE;
-	const amount = typed ?? { text: held ?? (result === NO_FIGURE ? "" : result), language };
-	const stacked =
-		cramped ||
-		fittedSize(textIn(amount, language) || result, TEXT_SIZES.title, innerWidth - NAME_WIDTH) < SMALLEST_BESIDE_NAME;
+	const isLong = useAppSelector((state) => {
+		const text = typed ? textIn(typed, language) : (selectPrintedRows(state, language)[unit]?.text ?? "");
+		return fittedSize(text, TEXT_SIZES.title, innerWidth - NAME_WIDTH) < SMALLEST_BESIDE_NAME;
+	});
+	const stacked = cramped || isLong;
+	const room = innerWidth - (stacked ? 20 : NAME_WIDTH);
 
 	return (
 		<View style={[styles.card, typed && styles.typed]}>
 			<View style={stacked ? styles.stacked : styles.beside}>
 				<View style={[styles.unit, !stacked && styles.narrow]}>
 					<Mark code={unit} />
-					<View style={styles.names}>
+					<View style={styles.rest}>
 						<Label bold fit={stacked ? innerWidth - 40 : NAME_WIDTH - 56}>
 							{unit}
 						</Label>
@@ -51,25 +55,36 @@ export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 						</Label>
 					</View>
 				</View>
-				<View style={!stacked && styles.names}>
-					<AmountField
-						bare
-						label={t("converter.amountOf", { name: name(unit) })}
-						amount={amount}
-						printed={!typed}
-						rule="any"
-						align="right"
-						room={innerWidth - (stacked ? 20 : NAME_WIDTH)}
-						placeholder={typed ? "0" : result}
-						selectTextOnFocus
-						testID={`multi-${unit}`}
-						onFocus={() => setHeld(printed?.editable ? result : "")}
-						onBlur={() => setHeld(null)}
-						onChange={(changed) => dispatch(rowTyped({ unit, amount: changed }))}
-					/>
+				<View style={!stacked && styles.rest}>
+					{amount ? (
+						<AmountField
+							bare
+							label={t("converter.amountOf", { name: name(unit) })}
+							amount={amount}
+							printed={!typed}
+							rule="any"
+							align="right"
+							room={room}
+							placeholder="0"
+							autoFocus={held !== null}
+							selectTextOnFocus
+							testID={`multi-${unit}`}
+							onBlur={() => setHeld(null)}
+							onChange={(changed) => dispatch(rowTyped({ unit, amount: changed }))}
+						/>
+					) : (
+						<Tap
+							testID={`multi-edit-${unit}`}
+							onPress={() => setHeld(dispatch(textToEdit(unit, language)))}
+							style={styles.printed}
+						>
+							<Label style={styles.unseen}>{t("converter.amountOf", { name: name(unit) })}</Label>
+							<PrintedAmount unit={unit} room={room} />
+						</Tap>
+					)}
 				</View>
 			</View>
-			<QuoteAge codes={[typedUnit, unit]} />
+			<QuoteAge codes={[unit, typedUnit]} />
 		</View>
 	);
 });
@@ -89,5 +104,8 @@ const useStyles = themed((theme) => ({
 	stacked: { gap: 6 },
 	unit: { minHeight: 50, flexDirection: "row", alignItems: "center", gap: 8 },
 	narrow: { width: NAME_WIDTH - 16 },
-	names: { flex: 1 },
+	rest: { flex: 1 },
+	printed: { minHeight: 50, paddingHorizontal: 13, borderRadius: RADII.row, backgroundColor: theme.colors.well },
+	// Read out before the figure. As a label of the button, it would have to be rendered again on each key.
+	unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", color: theme.colors.well },
 }));

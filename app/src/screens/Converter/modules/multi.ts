@@ -1,6 +1,16 @@
-import { convert, Exact, formatAmount, type Language, limitProblem, readField, roundAmount } from "@lira/core";
+import {
+	convert,
+	Exact,
+	type Language,
+	limitProblem,
+	NO_FIGURE,
+	readField,
+	roundAmount,
+	writeDecimal,
+} from "@lira/core";
 import { createSelector } from "@reduxjs/toolkit";
 import type { AppState } from "../../../store/createStore";
+import type { Thunk } from "../../../store/hooks";
 import { selectBook } from "../../Markets/modules/selectors";
 import { selectSide } from "./selectors";
 
@@ -19,14 +29,23 @@ export const selectPrintedRows: (state: AppState, language: Language) => Record<
 		return Object.fromEntries(
 			units.map((unit) => {
 				const result = convert(book, amount, { from: typedRow.unit, to: unit }, side);
+				const digits = result && roundAmount(result, unit);
 				return [
 					unit,
 					{
-						text: formatAmount(result, unit, language),
-						editable: result !== null && !limitProblem(roundAmount(result, unit)),
+						text: digits ? writeDecimal(digits, language) : NO_FIGURE,
+						editable: digits !== null && !limitProblem(digits),
 					},
 				];
 			}),
 		);
 	},
 );
+
+/** What a tap on a row starts editing: its figure, or nothing if that is past the input limits. */
+export const textToEdit =
+	(unit: string, language: Language): Thunk<string> =>
+	(_dispatch, getState) => {
+		const row = selectPrintedRows(getState(), language)[unit];
+		return row?.editable ? row.text : "";
+	};

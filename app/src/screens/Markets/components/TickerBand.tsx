@@ -1,15 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
-import { later } from "../../../modules/later";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER, TARGET } from "../../../theme/metrics";
 import { themed } from "../../../theme/theme";
 import { useReducedMotion } from "../../../theme/useReducedMotion";
 import { settingsChanged } from "../../Settings/modules/settingsSlice";
-
-const TickerTape = later("TickerTape");
+import { TickerTape } from "./TickerTape";
 
 export const TickerBand = (): ReactElement => {
 	const styles = useStyles();

@@ -1,7 +1,7 @@
 import { GROUPS, type Language, LANGUAGES, SIDES } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { getLocales } from "expo-localization";
 import * as z from "zod/mini";
+import { deviceLanguageTag } from "../../../modules/deviceLanguage";
 import type { AppState } from "../../../store/createStore";
 import type { StoredFormat } from "../../../store/storedFormat";
 
@@ -39,6 +39,6 @@ export const settingsSlice = createSlice({
 
 export const { settingsChanged } = settingsSlice.actions;
 
-const DEVICE_LANGUAGE: Language = getLocales()[0]?.languageCode === "tr" ? "tr" : "en";
+const DEVICE_LANGUAGE: Language = /^tr\b/i.test(deviceLanguageTag()) ? "tr" : "en";
 
 export const selectLanguage = ({ settings }: AppState): Language => settings.language ?? DEVICE_LANGUAGE;

@@ -1,0 +1,1 @@
+export const opensOnMarkets = (): boolean => /^\/(app\/?(markets\/?)?)?$/.test(window.location.pathname);
