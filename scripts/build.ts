@@ -24,6 +24,14 @@ const buildPart = async (name: string, inputs: string[], make: () => Promise<voi
 await buildPart("server", ["server/src"], () => bundleProgram("server/src/cli/main.ts", "dist/cli.js"));
 await buildPart(
 	"app",
-	["app/src", "app/public", "app/assets", "app/index.ts", "app/app.config.ts", "app/metro.config.js"],
+	[
+		"app/src",
+		"app/public",
+		"app/assets",
+		"app/index.ts",
+		"app/app.config.ts",
+		"app/metro.config.js",
+		"app/babel.config.js",
+	],
 	() => buildWeb(join(ROOT, "dist", "web")),
 );
