@@ -1,7 +1,7 @@
 import { foldText, type Language, readDecimal } from "@lira/core";
 import { OperatorError } from "../../errors";
 import { type DateOrder, DATE_ORDERS, readDateCell } from "./dates";
-import { digitsOf, isFigure, type Row, type Table } from "./table";
+import { digitsOf, isBlank, isFigure, type Row, type Table } from "./table";
 
 // What a file leaves unsaid is settled from its own content. Where that can't be done, the user is asked.
 
@@ -15,12 +15,16 @@ const PRICE_HEADERS = [
 	/^(price|fiyat|rate|kur|value|deger)\b/,
 ];
 
+/** Headers of figures that would pass for a close, but are none. */
+const OTHER_HEADERS =
+	/\b(buy|buying|bid|alis|open|acilis|high|yuksek|low|dusuk|volume|hacim|hac|change|fark)\b|\bdk [a-z]{3} a\b/;
+
 const plainHeader = (cell: string): string =>
 	foldText(cell)
 		.replace(/[^a-z0-9]+/g, " ")
 		.trim();
 
-export const choosePriceColumn = ({ header, rows }: Table, wanted: string | undefined): number => {
+export const choosePriceColumn = ({ header, rows, dateColumn }: Table, wanted: string | undefined): number => {
 	const numeric = [
 		...new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, at) => (isFigure(cell) ? at : [])))),
 	].sort((one, other) => one - other);
@@ -29,11 +33,26 @@ export const choosePriceColumn = ({ header, rows }: Table, wanted: string | unde
 	const named = (matches: (name: string) => boolean): number[] =>
 		numeric.filter((at) => matches(plainHeader(header[at] ?? "")));
 
+	const isEmpty = (at: number): boolean =>
+		rows.every(({ cells }) => isBlank(cells[at] ?? "") || !readDateCell(cells[dateColumn] ?? ""));
+	const doubt = (cause: string): never => {
+		throw new OperatorError(`${cause}. To import another price, choose from ${list(numeric)} with --column NUMBER.`);
+	};
+
+	const likeliest = (): number[] => {
+		for (const pattern of PRICE_HEADERS) {
+			const columns = named((name) => pattern.test(name));
+			if (columns.length > 0) return columns;
+			const empty = header.findIndex((name, at) => pattern.test(plainHeader(name)) && isEmpty(at));
+			if (empty >= 0) doubt(`Column ${list([empty])} has no prices`);
+		}
+		if (named((name) => !OTHER_HEADERS.test(name)).length === 0) doubt("No column is a sell price or a close");
+		return numeric;
+	};
+
 	const candidates =
 		wanted === undefined
-			? ([...PRICE_HEADERS.map((pattern) => named((name) => pattern.test(name))), numeric].find(
-					(columns) => columns.length > 0,
-				) ?? [])
+			? likeliest()
 			: /^\d+$/.test(wanted)
 				? numeric.filter((at) => at + 1 === Number(wanted))
 				: named((name) => name === plainHeader(wanted));
@@ -65,7 +84,9 @@ export const chooseDecimalMark = (rows: Row[], column: number): DecimalMark => {
 	const marksIn = (cells: string[]): DecimalMark[] => [...new Set(cells.flatMap((cell) => markShownBy(cell) ?? []))];
 	const own = marksIn(rows.map(priceOf));
 	const [mark, rival] = own.length > 0 ? own : marksIn(rows.flatMap(({ cells }) => cells));
-	if (mark && !rival) return mark;
+	// Other columns may be text in another convention, so they can't make a price a thousand times larger.
+	const asDecimal = priceOf(doubtful).includes(",") ? "comma" : "point";
+	if (mark && !rival && (own.length > 0 || mark === asDecimal)) return mark;
 	throw new OperatorError(
 		`Line ${doubtful.line}: the mark in "${priceOf(doubtful)}" could be a decimal mark or group thousands. Settle it with --decimal point or --decimal comma.`,
 	);

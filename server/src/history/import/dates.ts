@@ -20,7 +20,7 @@ const MONTHS = [
 	"nov kas",
 	"dec ara",
 ];
-const TIME_OF_DAY = /(?:t|,?\s+)\d\d?:\d\d.*$/;
+const TIME_OF_DAY = /(?:t|,?\s+)\d\d?:\d\d[\da-z:.+\-\s()]*$/;
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun|pazar|pzt|sali|carsamba|persembe|cuma)[a-z]*\b/;
 /** A two-digit year below this is in this century. */
 const CENTURY_TURN = 70;

@@ -1,9 +1,9 @@
-import { readDecimal } from "@lira/core";
+import { type Language, readDecimal } from "@lira/core";
 import { OperatorError } from "../../errors";
 import { isPlausibleBeside, isPrice } from "../../quotes/rules";
 import { chooseDateOrder, chooseDecimalMark, choosePriceColumn, DECIMAL_MARKS, type DecimalMark } from "./conventions";
 import { type DateOrder, readDateCell } from "./dates";
-import { digitsOf, isFigure, readTable, type Row } from "./table";
+import { digitsOf, hasExponent, isBlank, isFigure, readTable, type Row } from "./table";
 
 export interface ReadOptions {
 	/** Rows before this date are left out. */
@@ -18,8 +18,11 @@ export interface DailyClose {
 	close: number;
 }
 
-/** How files mark a day without a price. */
-const NO_PRICE = /^(|null|nan|none|nd|#?n\/?a|#yok|[-–—.]+)$/i;
+const readPrice = (cell: string, marks: Language): number => {
+	if (/%|(?<!e)[-−]/i.test(cell)) return NaN;
+	const digits = digitsOf(cell);
+	return Number(hasExponent(cell) ? digits.replace(",", ".") : readDecimal(digits, marks)?.value);
+};
 
 const refuse = ({ line }: Row, problem: string): never => {
 	throw new OperatorError(`Line ${line}: ${problem}.`);
@@ -43,14 +46,18 @@ export const readCloses = (text: string, today: string, options: ReadOptions): D
 	const order = options.dateOrder ?? chooseDateOrder(table);
 	const marks = DECIMAL_MARKS[options.decimal ?? chooseDecimalMark(rows, column)];
 	const closes = new Map<string, number>();
+	const lastPriced = rows.findLastIndex(
+		({ cells }) => isFigure(cells[column] ?? "") && readDateCell(cells[dateColumn] ?? ""),
+	);
 
-	for (const row of rows) {
+	for (const [at, row] of rows.entries()) {
 		const [dateCell = "", priceCell = ""] = [row.cells[dateColumn], row.cells[column]];
 		const readings = readDateCell(dateCell);
-		// A note, a repeated header, or a total or an average under the rows.
-		if (!readings && !(isFigure(priceCell) && /^(\d|$)|\d{4}$/.test(dateCell))) continue;
+		const isTotal = at > lastPriced && !/^(\d|$)|\d{4}$/.test(dateCell);
+		// A note, units, a repeated header, or a total or an average under the rows.
+		if (!readings && (!isFigure(priceCell) || isTotal)) continue;
 		const date = readings?.[order] ?? refuse(row, `"${dateCell}" is not a date`);
-		if (date < (options.from ?? "") || NO_PRICE.test(priceCell)) continue;
+		if (date < (options.from ?? "") || isBlank(priceCell)) continue;
 
 		if (header.length > 0 && row.cells.findLastIndex(Boolean) >= header.length)
 			refuse(
@@ -58,7 +65,7 @@ export const readCloses = (text: string, today: string, options: ReadOptions): D
 				"it has more cells than the header. Quote numbers that have a comma, or separate cells with semicolons",
 			);
 		if (date > today) refuse(row, `${date} is in the future`);
-		const close = /[-−%]/.test(priceCell) ? NaN : Number(readDecimal(digitsOf(priceCell), marks)?.value);
+		const close = readPrice(priceCell, marks);
 		if (!isPrice(close)) refuse(row, `"${priceCell}" is not a price`);
 		if ((closes.get(date) ?? close) !== close) refuse(row, `${date} has two closes, ${closes.get(date)} and ${close}`);
 		closes.set(date, close);

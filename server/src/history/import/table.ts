@@ -1,3 +1,4 @@
+import { foldText } from "@lira/core";
 import { parse } from "csv-parse/sync";
 import { OperatorError } from "../../errors";
 import { readDateCell } from "./dates";
@@ -15,14 +16,22 @@ export interface Table {
 	dateColumn: number;
 }
 
-const DELIMITERS = [",", ";", "\t", "|"];
+/** The comma loses a tie, since it also occurs inside numbers and dates. */
+const DELIMITERS = [";", "\t", "|", ","];
 /** Enough rows to get past any title. */
 const ROWS_TO_JUDGE = 200;
 
 /** A cell without the sign, the percent sign or the currency around its digits. */
 export const digitsOf = (cell: string): string => cell.replace(/[\s'’%$₺€£]|TL|TRY|USD/gi, "").replace(/^[-+−]/, "");
 
-export const isFigure = (cell: string): boolean => /^[.,]?\d[\d.,]*$/.test(digitsOf(cell)) && !readDateCell(cell);
+/** Spreadsheets write very small prices as 1.2E-05. */
+export const hasExponent = (cell: string): boolean => /^\d+([.,]\d+)?e[-+]?\d+$/i.test(digitsOf(cell));
+
+export const isFigure = (cell: string): boolean =>
+	hasExponent(cell) || (/^[.,]?\d[\d.,]*$/.test(digitsOf(cell)) && !readDateCell(cell));
+
+/** How files mark a day without a price. */
+export const isBlank = (cell: string): boolean => /^(|null|nan|none|nd|#?n\/?a|#yok|[-–—.]+)$/i.test(cell);
 
 const split = (text: string, delimiter: string, to?: number): Row[] => {
 	const rows: Row[] = [];
@@ -53,9 +62,21 @@ const countDatedRows = (text: string, delimiter: string): number => {
 	}
 };
 
+/** Of the rows above the prices, the one that names the columns. A title may come before it, and units after it. */
+const findHeader = (above: Row[], dateColumn: number): Row | undefined => {
+	const worded = above.filter(
+		({ cells }) => cells.filter(Boolean).length > 1 && !cells.some((cell) => isFigure(cell) || readDateCell(cell)),
+	);
+	const namesDate = ({ cells }: Row): boolean => /^(date|tarih)$/.test(foldText(cells[dateColumn] ?? ""));
+	const namesEach = ({ cells }: Row): boolean =>
+		!isBlank(cells[dateColumn] ?? "") && new Set(cells.filter(Boolean)).size === cells.filter(Boolean).length;
+	return worded.findLast(namesDate) ?? worded.findLast(namesEach) ?? worded.at(-1);
+};
+
 export const readTable = (text: string): Table => {
 	const counts = DELIMITERS.map((delimiter) => countDatedRows(text, delimiter));
-	const rows = split(text, DELIMITERS[counts.indexOf(Math.max(...counts))] ?? ",");
+	const most = Math.max(...counts);
+	const rows = split(text, (most > 0 && DELIMITERS[counts.indexOf(most)]) || ",");
 
 	// The median, so that a title with a date in it can't mislead.
 	const columns = rows
@@ -71,8 +92,6 @@ export const readTable = (text: string): Table => {
 	}
 
 	const firstPriced = rows.findIndex((row) => datedColumnOf(row) === dateColumn);
-	const isHeader = ({ cells }: Row): boolean =>
-		cells.filter(Boolean).length > 1 && !cells.some((cell) => isFigure(cell) || readDateCell(cell));
-	const headerAt = rows.slice(0, firstPriced).findLastIndex(isHeader);
-	return { header: rows[headerAt]?.cells ?? [], rows: rows.slice(headerAt + 1), dateColumn };
+	const header = findHeader(rows.slice(0, firstPriced), dateColumn);
+	return { header: header?.cells ?? [], rows: header ? rows.slice(rows.indexOf(header) + 1) : rows, dateColumn };
 };

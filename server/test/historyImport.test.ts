@@ -1,0 +1,93 @@
+import { DAY, istanbulDate } from "@lira/core";
+import { describe, expect, test } from "vitest";
+import { importCloses } from "../src/history/import/importCloses";
+import { runMarket } from "./support/device";
+import { connectTo, newDatabase, NOON, runCommand, runServer, scratchFile, scratchFolder } from "./support/harness";
+
+const FILE = "\ufeffTarih;Satış\n13.03.2024;32,05\n14.03.2024;32,10\n";
+
+const runImport = (database, content, ...options) =>
+	runCommand(["history", "import", scratchFile(content), "--code", "usd", ...options], database);
+const pointsIn = (db) =>
+	db.selectFrom("price_points").selectAll().orderBy("step").orderBy("code").orderBy("bucket").execute();
+
+describe("history import", () => {
+	test("prints the count and the range, changes nothing the second time, and gives charts their closes", async () => {
+		const database = await newDatabase();
+		const printed = {
+			code: 0,
+			stdout: "Imported 2 closes for USD, from 2024-03-13 (32.05) to 2024-03-14 (32.1).\n",
+			stderr: "",
+		};
+		expect(await runImport(database, FILE)).toEqual(printed);
+		const db = await connectTo(database);
+		const once = await pointsIn(db);
+		expect(await runImport(database, FILE)).toEqual(printed);
+		expect(await pointsIn(db)).toEqual(once);
+
+		const market = await runMarket({ database, at: Date.parse("2024-04-03T09:00:00Z") });
+		expect(await market.get("/history?code=USD&range=1M")).toMatchObject([
+			{ ts: "2024-03-13T20:59:59Z", close: 32.05 },
+			{ ts: "2024-03-14T20:59:59Z", close: 32.1 },
+			{ close: 40 },
+		]);
+	});
+
+	test("passes its options on", async () => {
+		const file = "Day;A;B\n01/02/2024;1;30,125\n01/03/2024;1;31,125\n";
+		const options = ["--column", "B", "--date-order", "dmy", "--decimal", "comma", "--from", "2024-03-01"];
+		expect((await runImport(await newDatabase(), file, ...options)).stdout).toContain("from 2024-03-01 (31.125)");
+	});
+
+	test("leaves a sample database as it was when a row is bad, and makes it real when none is", async () => {
+		const database = await newDatabase();
+		expect(await runImport(database, `${FILE}15.03.2024;abc`)).toMatchObject({
+			code: 1,
+			stderr: 'Line 4: "abc" is not a price.\nNothing was imported.\n',
+		});
+		const sample = await runServer({ database });
+		expect(await pointsIn(await connectTo(database))).toEqual([]);
+		await sample.stop();
+		await runImport(database, FILE);
+		await expect(runServer({ database })).rejects.toThrow("holds real prices");
+	});
+
+	test.each([
+		[() => [`${scratchFolder()}/none.csv`, "--code", "USD"], /can't be read \(ENOENT\)/],
+		[() => [scratchFile(FILE), "--code", "DOLAR"], /--code.*not an instrument's code/],
+		[() => [scratchFile(FILE), "--code", "USD", "--from", "03/04/2024"], /--from.*YYYY-MM-DD/],
+		[() => [scratchFile(Buffer.from(FILE, "utf16le")), "--code", "USD"], /Save the file as UTF-8/],
+		[() => [scratchFile('Date,Close\n2024-03-13,32\n"2024-03-14,32\n'), "--code", "USD"], /Quote Not Closed/],
+	])("names the cause of mistake %#, without a stack", async (args, message) => {
+		const { code, stderr } = await runCommand(["history", "import", ...args()]);
+		expect([code, stderr]).toEqual([1, expect.stringMatching(message)]);
+		expect(stderr).not.toMatch(/\n\s+at /);
+	});
+
+	test("stores nothing if the database fails part of the way", async () => {
+		const db = await connectTo(await newDatabase());
+		const closes = Array.from({ length: 1500 }, (_, at) => ({
+			date: istanbulDate(at * DAY),
+			close: at === 1400 ? null : 1,
+		}));
+		await expect(importCloses(db, "USD", closes, "2027-01-06")).rejects.toThrow(/null/i);
+		expect(await pointsIn(db)).toEqual([]);
+		expect(await db.selectFrom("market").select("kind").execute()).toEqual([{ kind: "sample" }]);
+	});
+
+	test("beside a running server, refuses another instrument's file and leaves today's live price", async () => {
+		const market = await runMarket();
+		const db = await connectTo(market.database);
+		const load = (close) =>
+			importCloses(
+				db,
+				"USD",
+				["2027-01-05", "2027-01-06"].map((date) => ({ date, close })),
+				istanbulDate(NOON),
+			);
+		await expect(load(3310)).rejects.toThrow("The file ends at 3310, but USD stood at 40 on 2027-01-06");
+		await load(38);
+		await load(39);
+		expect(await market.get("/history?code=USD&range=1M")).toMatchObject([{ close: 39 }, { close: 40 }]);
+	});
+});
