@@ -1,5 +1,5 @@
 import type { Message } from "@lira/core";
-import type { Context } from "../context";
+import type { Context, Database } from "../context";
 import { interestOf, type PushGateway, SUMMARY_INTEREST } from "./pushGateway";
 
 const MAX_MESSAGES_PER_CALL = 200;
@@ -43,6 +43,15 @@ export const waitingMessages = async ({ db, now }: Context, owner: string): Prom
 		)
 		.execute();
 	return [...own, ...summaries].map(({ body }) => JSON.parse(body) as Message);
+};
+
+export const countWaiting = async (db: Database, owner: string): Promise<number> => {
+	const { count } = await db
+		.selectFrom("messages")
+		.select(({ fn }) => fn.countAll<number>().as("count"))
+		.where("interest", "=", interestOf(owner))
+		.executeTakeFirstOrThrow();
+	return count;
 };
 
 export const acknowledge = async ({ db }: Context, owner: string, id: string): Promise<void> => {

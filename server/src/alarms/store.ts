@@ -4,7 +4,11 @@ import type { Context, Database } from "../context";
 import type { Tables } from "../database/tables";
 import { Refusal } from "../errors";
 import { currentQuotes, fireBatch } from "./fire";
+import { countWaiting } from "./mailbox";
 import { interestOf, SUMMARY_INTEREST } from "./pushGateway";
+
+/** Each firing leaves a row until it is acknowledged, so arming must stop somewhere. */
+const MAX_MESSAGES_WAITING = 1000;
 
 type Row = Tables["alarms"];
 export type AlarmEdit = Omit<Alarm, "state">;
@@ -21,9 +25,10 @@ const toAlarm = ({ id, code, direction, level, enabled, created_at, triggered_at
 });
 
 export const listAlarms = async ({ db }: Context, owner: string): Promise<Alarm[]> =>
-	(
-		await db.selectFrom("alarms").selectAll().where("owner", "=", owner).orderBy("created_at").orderBy("id").execute()
-	).map(toAlarm);
+	(await db.selectFrom("alarms").selectAll().where("owner", "=", owner).orderBy("id").execute())
+		.map(toAlarm)
+		// As text, times in different zones or of different precision would sort wrongly.
+		.sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
 
 export const deleteAlarm = async ({ db }: Context, owner: string, id: string): Promise<void> => {
 	await db.deleteFrom("alarms").where("owner", "=", owner).where("id", "=", id).execute();
@@ -50,6 +55,8 @@ const refusePastLimits = async (db: Database, owner: string, { id, enabled }: Al
 		throw new Refusal(409, `A device can have at most ${limit} enabled alarms`);
 	if (others.length >= MAX_ALARMS_KEPT)
 		throw new Refusal(422, `A device can keep at most ${MAX_ALARMS_KEPT} alarms. Delete some first.`);
+	if (enabled && (await countWaiting(db, owner)) >= MAX_MESSAGES_WAITING)
+		throw new Refusal(422, `The device has ${MAX_MESSAGES_WAITING} messages waiting. Acknowledge some first.`);
 };
 
 /** Stores an alarm, and fires it at once if it is already true. Answers the alarm as it then stands. */

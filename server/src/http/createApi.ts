@@ -7,6 +7,7 @@ import {
 	validatorCompiler,
 	type ZodTypeProvider,
 } from "fastify-type-provider-zod";
+import * as z from "zod";
 import manifest from "../../../package.json" with { type: "json" };
 import type { Context } from "../context";
 import { messageOf, OperatorError } from "../errors";
@@ -59,7 +60,12 @@ export const createApi = async (
 	addDeviceRoutes(api, context, board);
 	api.get(
 		"/health",
-		{ schema: { summary: "The state of the prices and of each feed", response: { 200: healthSchema } } },
+		{
+			schema: {
+				summary: "The state of the prices and of each feed",
+				response: { 200: healthSchema.check(z.describe("Also when prices are stale")) },
+			},
+		},
 		(_request, reply) => {
 			reply.header("cache-control", "no-store").send(healthOf(board.publication, context.now(), isPolling()));
 		},

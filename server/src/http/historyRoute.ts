@@ -1,10 +1,11 @@
 import compress from "@fastify/compress";
-import { historySchema, isInstrument, problemSchema, RANGES, toIso } from "@lira/core";
+import { historySchema, isInstrument, RANGES, toIso } from "@lira/core";
 import * as z from "zod";
 import type { Context } from "../context";
 import { sampleHistory, storedHistory } from "../history/ranges";
 import type { Board } from "../quotes/board";
 import type { Api } from "./api";
+import { problems } from "./problems";
 
 const schema = {
 	summary: "An instrument's sell prices over a range, oldest first, in at most 400 points",
@@ -16,7 +17,10 @@ const schema = {
 			.pipe(z.enum(RANGES, `must be one of ${RANGES.join(", ")}`))
 			.describe(RANGES.join(", ")),
 	}),
-	response: { 200: historySchema, 400: problemSchema },
+	response: {
+		200: historySchema.check(z.describe("The points")),
+		...problems({ 400: "The code or the range is unknown", 500: "The database failed. Try again." }),
+	},
 };
 
 export const addHistoryRoute = (api: Api, { db, now }: Context, board: Board): void => {

@@ -1,9 +1,16 @@
 import { STATUS_CODES } from "node:http";
-import type { Problem } from "@lira/core";
+import { type Problem, problemSchema } from "@lira/core";
 import type { FastifyError, FastifyReply } from "fastify";
+import * as z from "zod";
 import type { Context } from "../context";
 import { Refusal } from "../errors";
 import type { Api } from "./api";
+
+/** A route's errors for its schema, from what each status means there. */
+export const problems = (meanings: Record<number, string>): Record<number, z.ZodType<Problem>> =>
+	Object.fromEntries(
+		Object.entries(meanings).map(([status, meaning]) => [status, z.object(problemSchema.shape).describe(meaning)]),
+	);
 
 const sendProblem = (reply: FastifyReply, statusCode: number, message: string): FastifyReply => {
 	const problem: Problem = { statusCode, error: STATUS_CODES[statusCode] ?? "Error", message };

@@ -1,9 +1,11 @@
 import { negotiate } from "@fastify/accept-negotiator";
-import { problemSchema, SECOND, snapshotSchema } from "@lira/core";
+import { SECOND, snapshotSchema } from "@lira/core";
+import * as z from "zod";
 import type { Context } from "../context";
 import { Refusal } from "../errors";
 import type { Board, Encoding, PreparedReply } from "../quotes/board";
 import type { Api } from "./api";
+import { problems } from "./problems";
 
 const ENCODINGS: Encoding[] = ["br", "gzip", "identity"];
 // A proxy may share a reply for a few seconds, and says so in Age. A phone or a browser always asks again.
@@ -34,7 +36,14 @@ const headersFor = ({ etag, bodies }: PreparedReply, second: number): HeaderList
 export const addQuotesRoute = (api: Api, { now }: Context, board: Board): void => {
 	let made: { reply: PreparedReply; second: number; headers: HeaderLists } | undefined;
 
-	const schema = { summary: "The latest prices", response: { 200: snapshotSchema, 503: problemSchema } };
+	const schema = {
+		summary: "The latest prices",
+		response: {
+			200: snapshotSchema.check(z.describe("The snapshot, with an ETag")),
+			304: z.undefined().describe("If-None-Match holds the current ETag"),
+			...problems({ 503: "No feed has given prices yet" }),
+		},
+	};
 	api.get("/quotes", { schema }, ({ headers }, response) => {
 		const { reply } = board;
 		if (!reply) throw new Refusal(503, "No feed has given prices yet. See /health.");

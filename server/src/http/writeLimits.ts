@@ -19,7 +19,7 @@ export const limitWrites = async (scope: Api): Promise<void> => {
 	];
 
 	scope.addHook("onRequest", async (request, reply) => {
-		if (request.method === "GET") return;
+		if (request.method === "GET" || request.method === "HEAD") return;
 		for (const limit of limits) {
 			const usage = await limit(request);
 			if (usage.isAllowed || !usage.isExceeded) continue;
