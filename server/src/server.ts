@@ -16,6 +16,7 @@ import type { Settings } from "./settings";
 
 const FIRST_PRICES_WAIT = 2 * SECOND;
 const DRAIN_TIME = 8 * SECOND;
+const SWEEP_EVERY = SECOND / 10;
 
 export interface ServerOptions {
 	webRoot?: string;
@@ -67,7 +68,10 @@ export const startServer = async (settings: Settings, options: ServerOptions = {
 
 	const stop = async (): Promise<void> => {
 		const impatience = setTimeout(() => api?.server.closeAllConnections(), DRAIN_TIME);
+		// A kept-alive connection whose request ends meanwhile would otherwise stay open for the whole wait.
+		const sweep = setInterval(() => api?.server.closeIdleConnections(), SWEEP_EVERY);
 		await Promise.all([api?.close(), duty.stop()]);
+		clearInterval(sweep);
 		clearTimeout(impatience);
 		await close();
 	};
