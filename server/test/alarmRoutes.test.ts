@@ -15,7 +15,7 @@ describe("a device's alarms", () => {
 		const changed = { ...alarm, code: "EUR", direction: "below", level: 43, enabled: false };
 		await phone.put(changed);
 		expect(await phone.alarms()).toEqual([changed]);
-		for (const _ of [1, 2]) expect((await phone.call("DELETE", `/alarms/${alarm.id}`)).status).toBe(204);
+		for (let time = 0; time < 2; time++) expect((await phone.call("DELETE", `/alarms/${alarm.id}`)).status).toBe(204);
 		expect(await phone.alarms()).toEqual([]);
 	});
 

@@ -50,7 +50,7 @@ describe("an alarm", () => {
 		const messages = await phone.messages();
 		expect(messages).toMatchObject([{ kind: "alarm", sample: true }]);
 		expect(await phone.messages()).toEqual(messages);
-		for (const _ of [1, 2]) expect((await phone.acknowledge(messages[0])).status).toBe(204);
+		for (let time = 0; time < 2; time++) expect((await phone.acknowledge(messages[0])).status).toBe(204);
 		expect(await phone.messages()).toEqual([]);
 	});
 
