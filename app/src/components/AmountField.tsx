@@ -74,6 +74,7 @@ export const AmountField = ({
 				aria-label={label}
 				inputMode="decimal"
 				enterKeyHint="done"
+				inputAccessoryViewButtonLabel={t("action.close")}
 				value={text}
 				// One over the reader's limit, so that a longer paste is refused and not cut into another number.
 				maxLength={MAX_AMOUNT_LENGTH + 1}

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import type { Tone } from "../theme/colors";
 import { useLook } from "../theme/theme";
 import { fittedSize, FONTS, LINE_HEIGHT, TEXT_SIZES, type TextSize } from "../theme/type";
+import { Spoken } from "./Spoken";
 
 export interface LabelProps extends TextProps {
 	size?: TextSize;
@@ -36,9 +37,12 @@ export const Label = ({
 		lineHeight: Math.round(full * LINE_HEIGHT),
 		textAlign: align,
 	};
+	// A phone has no live regions for text, so there it is announced.
+	const isAnnounced = Platform.OS !== "web" && (rest.role === "alert" || rest.role === "status" || "aria-live" in rest);
 	return (
 		<Text allowFontScaling={false} style={[look, style]} {...rest}>
 			{children}
+			{isAnnounced && <Spoken text={String(children)} />}
 		</Text>
 	);
 };

@@ -9,7 +9,7 @@ import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER, RADII } from "../../../theme/metrics";
-import { surface, themed, useLook } from "../../../theme/theme";
+import { skippedOffScreen, surface, themed, useLook } from "../../../theme/theme";
 import { fittedSize, TEXT_SIZES } from "../../../theme/type";
 import { rowTyped } from "../modules/converterSlice";
 import { selectPrintedRows, textToEdit } from "../modules/multi";
@@ -92,6 +92,7 @@ export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 const useStyles = themed((theme) => ({
 	card: {
 		...surface(theme, RADII.row),
+		...skippedOffScreen(50),
 		borderWidth: 1,
 		marginHorizontal: GUTTER,
 		marginVertical: 4,

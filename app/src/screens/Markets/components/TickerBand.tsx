@@ -17,7 +17,7 @@ export const TickerBand = (): ReactElement => {
 	const still = useReducedMotion();
 	return (
 		<View style={styles.band}>
-			<View style={styles.tape}>
+			<View aria-hidden style={styles.tape}>
 				<TickerTape paused={paused || still} />
 			</View>
 			{!still && (

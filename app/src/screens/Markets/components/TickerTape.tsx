@@ -24,7 +24,7 @@ export const TickerTape = ({ paused }: Props): ReactElement => {
 			horizontal
 			scrollEnabled={false}
 			showsHorizontalScrollIndicator={false}
-			aria-hidden
+
 			contentContainerStyle={styles.content}
 		>
 			<Animated.View

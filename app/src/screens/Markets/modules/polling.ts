@@ -28,22 +28,23 @@ export const startPolling = (): Thunk<() => void> => (dispatch, getState) => {
 		if (!getState().snapshot.saved) void dispatch(refreshPrices());
 	};
 
-	const resume = (anew: boolean): void => {
+	// A call from before the app was suspended, or the network was lost, is given up.
+	const resume = (): void => {
 		pause();
 		dispatch(tick());
-		void dispatch(refreshPrices({ anew }));
+		void dispatch(refreshPrices({ anew: true }));
 		timers = [setInterval(() => void dispatch(refreshPrices()), POLL_EVERY), setInterval(onTick, TICK_EVERY)];
 	};
 
 	const onAppState = (state: string): void => {
 		if (state === "background") pause();
-		else if (timers.length === 0) resume(false);
+		else if (timers.length === 0) resume();
 	};
 
 	const onNetwork = ({ isConnected = true }: NetworkState): void => {
 		if (isConnected === getState().connection.hasNetwork) return;
 		dispatch(networkChanged(isConnected));
-		if (isConnected && timers.length > 0) resume(true);
+		if (isConnected && timers.length > 0) resume();
 	};
 
 	const subscriptions = [AppState.addEventListener("change", onAppState), addNetworkStateListener(onNetwork)];
