@@ -1,4 +1,4 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type NavigationAction, StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { useWords } from "../modules/words";
 import { Card } from "./Card";
@@ -23,7 +23,8 @@ export const LeaveGuard = ({ unsaved, done }: Props): ReactElement | null => {
 	usePreventRemove(unsaved && !done, ({ data }) => setLeaving(data.action));
 
 	useEffect(() => {
-		if (done) navigation.goBack();
+		// The tab's home has the result, and the screen under the form may be a Paywall that was left open.
+		if (done) navigation.dispatch(StackActions.popToTop());
 	}, [done, navigation]);
 
 	if (!leaving) return null;

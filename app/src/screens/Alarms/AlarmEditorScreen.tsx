@@ -40,8 +40,9 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 	const code = route.params?.code && isInstrument(route.params.code) ? route.params.code : "USD";
 	const sell = useAppSelector(selectBook)[code]?.sell;
 	const [direction, setDirection] = useState<Direction>("above");
-	// Until the user types, the level follows the price.
+	// Until the user enters the field, the level follows the price.
 	const [typed, setTyped] = useState<{ code: string; level: TypedAmount } | null>(null);
+	const [isEdited, setEdited] = useState(false);
 	const [done, setDone] = useState(false);
 	const [id] = useState(newId);
 
@@ -75,7 +76,7 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 
 	return (
 		<Page back priced title={t("alarms.addTitle")}>
-			<LeaveGuard unsaved={typed !== null} done={done} />
+			<LeaveGuard unsaved={isEdited} done={done} />
 			<Card style={{ gap: 12 }}>
 				<InstrumentField
 					label={t("assets.instrument")}
@@ -92,7 +93,10 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 					label={t("alarms.level")}
 					unit={instrumentOf(code).quoteUnit}
 					amount={amount}
-					onChange={(changed) => setTyped({ code, level: changed })}
+					onChange={(changed) => {
+						setTyped({ code, level: changed });
+						setEdited(true);
+					}}
 					onFocus={() => setTyped({ code, level: amount })}
 					testID="alarm-level"
 				/>

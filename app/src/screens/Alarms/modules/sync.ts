@@ -1,4 +1,4 @@
-import { alarmSchema, deviceSchema } from "@lira/core";
+import { alarmSchema, deviceSchema, HOUR } from "@lira/core";
 import { createAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 import { flushStorage } from "../../../store/flush";
@@ -10,7 +10,9 @@ import { collectMessages } from "./messages";
 /** The server has refused an alarm for being past its limit. */
 export const limitRefused = createAction("alarms/limitRefused");
 
-/** Each step answers whether the server took it. After one that it didn't, the rest waits for the next sync. */
+const REFUSALS = [400, 422];
+
+/** Each step answers whether the server dealt with it. After one that it didn't, the rest waits for the next sync. */
 type Step = Thunk<Promise<boolean>>;
 
 const sendEdit =
@@ -30,7 +32,8 @@ const sendEdit =
 		}
 		const isTaken = alarm ? body !== undefined : status === 204;
 		if (isTaken) dispatch(editAccepted({ id, edits, alarm: body }));
-		return isTaken;
+		// A refusal of this one alarm leaves it queued, and must not hold up the others or the messages.
+		return isTaken || REFUSALS.includes(status);
 	};
 
 const sendQueue = (): Step => async (dispatch, getState) => {
@@ -44,16 +47,18 @@ const sendQueue = (): Step => async (dispatch, getState) => {
 	return true;
 };
 
-// A server that has lost its data is told again once in each run of the app.
-let isSummaryConfirmed = false;
+// Without an alarm to miss, nothing shows that a server has lost its data. So it is told again each hour.
+let summarySentAt = -Infinity;
 
 const sendSummaryFlag = (): Step => async (dispatch, getState) => {
 	const { summaryOn, summaryQueued } = getState().alarms;
-	if (!summaryQueued && (isSummaryConfirmed || !summaryOn)) return true;
+	const isRecent = Math.abs(Date.now() - summarySentAt) < HOUR;
+	if (!summaryQueued && (isRecent || !summaryOn)) return true;
 	const { body } = await dispatch(deviceCall("/device", { method: "PUT", data: { summaryOn } }, deviceSchema));
-	if (body) dispatch(deviceAccepted(body));
-	isSummaryConfirmed = body !== undefined;
-	return isSummaryConfirmed;
+	if (!body) return false;
+	dispatch(deviceAccepted(body));
+	summarySentAt = Date.now();
+	return true;
 };
 
 const refreshList = (): Step => async (dispatch) => {
