@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useWords } from "../modules/words";
 import { refreshPrices } from "../screens/Markets/modules/refresh";
 import { useAppDispatch } from "../store/hooks";
+import { useLook } from "../theme/theme";
+import { IconButton } from "./IconButton";
 import { LinkButton } from "./LinkButton";
 import { useAgeWarning } from "./useAgeWarning";
 import { WarningCard } from "./WarningCard";
@@ -9,9 +11,11 @@ import { WarningCard } from "./WarningCard";
 export const AgeBanner = (): ReactElement | null => {
 	const { t } = useWords();
 	const dispatch = useAppDispatch();
+	const { cramped } = useLook();
 	const warning = useAgeWarning();
 	if (!warning) return null;
 	const { cause, text, urgent, passing } = warning;
+	const retry = { tone: urgent ? "falling" : "warning", onPress: () => dispatch(refreshPrices()) } as const;
 	return (
 		<WarningCard
 			testID="age-banner"
@@ -19,14 +23,14 @@ export const AgeBanner = (): ReactElement | null => {
 			title={cause}
 			text={text}
 			urgent={urgent}
+			compact={cramped}
 		>
-			{!passing && (
-				<LinkButton
-					title={t("action.retry")}
-					tone={urgent ? "falling" : "warning"}
-					onPress={() => dispatch(refreshPrices())}
-				/>
-			)}
+			{!passing &&
+				(cramped ? (
+					<IconButton icon="refresh" label={t("action.retry")} {...retry} />
+				) : (
+					<LinkButton title={t("action.retry")} {...retry} />
+				))}
 		</WarningCard>
 	);
 };

@@ -15,13 +15,20 @@ interface Props extends Pick<TapProps, "onPress" | "testID" | "style" | "aria-la
 	gold?: boolean;
 }
 
-export const Chip = ({ title, detail, chosen, role = "radio", gold, ...rest }: Props): ReactElement => {
+export const Chip = ({ title, detail, chosen, role = "radio", gold, style, ...rest }: Props): ReactElement => {
 	const styles = useStyles();
 	const choice = chosen === undefined ? {} : { role, [role === "tab" ? "aria-selected" : "aria-checked"]: chosen };
 	const tone = chosen ? "onFill" : gold ? "gold" : "text";
 	return (
-		<Tap {...choice} {...rest}>
-			<View style={[styles.chip, gold && styles.gold, chosen && (gold ? styles.chosenGold : styles.chosen)]}>
+		<Tap {...choice} {...rest} style={[role === "tab" && styles.tab, style]}>
+			<View
+				style={[
+					styles.chip,
+					role === "tab" && styles.tabFace,
+					gold && styles.gold,
+					chosen && (gold ? styles.chosenGold : styles.chosen),
+				]}
+			>
 				<Label size="small" bold tone={tone}>
 					{title}
 				</Label>
@@ -35,10 +42,10 @@ export const Chip = ({ title, detail, chosen, role = "radio", gold, ...rest }: P
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = themed(({ colors, cramped }) => ({
 	chip: {
 		minHeight: 36,
-		paddingHorizontal: 9,
+		paddingHorizontal: 7,
 		paddingVertical: 4,
 		alignItems: "center",
 		justifyContent: "center",
@@ -47,6 +54,9 @@ const useStyles = themed(({ colors }) => ({
 		borderColor: colors.hairline,
 		backgroundColor: colors.card,
 	},
+	// Tabs share out their row, so that all of them are in sight on a usual phone.
+	tab: { flexGrow: 1 },
+	tabFace: { paddingHorizontal: cramped ? 9 : 5 },
 	gold: { backgroundColor: colors.goldTint, borderColor: colors.goldTint },
 	chosen: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
 	chosenGold: { backgroundColor: colors.goldFill, borderColor: colors.goldFill },

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "../theme/colors";
-import { useLook } from "../theme/theme";
 import type { TextSize } from "../theme/type";
 import { Label } from "./Label";
+import { Phrase } from "./Phrase";
 
 interface Props {
 	label: string;
@@ -19,14 +19,14 @@ export const Line = ({ label, value, tone, size = "small", testID }: Props): Rea
 		<Label size={size === "caption" ? size : "small"} tone="secondary" style={styles.label}>
 			{label}
 		</Label>
-		<Label size={size} bold tone={tone} fit={useLook().innerWidth} testID={testID} style={styles.value}>
+		<Phrase size={size} bold tone={tone} align="right" testID={testID} style={styles.value}>
 			{value}
-		</Label>
+		</Phrase>
 	</View>
 );
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
 	label: { flexShrink: 1 },
-	value: { marginLeft: "auto" },
+	value: { marginLeft: "auto", maxWidth: "100%" },
 });

@@ -21,6 +21,7 @@ export const MessageCards = (): ReactElement | null => {
 				return (
 					<WarningCard
 						key={message.id}
+						compact
 						role="alert"
 						testID={`message-${message.kind}`}
 						icon="notifications"

@@ -1,33 +1,40 @@
 import type { ReactElement, ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { GUTTER, RADII } from "../theme/metrics";
-import { themed } from "../theme/theme";
+import { themed, useLook } from "../theme/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
+
+const COMPACT_SCALE = 1.5;
 
 interface Props extends Pick<ViewProps, "testID" | "role"> {
 	icon: IconName;
 	title: string;
 	text?: string;
 	urgent?: boolean;
+	/** For one with an icon button that comes unasked. It stays low with large text, and leaves the screen in sight. */
+	compact?: boolean;
 	/** Buttons. */
 	children?: ReactNode;
 }
 
 /** A warning in the flow of the page, so that it covers nothing. */
-export const WarningCard = ({ icon, title, text, urgent, children, ...rest }: Props): ReactElement => {
+export const WarningCard = ({ icon, title, text, urgent, compact, children, ...rest }: Props): ReactElement => {
 	const styles = useStyles();
+	const { cramped } = useLook();
+	const maxScale = compact ? COMPACT_SCALE : undefined;
 	const tone = urgent ? "falling" : "warning";
 	return (
 		<View style={[styles.card, urgent && styles.urgent]} {...rest}>
-			<View style={styles.message}>
-				<Icon name={icon} tone={tone} />
+			<View style={[styles.message, compact && styles.compact]}>
+				{/* With large text, the words need the icon's room. */}
+				{!cramped && <Icon name={icon} tone={tone} />}
 				<View style={styles.words}>
-					<Label size="small" bold tone={tone}>
+					<Label size="small" bold tone={tone} maxScale={maxScale}>
 						{title}
 					</Label>
 					{text && (
-						<Label size="caption" tone={tone}>
+						<Label size="caption" tone={tone} maxScale={maxScale}>
 							{text}
 						</Label>
 					)}
@@ -63,5 +70,6 @@ const useStyles = themed(({ colors, fontScale }) => ({
 		gap: 10,
 		paddingVertical: 8,
 	},
+	compact: { flexBasis: 0 },
 	words: { flex: 1 },
 }));

@@ -5,12 +5,13 @@ import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
+import { Phrase } from "../../../components/Phrase";
 import { Toggle } from "../../../components/Toggle";
 import { formatShortTime } from "../../../modules/dates";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER, RADII } from "../../../theme/metrics";
-import { surface, themed } from "../../../theme/theme";
+import { surface, type Theme, themed, useLook } from "../../../theme/theme";
 import { alarmDeleted, alarmTurned } from "../modules/alarmsSlice";
 import { selectCanEnableAlarm } from "../modules/useNewAlarm";
 
@@ -21,6 +22,10 @@ const TONES = {
 	queued: "warning",
 	leaving: "warning",
 } as const;
+
+/** With large text the controls take a line of their own. */
+const wordsWidth = ({ innerWidth, cramped, fontScale }: Theme): number =>
+	innerWidth - (cramped && fontScale > 1 ? 28 : 134);
 
 interface Props {
 	alarm: Alarm;
@@ -36,6 +41,8 @@ export const AlarmRow = ({
 	const isQueued = useAppSelector(({ alarms }) => id in alarms.queued);
 	const canEnable = useAppSelector(selectCanEnableAlarm);
 
+	const room = wordsWidth(useLook());
+
 	const standing =
 		state === "triggered" ? state : enabled ? (isQueued ? "queued" : "active") : isQueued ? "leaving" : "off";
 	// The level as it was typed, since a rounded one could seem to have fired early or late.
@@ -47,7 +54,7 @@ export const AlarmRow = ({
 			<Mark code={code} />
 			<View accessible style={styles.words}>
 				<Label bold>{name(code)}</Label>
-				<Label size="small">{condition}</Label>
+				<Phrase room={room}>{condition}</Phrase>
 				<Label size="caption" bold tone={TONES[standing]} testID="alarm-state">
 					{t(`alarms.states.${standing}`) +
 						(standing === "triggered" && triggeredAt
@@ -87,6 +94,6 @@ const useStyles = themed((theme) => ({
 		paddingLeft: 12,
 		paddingVertical: 8,
 	},
-	words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * theme.fontScale },
+	words: { flexGrow: 1, flexShrink: 1, flexBasis: wordsWidth(theme) },
 	controls: { flexDirection: "row", marginLeft: "auto" },
 }));

@@ -10,6 +10,7 @@ import { TextBox } from "../../../components/TextBox";
 import { useToday } from "../../../modules/useToday";
 import { useWords } from "../../../modules/words";
 import { dateProblem, FIRST_OF_KIND, type HoldingForm, MAX_NOTE_LENGTH } from "../modules/holdingForm";
+import { quantityUnit } from "../modules/quantityUnit";
 
 interface Props {
 	control: Control<HoldingForm>;
@@ -18,7 +19,8 @@ interface Props {
 }
 
 export const HoldingFields = ({ control, tried }: Props): ReactElement => {
-	const { t } = useWords();
+	const words = useWords();
+	const { t } = words;
 	const today = useToday();
 	const { field: code } = useController({ control, name: "code" });
 	const { field: quantity } = useController({ control, name: "quantity" });
@@ -53,7 +55,7 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 			<AmountField
 				required={tried}
 				label={t("assets.quantity")}
-				unit={code.value}
+				unit={quantityUnit(code.value, words)}
 				amount={quantity.value}
 				onChange={quantity.onChange}
 				testID="holding-quantity"

@@ -6,6 +6,7 @@ import { Icon } from "../../../components/Icon";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
 import { Note } from "../../../components/Note";
+import { Phrase } from "../../../components/Phrase";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { Tap } from "../../../components/Tap";
 import { trendTone } from "../../../components/trend";
@@ -17,6 +18,7 @@ import { surface, themed, useLook } from "../../../theme/theme";
 import { selectBook } from "../../Markets/modules/selectors";
 import { holdingDeleted } from "../modules/holdingsSlice";
 import { profitText } from "../modules/profitText";
+import { quantityUnit } from "../modules/quantityUnit";
 
 const SWIPE_TO_DELETE = 80;
 
@@ -28,7 +30,8 @@ interface Props {
 /** A tap opens the editor, which has the button that a swipe stands for. */
 export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): ReactElement {
 	const styles = useStyles();
-	const { name, money, language } = useWords();
+	const words = useWords();
+	const { name, money, language } = words;
 	const room = useLook().innerWidth - 36;
 	const dispatch = useAppDispatch();
 	const swipeable = useRef<SwipeableMethods>(null);
@@ -70,11 +73,11 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 						</Label>
 					</View>
 					<View style={styles.pair}>
-						<Note fit={room}>{`${writeDecimal(quantity, language)} ${code}`}</Note>
+						<Note fit={room}>{`${writeDecimal(quantity, language)} ${quantityUnit(code, words)}`}</Note>
 						{standing.profit && (
-							<Label size="caption" bold tone={trendTone(standing.profit.sign)} fit={room}>
+							<Phrase size="caption" bold tone={trendTone(standing.profit.sign)} room={room}>
 								{profitText(standing, language)}
-							</Label>
+							</Phrase>
 						)}
 					</View>
 					{(acquiredAt ?? note) && (

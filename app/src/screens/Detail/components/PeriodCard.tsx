@@ -81,6 +81,7 @@ const useStyles = themed(({ colors, cramped }) => ({
 	grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 	cell: {
 		minWidth: cramped ? "100%" : "47%",
+		maxWidth: "100%",
 		minHeight: 35,
 		justifyContent: "center",
 		borderTopWidth: StyleSheet.hairlineWidth,

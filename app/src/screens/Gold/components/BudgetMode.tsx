@@ -5,6 +5,7 @@ import { AmountField } from "../../../components/AmountField";
 import { Card } from "../../../components/Card";
 import { Headline } from "../../../components/Headline";
 import { Note } from "../../../components/Note";
+import { Phrase } from "../../../components/Phrase";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
 import { useGoldForm } from "../modules/useGoldForm";
@@ -28,9 +29,9 @@ export const BudgetMode = (): ReactElement => {
 						unit="g"
 						testID="gold-result"
 					/>
-					<Note warning={!book.GRA} testID="gold-working">
+					<Phrase size="caption" tone={book.GRA ? "secondary" : "warning"} testID="gold-working">
 						{book.GRA ? working : t("gold.noQuote", { names: name("GRA") })}
-					</Note>
+					</Phrase>
 					<QuoteAge codes={["GRA"]} />
 				</View>
 				<AmountField

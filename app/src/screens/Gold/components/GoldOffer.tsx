@@ -34,9 +34,10 @@ export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElem
 				unit="TRY"
 				amount={form[field]}
 				onChange={(typed) => change({ [field]: typed })}
+				problem={offered && grams && !value ? t("gold.offerUnpriced") : undefined}
 				testID="gold-offer"
 			/>
-			{offered && <Line label={valueLabel ?? t("offer.market")} value={money(value, "TRY")} />}
+			{offered && value && <Line label={valueLabel ?? t("offer.market")} value={money(value, "TRY")} />}
 			{verdict && grams && (
 				<OfferVerdictCard verdict={verdict} stance={stance} unit="TRY">
 					<Line label={t("gold.perGram")} value={money(verdict.gap.over(grams), "TRY")} testID="offer-gap-per-gram" />

@@ -22,7 +22,7 @@ export const GramPriceCard = (): ReactElement => {
 				unit="TRY"
 				testID="gold-price"
 			>
-				<ChangePill percent={book.GRA ? dailyChange(book.GRA) : null} />
+				<ChangePill percent={book.GRA ? dailyChange(book.GRA) : null} testID="gold-change" />
 			</Headline>
 			<QuoteAge always withSource codes={["GRA"]} testID="gold-age" />
 			<Segments

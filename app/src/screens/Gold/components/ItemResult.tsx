@@ -2,7 +2,7 @@ import { formatAmount, type GoldItem, goldValue } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Headline } from "../../../components/Headline";
-import { Note } from "../../../components/Note";
+import { Phrase } from "../../../components/Phrase";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
 import { workingOf } from "../modules/itemWords";
@@ -29,10 +29,10 @@ export const ItemResult = ({ label, item, code }: Props): ReactElement => {
 				unit="TRY"
 				testID="gold-result"
 			/>
-			<Note warning={!book[code]} testID="gold-working">
+			<Phrase size="caption" tone={book[code] ? "secondary" : "warning"} testID="gold-working">
 				{/* A space keeps the line's height, so that the fields don't jump while one is empty. */}
 				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, words) : " "}
-			</Note>
+			</Phrase>
 			<QuoteAge withSource always={code !== "GRA"} codes={[code]} />
 		</View>
 	);

@@ -4,9 +4,11 @@ import { AmountField } from "../../../components/AmountField";
 import { Chip } from "../../../components/Chip";
 import { Field } from "../../../components/Field";
 import { useWords } from "../../../modules/words";
+import { useLook } from "../../../theme/theme";
 import { ChipGrid, GROWING } from "./ChipGrid";
 
 const QUICK_GRAMS = [1, 5, 10, 20, 50];
+const KARAT_ROW_WIDTH = 315;
 
 interface Props {
 	karat: Karat;
@@ -18,6 +20,9 @@ interface Props {
 
 export const JewelryFields = ({ karat, grams, onChange, scope }: Props): ReactElement => {
 	const { t, language } = useWords();
+	const { innerWidth, fontScale } = useLook();
+	// Two even rows, where one can't hold all six.
+	const flexBasis = innerWidth < KARAT_ROW_WIDTH * fontScale ? "30%" : "auto";
 	return (
 		<>
 			<AmountField
@@ -51,7 +56,7 @@ export const JewelryFields = ({ karat, grams, onChange, scope }: Props): ReactEl
 							chosen={each === karat}
 							testID={`${scope}-karat-${each}`}
 							onPress={() => onChange({ karat: each })}
-							style={GROWING}
+							style={[GROWING, { flexBasis }]}
 						/>
 					))}
 				</ChipGrid>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
+import { Phrase } from "../../../components/Phrase";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
@@ -26,6 +27,7 @@ export const ListLine = memo(function ListLine({ at, item, onEdit }: Props): Rea
 	const { t, money } = words;
 	const dispatch = useAppDispatch();
 	const value = money(goldValue(useAppSelector(selectBook), item, useAppSelector(selectGoldSide)), "TRY");
+	const room = useLook().innerWidth - 72;
 	const name = describeItem(item, words);
 	return (
 		<View style={styles.line} testID={`gold-line-${at}`}>
@@ -36,8 +38,8 @@ export const ListLine = memo(function ListLine({ at, item, onEdit }: Props): Rea
 			>
 				<Mark code={item.kind === "coin" ? item.code : "AYAR22"} />
 				<View style={styles.words}>
-					<Label size="small">{name}</Label>
-					<Label bold fit={useLook().innerWidth - 72}>
+					<Phrase room={room}>{name}</Phrase>
+					<Label bold fit={room}>
 						{value}
 					</Label>
 					<QuoteAge codes={[pricedBy(item)]} />

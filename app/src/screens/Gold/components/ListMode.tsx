@@ -83,5 +83,11 @@ export const ListMode = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-	actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", paddingHorizontal: GUTTER + 4 },
+	actions: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 16,
+		paddingHorizontal: GUTTER + 4,
+	},
 });
