@@ -1,17 +1,32 @@
-import { expect, open, test } from "./support/fixtures";
+import { alarm, alarmsState, askServer, holding, several, startWith } from "./support/data";
+import { expect, open, shown, test } from "./support/fixtures";
 import {
+	addAlarm,
 	expectAmounts,
 	expectOrder,
+	expectSaved,
 	expectStatus,
+	expectTexts,
 	HOUR,
 	launchPhone,
 	MINUTE,
 	passTime,
+	saveHolding,
 	star,
 	stored,
+	syncNow,
+	tap,
 	tapKeys,
 	waitUntilKeptForOffline,
 } from "./support/steps";
+
+const expectNoAds = async (page) => {
+	for (const tab of ["markets", "assets", "alarms", "more"]) {
+		await tap(page, `tab-${tab}`);
+		await expect(page.getByTestId(`tab-${tab}`)).toHaveAttribute("aria-selected", "true");
+		await expect(page.getByTestId("ad-banner")).toHaveCount(0);
+	}
+};
 
 test("acceptance check 1: a fresh install shows live rows, and the empty hints", async ({ page }) => {
 	await open(page, "/");
@@ -50,6 +65,8 @@ test("acceptance check 3: reopened offline, it shows the saved prices and their 
 		await page.getByTestId("preset-100").click();
 		await expectAmounts(page, "100", "4,000.00");
 		await expect(page.getByTestId("pair-EUR-USD")).toContainText("1.10");
+		await tap(page, "tab-more", "more-gold");
+		await expectTexts(page, { "gold-result": "30,341.67", "gold-usd": "758.54 USD" });
 	};
 
 	const online = await launchPhone(profile);
@@ -67,7 +84,7 @@ test("acceptance check 3: reopened offline, it shows the saved prices and their 
 	await expectStatus(after, "Offline");
 	await expect(after.getByTestId("age-banner")).toContainText(/Offline.*2 hours ago \(6 Jan 2027 10:30:\d\d\)/);
 	await expectFigures(after);
-	await expect(after.getByTestId("age-banner")).toContainText("2 hours ago");
+	await expectTexts(after, { "age-banner": /2 hours ago/, "gold-age": /2 hours ago/ });
 	await offline.close();
 });
 
@@ -88,6 +105,45 @@ test("acceptance check 5: editing the EUR row changes the USD and GRA rows", asy
 	await page.getByTestId("multi-EUR").fill("1000");
 	await expect(page.getByTestId("multi-USD")).toHaveValue("1,100.00");
 	await expect(page.getByTestId("multi-GRA")).toHaveValue("13.2931");
+});
+
+test("acceptance check 6: an alarm just under the price notifies, and shows as triggered", async ({ page }) => {
+	await open(page, "/");
+	await tap(page, "tab-alarms");
+	await addAlarm(page, "39.99");
+	await expectTexts(page, {
+		"message-alarm": /US Dollar is at or above 39\.99Sell price 40\.00 at 6 Jan 10:3\d/,
+		"alarm-state": /^Triggered · 6 Jan 10:3\d$/,
+		"alarms-counter": "0 / 5 enabled",
+	});
+});
+
+test("acceptance check 7: with 5 enabled alarms on the free tier, New shows the Paywall", async ({ page }) => {
+	await startWith(page, { alarms: alarmsState(several(4, alarm)) });
+	await page.goto("/app/alarms");
+	await addAlarm(page, "60");
+	await expectTexts(page, { "alarms-counter": "5 / 5 enabled" });
+	await tap(page, "alarms-new");
+	await expectTexts(page, { paywall: /The free tier has 5 enabled alarms/ });
+});
+
+test("acceptance check 8: after a lifetime purchase an 11th holding is added, and no ad shows", async ({ page }) => {
+	await startWith(page, { holdings: { items: several(10, holding) } });
+	await open(page, "/app/assets");
+	await expectTexts(page, { "assets-total": "181,500.00", "ad-banner": /Ad placeholder/ });
+	await tap(page, "assets-add", "plan-lifetime");
+	await expectTexts(page, { "plan-tier": "Pro" });
+	await tap(page, "back", "assets-add");
+	await saveHolding(page, { quantity: "5" });
+	await expectTexts(page, { "assets-total": "198,000.00" });
+	await expectNoAds(page);
+});
+
+test("acceptance check 9: 10 g bought at 3,000 is worth 33,000, up 3,000 or 10%", async ({ page }) => {
+	await open(page, "/");
+	await tap(page, "tab-assets", "assets-add");
+	await saveHolding(page, { quantity: "10", cost: "3000" });
+	await expectTexts(page, { "assets-total": "33,000.00", "assets-profit": "+3,000.00 TRY (+10.00%)" });
 });
 
 test("acceptance check 10: a favorite dragged to the top is there after a restart", async ({ page }) => {
@@ -121,4 +177,47 @@ test("acceptance check 10: a favorite dragged to the top is there after a restar
 
 	await open(page, "/");
 	await expectOrder(page, "row-", ["BTC", "USD", "GRA"]);
+});
+
+test("acceptance check 11: the summary arrives on a weekday at 12:00, and not on Saturday", async ({
+	page,
+	market,
+}) => {
+	await startWith(page, {});
+	await page.goto("/app/settings");
+	await tap(page, "summary-toggle");
+	await expectSaved(page, "alarms", { summaryOn: true, summaryQueued: false });
+
+	market.setTime("2027-01-08T11:59:58+03:00");
+	await market.setPrices({ USD: [40.15, 40.2, 40] });
+	await expect.poll(() => askServer(market, "/messages")).toHaveLength(1);
+	await syncNow(page);
+	await expectTexts(page, {
+		"message-summary":
+			/Market summary, 8 Jan 12:00US Dollar 40\.20 \(\+0\.50%\)\sEuro 44\.00.*\sGram Gold 3,310\.00.*\sBitcoin 4,000,000\.00/,
+	});
+	await shown(page, "message-summary").getByRole("button", { name: "Close" }).click();
+
+	market.setTime("2027-01-09T12:00:00+03:00");
+	// Once a second poll is served, all that the first one set off is done.
+	for (const sell of [4_010_000, 4_020_000]) await market.setPrices({ BTC: [3_990_000, sell] });
+	expect(await askServer(market, "/messages")).toEqual([]);
+	await syncNow(page);
+	await expect(page.getByTestId("message-summary")).toBeHidden();
+});
+
+test("acceptance check 12: after a rewarded ad, no ad shows for 60 minutes", async ({ page, market }) => {
+	await page.clock.install();
+	await open(page, "/");
+	await page.getByRole("button", { name: "Remove ads" }).click();
+	await tap(page, "watch-ad");
+	await expectTexts(page, { "paywall-outcome": "Enjoy 60 minutes without ads." });
+	await expectSaved(page, "entitlement", { adFreeUntil: expect.any(String) });
+
+	await passTime(page, market, 58 * MINUTE);
+	await page.goto("/");
+	await expect(page.getByTestId("row-USD")).toBeVisible();
+	await expectNoAds(page);
+	await passTime(page, market, 2 * MINUTE);
+	await expect(page.getByTestId("ad-banner")).toBeVisible();
 });

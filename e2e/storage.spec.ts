@@ -1,6 +1,17 @@
 import { readFileSync } from "node:fs";
 import { expect, open, START, test } from "./support/fixtures";
-import { expectAmounts, expectOrder, expectSaved, expectStatus, SECOND, star, stored, tapKeys } from "./support/steps";
+import {
+	expectAmounts,
+	expectOrder,
+	expectSaved,
+	expectStatus,
+	expectTexts,
+	SECOND,
+	star,
+	stored,
+	tap,
+	tapKeys,
+} from "./support/steps";
 
 const FAVORITES = '{"version":1,"data":{"items":[{"code":"GRA","position":0},{"code":"BTC","position":1}]}}';
 
@@ -41,7 +52,7 @@ const starAndSaveElsewhere = async (page) => {
 test("what version 1 stored opens, with no server to ask", async ({ page }) => {
 	const keys = JSON.parse(readFileSync(new URL("support/storedVersion1.json", import.meta.url), "utf8"));
 	await seed(page, Object.fromEntries(Object.entries(keys).map(([key, value]) => [key, JSON.stringify(value)])));
-	await page.route("**/quotes*", (route) => route.abort());
+	await page.route(/:\d+\/(quotes|history|alarms|device|messages)/, (route) => route.abort());
 	await page.clock.install({ time: START + 150 * 60 * SECOND });
 	await page.goto("/");
 	await expect(page.getByTestId("age-banner")).toContainText("2 saat önce");
@@ -49,6 +60,17 @@ test("what version 1 stored opens, with no server to ask", async ({ page }) => {
 	await page.getByTestId("tab-converter").click();
 	await expectAmounts(page, "2,5", "8.250,00");
 	await expect(page.getByTestId("pair-GRA-USD")).toBeVisible();
+	await tap(page, "tab-assets");
+	await expectTexts(page, { "assets-profit": "+3.000,00 TRY (+%10,00)", holding: /5 Haz 2026 · Düğün/ });
+	await tap(page, "tab-alarms");
+	await expectTexts(page, { "alarm-state": ["Tetiklendi · 6 Oca 10:00", /^Henüz aktif değil/] });
+	await tap(page, "tab-more", "more-settings");
+	await expect(page.getByTestId("summary-toggle")).toBeChecked();
+	await expect(page.getByText("Reklamsız süre bitişi: 6 Oca 2027 13:45")).toBeVisible();
+	await tap(page, "back", "more-gold");
+	await expectTexts(page, { "gold-result": "30.341,67", "gold-line-1": /3 × Çeyrek Altın/ });
+	await tap(page, "tab-markets", "row-USD");
+	await expectTexts(page, { "period-high": "40,50", "history-failed": /2 saat önce/ });
 	await expect(notice(page)).toBeHidden();
 });
 

@@ -108,7 +108,8 @@ export const test = base.extend({
 });
 
 /** The element with this testID on the screen in front. Screens behind it stay mounted. */
-export const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
+export const shown = (page, testID) =>
+	page.getByTestId(testID).and(page.locator(":not([aria-hidden=true] *)")).filter({ visible: true });
 
 /** Opens a screen by its link, and waits for live prices, and for the fonts so that the network may then be cut. */
 export const open = async (page, path) => {

@@ -1,6 +1,6 @@
 import { chromium } from "@playwright/test";
 import { LAUNCH_OPTIONS, PHONE } from "./chromium";
-import { expect, START } from "./fixtures";
+import { expect, shown, START } from "./fixtures";
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -125,3 +125,37 @@ export const brokenFigures = (scope) =>
 		}
 		return broken;
 	});
+
+/** Checks texts on the screen in front, by testID. */
+export const expectTexts = async (page, texts) => {
+	for (const [testID, text] of Object.entries(texts)) await expect(shown(page, testID), testID).toHaveText(text);
+};
+
+export const tap = async (page, ...testIDs) => {
+	for (const testID of testIDs) await shown(page, testID).click();
+};
+
+/** Saves an alarm on the dollar, from the Alarms list. */
+export const addAlarm = async (page, level, direction = "above") => {
+	await tap(page, "alarms-new", `alarm-${direction}`);
+	await shown(page, "alarm-level").fill(level);
+	await tap(page, "alarm-save");
+	await expect(shown(page, "alarms-counter")).toBeVisible();
+};
+
+/** Types into the holding editor that is open, and taps Save. */
+export const saveHolding = async (page, fields) => {
+	for (const [name, text] of Object.entries(fields)) await shown(page, `holding-${name}`).fill(text);
+	await tap(page, "holding-save");
+};
+
+/** Makes the app call for prices, and waits until the sync that follows has collected the server's messages. */
+export const syncNow = async (page) => {
+	const asked = [];
+	const note = (request) => asked.push(new URL(request.url()).pathname);
+	page.on("request", note);
+	await leaveAndReturn(page);
+	// The list is asked for once the messages have been shown and acknowledged.
+	await expect.poll(() => asked.join(" ")).toMatch(/\/messages .*\/alarms( |$)/);
+	page.off("request", note);
+};

@@ -1,0 +1,75 @@
+import { loadHistory } from "./support/data";
+import { expect, open, PRICES, shown, test } from "./support/fixtures";
+import { expectTexts, pickUnit, tap } from "./support/steps";
+
+test.use({ prices: { ...PRICES, GBP: [51.9, 52], XAG: [31, 31.25, 32], XU100: [10_000, 10_000, 9400] } });
+
+test("Statistics counts each category, and leaves out what has no previous close", async ({ page }) => {
+	await open(page, "/");
+	await tap(page, "open-statistics");
+	await expectTexts(page, {
+		// USD +0.503% and EUR -0.452%. GRA +0.608%, ONS +0.442% and CEYREK flat.
+		"statistics-currency": "CurrencyRising1Falling1Positive ratio50.00%Average change+0.03%",
+		"statistics-gold": "GoldRising2Falling0Positive ratio66.67%Average change+0.35%",
+		"statistics-crypto": "CryptoRising1Falling0Positive ratio100.00%Average change+2.56%",
+		"statistics-momentum": "Rising",
+		"statistics-highlights": /BIST 100 rose the most\+6\.38%.* fell the most[-−]2\.34%Crypto moved the most/,
+		"statistics-gainers":
+			/BIST 100\+6\.38%.*Bitcoin\+2\.56%.*Gram Gold\+0\.61%.*US Dollar\+0\.50%.*Gold Ounce\+0\.44%$/,
+		"statistics-losers": /Silver Ounce[-−]2\.34%.*Euro[-−]0\.45%$/,
+		"intensity-0": "3",
+		"intensity-1": "2",
+		// Gram silver follows from its ounce and the dollar, and is down 1.85%.
+		"intensity-2": "1",
+		"intensity-3": "2",
+		"intensity-4": "1",
+	});
+});
+
+test("Indicators follow the spec's formulas, on sell prices", async ({ page }) => {
+	await open(page, "/");
+	await tap(page, "open-indicators");
+	await expectTexts(page, {
+		"indicator-basket": "42.00",
+		"indicator-parity": "1.10",
+		"indicator-goldSilver": "80.032",
+		// 2,501 × 40 ÷ 31.1035 is 3,216.36.
+		"indicator-premium": "93.64",
+		"indicator-premium-percent": "+2.91%",
+		"indicator-ounceInLira": "100,040.00",
+		"indicator-indexInDollars": "250.00",
+	});
+});
+
+test("What If uses the nearest earlier close, and that day's dollar rate", async ({ page, market }) => {
+	await loadHistory(market, {
+		USD: { "2026-06-05": 32, "2026-06-08": 33 },
+		EUR: { "2026-06-05": 40 },
+		GRA: { "2026-06-05": 2500, "2026-06-08": 2600 },
+		ONS: { "2026-06-05": 2000 },
+	});
+	await open(page, "/app/what-if");
+	const date = shown(page, "what-if-date");
+	await date.fill("2026-06-07");
+	await expectTexts(page, {
+		"what-if-value": "13,240.00",
+		"what-if-change": "+32.40%",
+		"what-if-then": "2,500.00",
+		"what-if-USD": /12,500\.00\sTRY\+25\.00%/,
+		"what-if-EUR": /11,000\.00\sTRY\+10\.00%/,
+		"what-if-BTC": /Bitcoin——/,
+	});
+	await expect(page.getByText("Price on 5 Jun 2026")).toBeVisible();
+
+	await tap(page, "what-if-instrument");
+	await pickUnit(page, "ONS");
+	await shown(page, "what-if-amount").fill("64000");
+	await expectTexts(page, { "what-if-then": "64,000.00", "what-if-value": "100,040.00" });
+
+	await date.fill("2026-01-06");
+	await expectTexts(page, { "what-if-no-data": "No data for that date" });
+	await date.fill("2026-01-05");
+	await expectTexts(page, { "what-if-date-problem": /^Out of range/ });
+	await date.fill("2027-01-07");
+	await expectTexts(page, { "what-if-date-problem": "The date can't be in the future." });
+});
