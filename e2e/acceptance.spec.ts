@@ -18,6 +18,7 @@ import {
 	tap,
 	tapKeys,
 	waitUntilKeptForOffline,
+	typeIntoRow,
 } from "./support/steps";
 
 const expectNoAds = async (page) => {
@@ -102,9 +103,9 @@ test("acceptance check 4: 100 USD is 4,000.00 TRY, and the inverse reads 0.025",
 test("acceptance check 5: editing the EUR row changes the USD and GRA rows", async ({ page }) => {
 	await open(page, "/app/converter");
 	await page.getByTestId("converter-mode-multi").click();
-	await page.getByTestId("multi-EUR").fill("1000");
-	await expect(page.getByTestId("multi-USD")).toHaveValue("1,100.00");
-	await expect(page.getByTestId("multi-GRA")).toHaveValue("13.2931");
+	await typeIntoRow(page, "EUR", "1000");
+	await expect(page.getByTestId("multi-USD")).toHaveText("1,100.00");
+	await expect(page.getByTestId("multi-GRA")).toHaveText("13.2931");
 });
 
 test("acceptance check 6: an alarm just under the price notifies, and shows as triggered", async ({ page }) => {

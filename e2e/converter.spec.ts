@@ -8,6 +8,7 @@ import {
 	pickUnit,
 	star,
 	tapKeys,
+	typeIntoRow,
 } from "./support/steps";
 
 test("the exchange line shows where it differs from the chosen side", async ({ page }) => {
@@ -116,25 +117,27 @@ test.describe("multi mode", () => {
 		await page.getByTestId("converter-mode-multi").click();
 	});
 
-	const rows = (page) => page.locator("input[data-testid^=multi-]");
+	const rows = (page) => page.getByTestId(/^multi-[A-Z]/);
 	const expectRows = (page, values) =>
-		expect.poll(() => rows(page).evaluateAll((fields) => fields.map(({ value }) => value))).toEqual(values);
+		expect
+			.poll(() => rows(page).evaluateAll((fields) => fields.map((row) => row.value ?? row.textContent)))
+			.toEqual(values);
 
 	test("moving between rows never makes the amounts drift", async ({ page }) => {
-		await page.getByTestId("multi-TRY").fill("1000");
+		await typeIntoRow(page, "TRY", "1000");
 		await expectRows(page, ["1000", "25.00", "22.73", "0.3021"]);
 		for (const code of ["GRA", "EUR", "USD", "TRY"]) await page.getByTestId(`multi-${code}`).click();
 		await expectRows(page, ["1000", "25.00", "22.73", "0.3021"]);
 	});
 
 	test("a row keeps text that it can't read and says why, and offers the other reading", async ({ page }) => {
-		await page.getByTestId("multi-USD").fill("1.2.3");
+		await typeIntoRow(page, "USD", "1.2.3");
 		await expect(page.getByText("The points and commas don't make a number.")).toBeVisible();
-		await expectRows(page, ["", "1.2.3", "", ""]);
-		await page.getByTestId("multi-USD").fill("50.000");
-		await expect(page.getByTestId("multi-TRY")).toHaveValue("2,000.00");
+		await expectRows(page, ["—", "1.2.3", "—", "—"]);
+		await typeIntoRow(page, "USD", "50.000");
+		await expect(page.getByTestId("multi-TRY")).toHaveText("2,000.00");
 		await page.getByRole("button", { name: "I meant 50000" }).click();
-		await expect(page.getByTestId("multi-TRY")).toHaveValue("2,000,000.00");
+		await expect(page.getByTestId("multi-TRY")).toHaveText("2,000,000.00");
 	});
 
 	test("a refresh updates the other rows while one is being typed into", async ({ page, market }) => {
@@ -143,9 +146,16 @@ test.describe("multi mode", () => {
 		await page.keyboard.type("10.");
 		await market.setPrices({ EUR: [44.9, 45, 44.2] });
 		await leaveAndReturn(page);
-		await expect(page.getByTestId("multi-TRY")).toHaveValue("450.00");
+		await expect(page.getByTestId("multi-TRY")).toHaveText("450.00");
 		await page.keyboard.type("5");
 		await expectRows(page, ["472.50", "11.81", "10.5", "0.1427"]);
+	});
+
+	test("a result past the input limits is started afresh", async ({ page }) => {
+		await typeIntoRow(page, "USD", "999999999999");
+		await page.getByRole("button", { name: "Amount in Turkish Lira 39,999,999,999,960.00" }).click();
+		await page.keyboard.type("80");
+		await expectRows(page, ["80", "2.00", "1.82", "0.02417"]);
 	});
 
 	test("units are added, removed and reordered, and the list is saved", async ({ page }) => {

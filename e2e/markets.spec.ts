@@ -178,3 +178,13 @@ for (const locale of ["en-US", "tr-TR"]) {
 		});
 	});
 }
+
+test("the keyboard's focus stays out of a tab that is behind", async ({ page }) => {
+	await open(page, "/");
+	await page.getByTestId("tab-more").click();
+	await page.getByTestId("more-gold").focus();
+	await page.keyboard.press("Shift+Tab");
+	await page.keyboard.press("Shift+Tab");
+	await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+	await expect(page.getByTestId("market-search")).toBeHidden();
+});

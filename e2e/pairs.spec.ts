@@ -11,6 +11,7 @@ import {
 	pickUnit,
 	stored,
 	tapKeys,
+	typeIntoRow,
 } from "./support/steps";
 
 const POPULAR = ["USD-TRY", "EUR-TRY", "GBP-TRY", "GRA-TRY", "EUR-USD", "BTC-TRY"];
@@ -79,7 +80,7 @@ test.describe("with a frozen euro", () => {
 		// One under each row that is affected, and one under the list.
 		const ages = page.getByText("Prices: 40 minutes ago");
 		await expect(ages).toHaveCount(2);
-		await page.getByTestId("multi-EUR").fill("10");
+		await typeIntoRow(page, "EUR", "10");
 		await expect(ages).toHaveCount(5);
 	});
 });

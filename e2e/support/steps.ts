@@ -159,3 +159,9 @@ export const syncNow = async (page) => {
 	await expect.poll(() => asked.join(" ")).toMatch(/\/messages .*\/alarms( |$)/);
 	page.off("request", note);
 };
+
+/** In multi mode, a row becomes a field when it is tapped. */
+export const typeIntoRow = async (page, code, text) => {
+	await page.getByTestId(`multi-${code}`).click();
+	await page.getByTestId(`multi-${code}`).fill(text);
+};

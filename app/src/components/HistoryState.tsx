@@ -17,7 +17,7 @@ export const HistoryState = ({ load: { complete, failed, age, retry } }: Props):
 	if (!failed)
 		return complete ? null : (
 			<ActivityIndicator
-				aria-label={t("loading")}
+				accessibilityLabel={t("loading")}
 				color={colors.accentIcon}
 				style={styles.state}
 				testID="history-loading"

@@ -53,7 +53,7 @@ export const StatusLine = ({ children }: Props): ReactElement => {
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = themed(({ colors, cramped }) => ({
 	line: { flexDirection: "row", alignItems: "center", paddingLeft: GUTTER + 4, paddingRight: GUTTER },
 	words: {
 		flex: 1,
@@ -66,7 +66,8 @@ const useStyles = themed(({ colors }) => ({
 		paddingVertical: 2,
 	},
 	dot: { width: 8, height: 8, borderRadius: RADII.round },
-	time: { flexGrow: 1 },
+	// Where it is tight the badge always takes the next line, or the page would jump as the status changes length.
+	time: { flexGrow: 1, minWidth: cramped ? "30%" : 0 },
 	badge: {
 		paddingHorizontal: 6,
 		paddingVertical: 2,

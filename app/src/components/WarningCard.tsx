@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { Platform, View, type ViewProps } from "react-native";
 import { GUTTER, RADII } from "../theme/metrics";
 import { themed, useLook } from "../theme/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
+import { Spoken } from "./Spoken";
 
 const COMPACT_SCALE = 1.5;
 
@@ -30,6 +31,8 @@ export const WarningCard = ({ icon, title, text, urgent, compact, children, ...r
 				{/* With large text, the words need the icon's room. */}
 				{!cramped && <Icon name={icon} tone={tone} />}
 				<View style={styles.words}>
+					{/* A phone has no live regions. */}
+					{rest.role === "alert" && Platform.OS !== "web" && <Spoken text={title} />}
 					<Label size="small" bold tone={tone} maxScale={maxScale}>
 						{title}
 					</Label>

@@ -1,11 +1,22 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { InFrontScope } from "../modules/inFront";
+
+// In a browser, a tab that is behind is only covered. It would still be painted, and take the keyboard's focus.
+const BEHIND = Platform.select({ web: { visibility: "hidden" } }) as ViewStyle | undefined;
 
 interface Props {
 	children: ReactNode;
 }
 
-export const ScreenScope = ({ children }: Props): ReactElement => (
-	<InFrontScope value={useIsFocused()}>{children}</InFrontScope>
-);
+export const ScreenScope = ({ children }: Props): ReactElement => {
+	const inFront = useIsFocused();
+	return (
+		<InFrontScope value={inFront}>
+			<View style={[styles.screen, !inFront && BEHIND]}>{children}</View>
+		</InFrontScope>
+	);
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
