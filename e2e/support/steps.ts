@@ -160,8 +160,7 @@ export const syncNow = async (page) => {
 	page.off("request", note);
 };
 
-/** In multi mode, a row becomes a field when it is tapped. */
-export const typeIntoRow = async (page, code, text) => {
+export const typeIntoRow = async (page, code, keys) => {
 	await page.getByTestId(`multi-${code}`).click();
-	await page.getByTestId(`multi-${code}`).fill(text);
+	await tapKeys(page, `C${keys}`);
 };

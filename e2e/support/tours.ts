@@ -54,7 +54,7 @@ export const TOURS = {
 		await pickUnit(page, "CUMHURIYET");
 		await stop("a long code", "converter-result");
 		await tap(page, "converter-mode-multi");
-		await fill(page, "multi-USD");
+		await tapKeys(page, LONGEST);
 		await stop("multi", "multi-add");
 	},
 

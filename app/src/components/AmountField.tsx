@@ -16,10 +16,7 @@ import { Label } from "./Label";
 import { OtherReading } from "./OtherReading";
 import { TextBox, type TextBoxProps } from "./TextBox";
 
-interface Props extends Pick<
-	TextBoxProps,
-	"testID" | "placeholder" | "autoFocus" | "onFocus" | "onBlur" | "selectTextOnFocus" | "before" | "after" | "boxStyle"
-> {
+interface Props extends Pick<TextBoxProps, "testID" | "placeholder" | "onFocus" | "before" | "after" | "boxStyle"> {
 	label: string;
 	amount: TypedAmount;
 	onChange: (amount: TypedAmount) => void;
@@ -31,11 +28,7 @@ interface Props extends Pick<
 	unit?: string;
 	/** The room for the figure, if it is less than a card's. */
 	room?: number;
-	align?: "left" | "center" | "right";
-	/** For a field whose row already names it. */
-	bare?: boolean;
-	/** The text is a result that the app printed, so it is not in doubt. */
-	printed?: boolean;
+	align?: "left" | "center";
 }
 
 const PADDING = 34;
@@ -51,16 +44,14 @@ export const AmountField = ({
 	unit,
 	room,
 	align,
-	bare,
-	printed,
 	after,
 	...box
 }: Props): ReactElement => {
 	const { t, language } = useWords();
 	const { fontScale, innerWidth } = useLook();
 	const text = textIn(amount, language);
-	const reading = printed ? undefined : readAmount(text, language);
-	const own = printed ? undefined : readField(amount, rule).problem;
+	const reading = readAmount(text, language);
+	const own = readField(amount, rule).problem;
 	const message = own && (own !== "empty" || required) ? t(`amount.${own}`) : problem;
 	const width = (room ?? innerWidth - PADDING) - textWidth(unit ?? "", TEXT_SIZES.small * fontScale);
 	const fontSize = Math.max(
@@ -69,7 +60,7 @@ export const AmountField = ({
 	);
 
 	return (
-		<Field label={bare ? undefined : label} problem={message} field={box.testID}>
+		<Field label={label} problem={message} field={box.testID}>
 			<TextBox
 				aria-label={label}
 				inputMode="decimal"
@@ -92,7 +83,7 @@ export const AmountField = ({
 				}
 				{...box}
 			/>
-			{reading && !reading.problem && reading.other !== undefined && (
+			{!reading.problem && reading.other !== undefined && (
 				<OtherReading
 					value={reading.value}
 					other={reading.other}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform, Text, type TextProps, type TextStyle } from "react-native";
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import type { Tone } from "../theme/colors";
 import { useLook } from "../theme/theme";
 import { fittedSize, FONTS, LINE_HEIGHT, TEXT_SIZES, type TextSize } from "../theme/type";
@@ -16,11 +16,31 @@ export interface LabelProps extends TextProps {
 	fit?: number;
 }
 
+const looks = new Map<string, TextStyle>();
+
+/** Registered once each, since on the web an inline style is worked out again on every render. */
+const lookOf = (color: string, bold: boolean, fontSize: number, textAlign: TextStyle["textAlign"]): TextStyle => {
+	const key = `${color} ${bold} ${fontSize} ${textAlign}`;
+	const look =
+		looks.get(key) ??
+		StyleSheet.create({
+			look: {
+				color,
+				fontFamily: bold ? FONTS.bold : FONTS.regular,
+				fontSize,
+				lineHeight: Math.round(fontSize * LINE_HEIGHT),
+				textAlign,
+			},
+		}).look;
+	looks.set(key, look);
+	return look;
+};
+
 /** All of the app's text. */
 export const Label = ({
 	size = "body",
 	tone = "text",
-	bold,
+	bold = false,
 	align,
 	maxScale = Infinity,
 	fit,
@@ -30,17 +50,15 @@ export const Label = ({
 }: LabelProps): ReactElement => {
 	const { colors, fontScale } = useLook();
 	const full = TEXT_SIZES[size] * Math.min(fontScale, maxScale);
-	const look: TextStyle = {
-		color: colors[tone],
-		fontFamily: bold ? FONTS.bold : FONTS.regular,
-		fontSize: fit === undefined ? full : fittedSize(String(children), full, fit),
-		lineHeight: Math.round(full * LINE_HEIGHT),
-		textAlign: align,
-	};
+	const fontSize = fit === undefined ? full : fittedSize(String(children), full, fit);
 	// A phone has no live regions for text, so there it is announced.
 	const isAnnounced = Platform.OS !== "web" && (rest.role === "alert" || rest.role === "status" || "aria-live" in rest);
 	return (
-		<Text allowFontScaling={false} style={[look, style]} {...rest}>
+		<Text
+			allowFontScaling={false}
+			style={[lookOf(colors[tone], bold, full, align), fontSize < full && { fontSize }, style]}
+			{...rest}
+		>
 			{children}
 			{isAnnounced && <Spoken text={String(children)} />}
 		</Text>

@@ -1,10 +1,9 @@
 import type { Side } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
 import { useWords } from "../modules/words";
 import { ageNoteOf, selectBook } from "../screens/Markets/modules/selectors";
-import { useAppSelector } from "../store/hooks";
+import { usePrices } from "../screens/Markets/modules/usePrices";
 import { themed, useLook } from "../theme/theme";
 import { ageWords } from "./ageWords";
 import { Icon } from "./Icon";
@@ -22,10 +21,10 @@ interface Props {
 export const PickerRow = ({ code, side, chosen, onPick }: Props): ReactElement => {
 	const styles = useStyles();
 	const words = useWords();
-	const { price, ...note } = useAppSelector((state) => {
+	const { price, ...note } = usePrices((state) => {
 		const quote = selectBook(state)[code];
 		return { price: code === "TRY" ? 1 : (quote?.[side] ?? null), ...ageNoteOf(state, quote ? [quote] : []) };
-	}, shallowEqual);
+	});
 
 	return (
 		<Tap testID={`pick-${code}`} onPress={() => onPick(code)} style={[styles.row, chosen && styles.chosen]}>

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { shallowEqual } from "react-redux";
 import { useWords } from "../modules/words";
 import { ageNoteOf, selectIsSample, selectQuotesBehind } from "../screens/Markets/modules/selectors";
-import { useAppSelector } from "../store/hooks";
+import { usePrices } from "../screens/Markets/modules/usePrices";
 import { ageWords } from "./ageWords";
 import { Label, type LabelProps } from "./Label";
 
@@ -18,11 +17,11 @@ interface Props extends Pick<LabelProps, "style" | "testID" | "align"> {
 /** The age of the prices behind a figure. */
 export const QuoteAge = ({ codes, always, withSource, ...rest }: Props): ReactElement | null => {
 	const words = useWords();
-	const { sources, sample, ...note } = useAppSelector((state) => {
+	const { sources, sample, ...note } = usePrices((state) => {
 		const quotes = selectQuotesBehind(state, codes);
 		const names = withSource ? [...new Set(quotes.flatMap(({ source }) => source ?? []))].join(", ") : "";
 		return { ...ageNoteOf(state, quotes, always), sources: names, sample: selectIsSample(state) };
-	}, shallowEqual);
+	});
 	if (note.age === null) return null;
 
 	const { t } = words;

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import {
 	Platform,
 	type StyleProp,
@@ -30,7 +30,6 @@ export const TextBox = ({
 	after,
 	boxStyle,
 	style,
-	autoFocus,
 	onFocus,
 	onBlur,
 	...rest
@@ -38,18 +37,11 @@ export const TextBox = ({
 	const styles = useStyles();
 	const { colors, dark } = useLook();
 	const [focused, setFocused] = useState(false);
-	const input = useRef<TextInput>(null);
-
-	// On iOS, only a focus that is asked for honours selectTextOnFocus. The input's own autoFocus doesn't.
-	useLayoutEffect(() => {
-		if (autoFocus) input.current?.focus();
-	}, [autoFocus]);
 
 	return (
 		<View style={[styles.box, boxStyle, focused && styles.focused, invalid && styles.invalid]}>
 			{before}
 			<TextInput
-				ref={input}
 				allowFontScaling={false}
 				autoCorrect={false}
 				autoComplete="off"

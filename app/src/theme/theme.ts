@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { type ImageStyle, Platform, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 import { type Colors, LIGHT } from "./colors";
 import { COLUMN_WIDTH, GUTTER, INSET } from "./metrics";
 
@@ -59,9 +59,3 @@ export const surface = ({ colors, dark }: Theme, borderRadius: number): ViewStyl
 	borderColor: colors.hairline,
 	...(!dark && { boxShadow: `0 2px 6px ${colors.shadow}` }),
 });
-
-/** For a card in a long page that changes on each key: a browser then lays out and paints only those in sight. */
-export const skippedOffScreen = (usualHeight: number): ViewStyle =>
-	Platform.OS === "web"
-		? ({ contentVisibility: "auto", containIntrinsicHeight: `auto ${usualHeight}px` } as ViewStyle)
-		: {};

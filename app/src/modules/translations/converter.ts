@@ -46,8 +46,6 @@ const en = {
 	offerNeedsAmount: "Enter an amount in the converter first.",
 	addUnit: "Add a unit",
 	editUnits: "Arrange the units",
-	arrange: "Arrange",
-	amountOf: "Amount in {{name}}",
 };
 
 const tr: typeof en = {
@@ -98,8 +96,6 @@ const tr: typeof en = {
 	offerNeedsAmount: "Önce çeviriciye bir tutar girin.",
 	addUnit: "Birim ekle",
 	editUnits: "Birimleri düzenle",
-	arrange: "Düzenle",
-	amountOf: "{{name}} tutarı",
 };
 
 export const converter = { en, tr };

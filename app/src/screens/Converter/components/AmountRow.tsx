@@ -1,4 +1,3 @@
-import { entryFigure, formatAmount, isCalculation, NO_FIGURE, writeEntry } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
@@ -12,11 +11,12 @@ import { themed, useLook } from "../../../theme/theme";
 import { CHROME_SCALE, fittedSize, TEXT_SIZES, textWidth } from "../../../theme/type";
 import type { End } from "../modules/converterSlice";
 import { deskChanged } from "../modules/deskSlice";
+import { figureOf } from "../modules/figureOf";
 import { selectAmounts, selectFocus } from "../modules/selectors";
+import { Caret, CARET_ROOM } from "./Caret";
 
 /** The pill's mark, chevron and padding, and the gap and the caret beside it. */
 const PILL_EXTRAS = 86;
-const CARET = 6;
 const SMALLEST_BESIDE_PILL = 14;
 
 interface Props {
@@ -34,9 +34,7 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 	const amount = useAppSelector((state) => selectAmounts(state)[end]);
 	const focused = useAppSelector(selectFocus) === end;
 
-	const typed = entry && amount && entryFigure(entry);
-	const figure = entry ? (typed ? writeEntry(typed, unit, language) : NO_FIGURE) : formatAmount(amount, unit, language);
-	const expression = entry && (isCalculation(entry) || !amount) ? writeEntry(entry, unit, language) : null;
+	const { figure, expression } = figureOf(entry, amount, unit, language);
 
 	// A figure that would get too small beside the pill takes a line of its own.
 	const besidePill = innerWidth - PILL_EXTRAS - textWidth(unit, TEXT_SIZES.small * Math.min(fontScale, CHROME_SCALE));
@@ -54,12 +52,12 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 						size="amount"
 						bold
 						maxScale={1.5}
-						fit={stacked ? innerWidth - CARET : besidePill}
+						fit={stacked ? innerWidth - CARET_ROOM : besidePill}
 						testID={end === "from" ? "converter-amount" : "converter-result"}
 					>
 						{figure}
 					</Label>
-					{focused && <View style={styles.caret} />}
+					{focused && <Caret />}
 				</View>
 				{expression ? (
 					<Label size="caption" tone="accent" bold maxScale={CHROME_SCALE} testID="converter-expression">
@@ -94,7 +92,6 @@ const useStyles = themed(({ colors }) => ({
 	figureSide: { flex: 1 },
 	wide: { alignSelf: "stretch" },
 	figure: { flexDirection: "row", alignItems: "center" },
-	caret: { width: 2, height: 24, marginLeft: 2, borderRadius: RADII.round, backgroundColor: colors.accentFill },
 	pill: {
 		flexDirection: "row",
 		alignItems: "center",

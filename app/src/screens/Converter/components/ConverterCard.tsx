@@ -1,18 +1,17 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
-import { IconButton } from "../../../components/IconButton";
 import { LinkButton } from "../../../components/LinkButton";
 import { Tap } from "../../../components/Tap";
+import { useInFront } from "../../../modules/inFront";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch } from "../../../store/hooks";
 import { RADII, TARGET } from "../../../theme/metrics";
 import { themed } from "../../../theme/theme";
-import { copyResult, pasteFromClipboard } from "../modules/actions";
 import { type End, swapped } from "../modules/converterSlice";
 import { AmountRow } from "./AmountRow";
+import { ClipboardButtons } from "./ClipboardButtons";
 import { PinButton } from "./PinButton";
 import { RateBlock } from "./RateBlock";
 import { RemarkLine } from "./RemarkLine";
@@ -50,7 +49,7 @@ export const ConverterCard = ({ onPickUnit, onCompare, onAmountsLayout }: Props)
 				<AmountRow end="to" onPickUnit={onPickUnit} />
 				<RemarkLine />
 			</View>
-			{useIsFocused() && <SpokenResult />}
+			{useInFront() && <SpokenResult />}
 			<View style={styles.rule} />
 			<RateBlock />
 			<View style={styles.actions}>
@@ -62,18 +61,7 @@ export const ConverterCard = ({ onPickUnit, onCompare, onAmountsLayout }: Props)
 				/>
 				<View style={styles.icons}>
 					<PinButton />
-					<IconButton
-						icon="clipboard-outline"
-						label={t("converter.paste")}
-						testID="converter-paste"
-						onPress={() => dispatch(pasteFromClipboard())}
-					/>
-					<IconButton
-						icon="copy-outline"
-						label={t("converter.copy")}
-						testID="converter-copy"
-						onPress={() => dispatch(copyResult())}
-					/>
+					<ClipboardButtons />
 				</View>
 			</View>
 		</Card>

@@ -1,51 +1,95 @@
-import { UNITS } from "@lira/core";
-import { type ReactElement, useState } from "react";
+import { type Key, UNITS } from "@lira/core";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ArrangeSheet } from "../../../components/ArrangeSheet";
 import { Disclaimer } from "../../../components/Disclaimer";
+import { IconButton } from "../../../components/IconButton";
 import { LinkButton } from "../../../components/LinkButton";
 import { Notices } from "../../../components/Notices";
 import { PickerSheet } from "../../../components/PickerSheet";
 import { QuoteAge } from "../../../components/QuoteAge";
-import { Scroller } from "../../../components/Scroller";
+import { useInFront } from "../../../modules/inFront";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER } from "../../../theme/metrics";
+import { useLook } from "../../../theme/theme";
+import { keyPressed } from "../modules/actions";
 import { MIN_UNITS, unitAdded, unitMoved, unitRemoved } from "../modules/converterSlice";
-import { selectSide } from "../modules/selectors";
+import { selectFocusedUnit, selectSide } from "../modules/selectors";
+import { usePhysicalKeys } from "../modules/usePhysicalKeys";
+import { ClipboardButtons } from "./ClipboardButtons";
+import { Keypad } from "./Keypad";
+import { RemarkLine } from "./RemarkLine";
 import { UnitRow } from "./UnitRow";
 
 export const MultiMode = (): ReactElement => {
 	const { t, name } = useWords();
+	const { cramped } = useLook();
 	const dispatch = useAppDispatch();
 	const units = useAppSelector(({ converter }) => converter.units);
 	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
 	const side = useAppSelector(selectSide);
 	const [sheet, setSheet] = useState<"add" | "arrange" | null>(null);
+	const add = { testID: "multi-add", onPress: () => setSheet("add") };
 	const close = (): void => setSheet(null);
 
+	const list = useRef<FlashListRef<string>>(null);
+	const focusedAt = units.indexOf(useAppSelector(selectFocusedUnit));
+
+	// A row that was just added or typed into is brought into sight.
+	const reveal = useCallback((): void => {
+		const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+		if (focusedAt < startIndex || focusedAt > endIndex)
+			void list.current?.scrollToIndex({ index: focusedAt, viewPosition: 0.5 });
+	}, [focusedAt]);
+	useEffect(reveal, [reveal]);
+
+	const press = (key: Key): void => {
+		dispatch(keyPressed(key));
+		reveal();
+	};
+	usePhysicalKeys(useInFront(), press);
+
 	return (
-		<Scroller>
-			<Notices priced />
-			{units.map((unit) => (
-				<UnitRow key={unit} unit={unit} />
-			))}
-			<View style={styles.actions}>
-				<LinkButton
-					icon="add-circle-outline"
-					title={t("converter.addUnit")}
-					testID="multi-add"
-					onPress={() => setSheet("add")}
-				/>
-				<LinkButton
-					icon="options-outline"
-					title={t("converter.arrange")}
-					testID="multi-arrange"
-					onPress={() => setSheet("arrange")}
+		<>
+			<View style={styles.list}>
+				<FlashList
+					ref={list}
+					testID="multi-list"
+					data={units}
+					keyExtractor={(unit) => unit}
+					renderItem={({ item }) => <UnitRow unit={item} />}
+					// A key renders every row that is mounted, so few are kept beyond those in sight.
+					drawDistance={60}
+					maintainVisibleContentPosition={{ disabled: true }}
+					ListHeaderComponent={<Notices priced />}
+					ListFooterComponent={
+						<>
+							<QuoteAge always codes={[typedUnit, ...units]} align="center" />
+							<Disclaimer />
+						</>
+					}
 				/>
 			</View>
-			<QuoteAge always codes={[typedUnit, ...units]} align="center" />
-			<Disclaimer />
+			<View style={styles.tools}>
+				<RemarkLine />
+				<View style={styles.actions}>
+					{cramped ? (
+						<IconButton icon="add-circle-outline" tone="accent" label={t("converter.addUnit")} {...add} />
+					) : (
+						<LinkButton icon="add-circle-outline" title={t("converter.addUnit")} {...add} style={styles.add} />
+					)}
+					<IconButton
+						icon="options-outline"
+						label={t("converter.editUnits")}
+						testID="multi-arrange"
+						onPress={() => setSheet("arrange")}
+					/>
+					<ClipboardButtons />
+				</View>
+			</View>
+			<Keypad onPress={press} />
 			{sheet === "add" && (
 				<PickerSheet
 					title={t("converter.addUnit")}
@@ -64,16 +108,13 @@ export const MultiMode = (): ReactElement => {
 					onClose={close}
 				/>
 			)}
-		</Scroller>
+		</>
 	);
 };
 
 const styles = StyleSheet.create({
-	actions: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		justifyContent: "space-between",
-		columnGap: 16,
-		paddingHorizontal: GUTTER + 4,
-	},
+	list: { flex: 8 },
+	tools: { paddingLeft: GUTTER + 4, paddingRight: GUTTER },
+	actions: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+	add: { flex: 1 },
 });

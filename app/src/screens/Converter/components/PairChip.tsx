@@ -1,7 +1,6 @@
 import { formatChange, formatRate, type Pair, pairChange, rateOf, shownSign } from "@lira/core";
 import { type ReactElement, type RefObject, useEffect, useRef } from "react";
 import { View } from "react-native";
-import { shallowEqual } from "react-redux";
 import { Label } from "../../../components/Label";
 import type { StripHandle } from "../../../components/Strip";
 import { Tap } from "../../../components/Tap";
@@ -11,6 +10,7 @@ import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { RADII } from "../../../theme/metrics";
 import { surface, themed } from "../../../theme/theme";
 import { ageNoteOf, selectBook, selectHitch, selectQuotesBehind } from "../../Markets/modules/selectors";
+import { usePrices } from "../../Markets/modules/usePrices";
 import { pairChosen } from "../modules/converterSlice";
 import { selectSide } from "../modules/selectors";
 
@@ -27,9 +27,8 @@ export const PairChip = ({ pair, current, strip }: Props): ReactElement => {
 	const book = useAppSelector(selectBook);
 	const rate = rateOf(book, pair, useAppSelector(selectSide));
 	// Whenever the prices aren't live, a chip gives its age.
-	const { age } = useAppSelector(
-		(state) => ageNoteOf(state, selectQuotesBehind(state, [pair.from, pair.to]), selectHitch(state) !== null),
-		shallowEqual,
+	const { age } = usePrices((state) =>
+		ageNoteOf(state, selectQuotesBehind(state, [pair.from, pair.to]), selectHitch(state) !== null),
 	);
 	const view = useRef<View>(null);
 	useEffect(() => {

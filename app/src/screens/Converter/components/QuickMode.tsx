@@ -1,11 +1,11 @@
 import { type Key, UNITS } from "@lira/core";
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Disclaimer } from "../../../components/Disclaimer";
 import { Notices } from "../../../components/Notices";
 import { PickerSheet } from "../../../components/PickerSheet";
 import { Scroller } from "../../../components/Scroller";
+import { useInFront } from "../../../modules/inFront";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { keyPressed } from "../modules/actions";
@@ -34,7 +34,7 @@ export const QuickMode = (): ReactElement => {
 		reveal();
 	};
 	const close = (): void => setSheet(null);
-	usePhysicalKeys(useIsFocused(), press);
+	usePhysicalKeys(useInFront(), press);
 
 	return (
 		<>

@@ -1,40 +1,74 @@
-import { entryFromResult, entryOf, foldText, formatAmount, isUnit, type Key, pressKey, readAmount } from "@lira/core";
+import {
+	type Entry,
+	entryFromResult,
+	entryOf,
+	type Exact,
+	foldText,
+	formatAmount,
+	isUnit,
+	type Key,
+	pressKey,
+	readAmount,
+} from "@lira/core";
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import type { ConverterLink } from "../../../routes/params";
+import type { AppState } from "../../../store/createStore";
 import type { Thunk } from "../../../store/hooks";
 import { selectLanguage } from "../../Settings/modules/settingsSlice";
-import { type End, entered, modeChosen, otherEnd, unitChosen } from "./converterSlice";
+import { type End, entered, modeChosen, otherEnd, rowTyped, unitChosen } from "./converterSlice";
 import { deskChanged } from "./deskSlice";
-import { selectAmounts, selectFocus } from "./selectors";
+import { selectAmounts, selectFocus, selectFocusedUnit, selectRowAmount } from "./selectors";
 
 const MAX_QUOTED_LENGTH = 24;
 
 const shortened = (text: string): string =>
 	text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 
+/** One of the figures on screen. */
+interface Slot {
+	unit: string;
+	amount: Exact | null;
+	/** Null unless it is the one that was typed into. */
+	entry: Entry | null;
+	enter: (entry: Entry) => UnknownAction;
+}
+
+const endSlot = (state: AppState, end: End): Slot => {
+	const { pair, typedEnd, entry } = state.converter;
+	return {
+		unit: pair[end],
+		amount: selectAmounts(state)[end],
+		entry: end === typedEnd ? entry : null,
+		enter: (next) => entered({ end, entry: next }),
+	};
+};
+
+const focusedSlot = (state: AppState): Slot => {
+	const { mode, typedRow } = state.converter;
+	if (mode === "quick") return endSlot(state, selectFocus(state));
+	const unit = selectFocusedUnit(state);
+	return {
+		unit,
+		amount: selectRowAmount(state, unit),
+		entry: unit === typedRow.unit ? typedRow.entry : null,
+		enter: (entry) => rowTyped({ unit, entry }),
+	};
+};
+
 export const keyPressed =
 	(key: Key): Thunk =>
 	(dispatch, getState) => {
-		const state = getState();
-		const { pair, typedEnd, entry } = state.converter;
-		const end = selectFocus(state);
-		const next = pressKey(
-			end === typedEnd ? entry : entryFromResult(selectAmounts(state)[end], key, pair[end]),
-			key,
-			pair[end],
-		);
-		dispatch(
-			typeof next === "string"
-				? deskChanged({ remark: { kind: "keyRefused", problem: next } })
-				: entered({ end, entry: next }),
-		);
+		const { unit, amount, entry, enter } = focusedSlot(getState());
+		const next = pressKey(entry ?? entryFromResult(amount, key, unit), key, unit);
+		dispatch(typeof next === "string" ? deskChanged({ remark: { kind: "keyRefused", problem: next } }) : enter(next));
 	};
 
 /** Puts a whole amount in, which the next digit replaces. */
 export const amountSet =
 	(value: string | number): Thunk =>
 	(dispatch, getState) => {
-		dispatch(entered({ end: selectFocus(getState()), entry: entryOf(value) }));
+		dispatch(focusedSlot(getState()).enter(entryOf(value)));
 	};
 
 export const textPasted =
@@ -62,12 +96,13 @@ export const pasteFromClipboard = (): Thunk<Promise<void>> => async (dispatch) =
 	dispatch(textPasted(await getStringAsync().catch(() => "")));
 };
 
+/** In multi mode, the row that has the focus. */
 export const copyResult = (): Thunk<Promise<void>> => async (dispatch, getState) => {
 	const state = getState();
-	const end = otherEnd(state.converter.typedEnd);
-	const result = selectAmounts(state)[end];
-	const text = formatAmount(result, state.converter.pair[end], selectLanguage(state));
-	const isCopied = result !== null && (await setStringAsync(text).catch(() => false));
+	const { mode, typedEnd } = state.converter;
+	const { unit, amount } = mode === "quick" ? endSlot(state, otherEnd(typedEnd)) : focusedSlot(state);
+	const text = formatAmount(amount, unit, selectLanguage(state));
+	const isCopied = amount !== null && (await setStringAsync(text).catch(() => false));
 	dispatch(deskChanged({ remark: isCopied ? { kind: "copied", text } : { kind: "notCopied" } }));
 };
 

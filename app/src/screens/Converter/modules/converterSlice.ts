@@ -1,15 +1,4 @@
-import {
-	type Entry,
-	entryOf,
-	entrySchema,
-	isSamePair,
-	isUnit,
-	type Pair,
-	POPULAR_PAIRS,
-	reversed,
-	type TypedAmount,
-	typedAmountSchema,
-} from "@lira/core";
+import { type Entry, entryOf, entrySchema, isSamePair, isUnit, type Pair, POPULAR_PAIRS, reversed } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 import { moved } from "../../../modules/lists";
@@ -37,7 +26,7 @@ const schema = z.object({
 	recent: z.array(unitSchema),
 	units: z.array(unitSchema),
 	/** In multi mode, the one figure that was typed. Every other row follows from it. */
-	typedRow: z.object({ unit: unitSchema, amount: typedAmountSchema }),
+	typedRow: z.object({ unit: unitSchema, entry: entrySchema }),
 });
 type ConverterState = z.infer<typeof schema>;
 
@@ -51,7 +40,7 @@ const initialState: ConverterState = {
 	chips: [...POPULAR_PAIRS],
 	recent: [],
 	units: ["TRY", "USD", "EUR", "GRA"],
-	typedRow: { unit: "USD", amount: { text: "100", language: "en" } },
+	typedRow: { unit: "USD", entry: entryOf(100) },
 };
 
 export const otherEnd = (end: End): End => (end === "from" ? "to" : "from");
@@ -95,7 +84,7 @@ export const converterSlice = createSlice({
 		chipMoved(state, { payload: { at, step } }: PayloadAction<{ at: number; step: number }>) {
 			state.chips = moved(state.chips, at, step);
 		},
-		rowTyped(state, { payload }: PayloadAction<{ unit: string; amount: TypedAmount }>) {
+		rowTyped(state, { payload }: PayloadAction<{ unit: string; entry: Entry }>) {
 			state.typedRow = payload;
 		},
 		unitAdded(state, { payload: unit }: PayloadAction<string>) {

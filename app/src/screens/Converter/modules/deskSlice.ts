@@ -1,7 +1,18 @@
 import type { AmountProblem, KeyRefusal, Side } from "@lira/core";
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import { settingsChanged } from "../../Settings/modules/settingsSlice";
-import { type End, entered, pairChosen, pinned, swapped, unitChosen, unpinned } from "./converterSlice";
+import {
+	type End,
+	entered,
+	modeChosen,
+	pairChosen,
+	pinned,
+	rowTyped,
+	swapped,
+	unitAdded,
+	unitChosen,
+	unpinned,
+} from "./converterSlice";
 
 /** What the converter has to tell about the last thing done. */
 export type Remark =
@@ -22,12 +33,14 @@ interface DeskState {
 	side: Side | null;
 	/** The end that the next key goes to. Null is the end last typed into. */
 	focus: End | null;
+	/** The same for multi mode's rows. */
+	focusedUnit: string | null;
 	remark: Remark | null;
 	/** What a link held that could not be used. */
 	ignored: Ignored | null;
 }
 
-const initialState: DeskState = { side: null, focus: null, remark: null, ignored: null };
+const initialState: DeskState = { side: null, focus: null, focusedUnit: null, remark: null, ignored: null };
 
 export const deskSlice = createSlice({
 	name: "desk",
@@ -38,9 +51,15 @@ export const deskSlice = createSlice({
 			.addCase(settingsChanged, (state, { payload }) => {
 				if (payload.priceBasis) state.side = null;
 			})
-			.addMatcher(isAnyOf(entered, pairChosen, swapped, unitChosen, pinned, unpinned), (state) => {
-				state.remark = null;
-			}),
+			.addCase(unitAdded, (state, { payload }) => {
+				state.focusedUnit = payload;
+			})
+			.addMatcher(
+				isAnyOf(entered, rowTyped, modeChosen, pairChosen, swapped, unitChosen, pinned, unpinned),
+				(state) => {
+					state.remark = null;
+				},
+			),
 });
 
 export const { deskChanged } = deskSlice.actions;

@@ -1,7 +1,7 @@
 import { type Histories, historySchema, type PricePoint, type Range, toIso } from "@lira/core";
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { callServer } from "../../../modules/api";
+import { useInFront } from "../../../modules/inFront";
 import { type Thunk, useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { ageSince, selectIsSample, selectNow } from "../../Markets/modules/selectors";
 import { chartLoaded, type SavedChart } from "./chartsSlice";
@@ -43,7 +43,7 @@ const pointsOf = ({ code, times, closes }: SavedChart): PricePoint[] =>
 /** Loads histories, and again with each refresh of the prices. Until they come, or if they don't, it gives the saved ones. */
 export const useHistories = (codes: readonly string[], range: Range): HistoryLoad => {
 	const dispatch = useAppDispatch();
-	const inFront = useIsFocused();
+	const inFront = useInFront();
 	const sample = useAppSelector(selectIsSample);
 	const checkedAt = useAppSelector(({ connection }) => connection.checkedAt);
 	const items = useAppSelector(({ charts }) => charts.items);

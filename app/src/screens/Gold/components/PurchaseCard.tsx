@@ -9,7 +9,7 @@ import { Note } from "../../../components/Note";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
 import { RADII } from "../../../theme/metrics";
-import { skippedOffScreen, themed, useLook } from "../../../theme/theme";
+import { themed, useLook } from "../../../theme/theme";
 import { gramsText } from "../modules/itemWords";
 
 interface Props {
@@ -57,7 +57,7 @@ export const PurchaseCard = ({ code, purchase, premium, best }: Props): ReactEle
 };
 
 const useStyles = themed(({ colors, fontScale }) => ({
-	card: { ...skippedOffScreen(92), borderRadius: RADII.row, marginVertical: 4, paddingVertical: 10, gap: 2 },
+	card: { borderRadius: RADII.row, marginVertical: 4, paddingVertical: 10, gap: 2 },
 	best: { borderWidth: 1, borderColor: colors.goldFill },
 	head: {
 		flexDirection: "row",

@@ -1,13 +1,12 @@
 import { dailyChange, formatChange, shownSign } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
 import { Label } from "../../../components/Label";
 import { trendTone } from "../../../components/trend";
 import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
 import { CHROME_SCALE } from "../../../theme/type";
 import { ageNoteOf, selectBook } from "../modules/selectors";
+import { usePrices } from "../modules/usePrices";
 
 interface Props {
 	code: string;
@@ -15,10 +14,10 @@ interface Props {
 
 export const TickerItem = ({ code }: Props): ReactElement | null => {
 	const { price, language, ago } = useWords();
-	const facts = useAppSelector((state) => {
+	const facts = usePrices((state) => {
 		const quote = selectBook(state)[code];
 		return quote && { sell: quote.sell, prevClose: quote.prevClose, age: ageNoteOf(state, [quote]).age };
-	}, shallowEqual);
+	});
 	if (!facts) return null;
 
 	const change = dailyChange(facts);

@@ -1,7 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
+import { useInFront } from "../../../modules/inFront";
 import { useLook } from "../../../theme/theme";
 import { TickerItem } from "./TickerItem";
 
@@ -17,7 +17,7 @@ interface Props {
 /** The animation runs on the UI thread, or the browser's compositor. The rows say the same, so a screen reader skips it. */
 export const TickerTape = ({ paused }: Props): ReactElement => {
 	const { width } = useLook();
-	const inFront = useIsFocused();
+	const inFront = useInFront();
 	return (
 		// A ScrollView, so that the tape may be as long as its text.
 		<ScrollView

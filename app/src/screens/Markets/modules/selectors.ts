@@ -4,31 +4,33 @@ import { serverNow } from "../../../modules/serverClock";
 import type { AppState } from "../../../store/createStore";
 import type { CallOutcome } from "./connectionSlice";
 
+export type PriceState = Pick<AppState, "snapshot" | "connection">;
+
 export type Status = "live" | "refreshing" | "stale" | "offline";
 /** Why the prices on screen are not live. */
 export type Hitch = Exclude<CallOutcome, "ok"> | "feedsDown" | "updating";
 
 const NO_REPLY: readonly (Hitch | null)[] = ["noNetwork", "unreachable", "timeout", "noServer"];
 
-export const selectBook: (state: AppState) => Book = createSelector(
-	({ snapshot }: AppState) => snapshot.saved,
+export const selectBook: (state: PriceState) => Book = createSelector(
+	({ snapshot }: PriceState) => snapshot.saved,
 	(saved) => toBook(saved?.quotes ?? []),
 );
 
-export const selectIsSample = ({ snapshot }: AppState): boolean => snapshot.saved?.sample === true;
+export const selectIsSample = ({ snapshot }: PriceState): boolean => snapshot.saved?.sample === true;
 
-const selectOpeningTime: (state: AppState) => number = createSelector(
-	({ snapshot }: AppState) => snapshot.clock,
+const selectOpeningTime: (state: PriceState) => number = createSelector(
+	({ snapshot }: PriceState) => snapshot.clock,
 	serverNow,
 );
 
 /** The server's time, to within a few seconds. */
-export const selectNow = (state: AppState): number => state.connection.now ?? selectOpeningTime(state);
+export const selectNow = (state: PriceState): number => state.connection.now ?? selectOpeningTime(state);
 
-export const selectFetchedAt = ({ snapshot }: AppState): number | null =>
+export const selectFetchedAt = ({ snapshot }: PriceState): number | null =>
 	snapshot.saved && Date.parse(snapshot.saved.fetchedAt);
 
-export const selectHitch = (state: AppState): Hitch | null => {
+export const selectHitch = (state: PriceState): Hitch | null => {
 	const { outcome, refreshing } = state.connection;
 	if (outcome && outcome !== "ok") return outcome;
 	const { saved } = state.snapshot;
@@ -38,7 +40,7 @@ export const selectHitch = (state: AppState): Hitch | null => {
 	return !outcome || (refreshing && isOverdue) ? "updating" : "feedsDown";
 };
 
-export const selectStatus = (state: AppState): Status => {
+export const selectStatus = (state: PriceState): Status => {
 	const { outcome, refreshing } = state.connection;
 	if (refreshing || !outcome) return "refreshing";
 	const hitch = selectHitch(state);
@@ -47,14 +49,14 @@ export const selectStatus = (state: AppState): Status => {
 };
 
 /** While live, the latest successful refresh. Otherwise, when the prices were fetched. */
-export const selectLastUpdate = (state: AppState): number | null =>
+export const selectLastUpdate = (state: PriceState): number | null =>
 	(selectHitch(state) ? null : state.connection.checkedAt) ?? selectFetchedAt(state);
 
 /** In whole minutes, so that it changes no more often than its label does. */
-export const ageSince = (state: AppState, at: number): number =>
+export const ageSince = (state: PriceState, at: number): number =>
 	Math.max(0, Math.floor((selectNow(state) - at) / MINUTE) * MINUTE);
 
-/** What must be said about the quotes behind a figure. Compare it shallowly. */
+/** What must be said about the quotes behind a figure. */
 export interface AgeNote {
 	/** Null when the quotes are current, unless it was asked for. */
 	age: number | null;
@@ -63,12 +65,12 @@ export interface AgeNote {
 	closed: boolean;
 }
 
-export const ageNoteOf = (state: AppState, quotes: readonly Quote[], always: boolean = false): AgeNote => {
+export const ageNoteOf = (state: PriceState, quotes: readonly Quote[], always: boolean = false): AgeNote => {
 	const freshness = freshnessOf(quotes, selectNow(state), selectIsSample(state));
 	if (!freshness) return { age: null, frozen: false, daily: false, closed: false };
 	const { asOf, frozen, daily, closed } = freshness;
 	return { age: always || frozen || daily ? ageSince(state, asOf) : null, frozen, daily, closed };
 };
 
-export const selectQuotesBehind = (state: AppState, codes: readonly string[]): Quote[] =>
+export const selectQuotesBehind = (state: PriceState, codes: readonly string[]): Quote[] =>
 	quotesBehind(selectBook(state), codes);

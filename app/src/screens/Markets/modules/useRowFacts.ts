@@ -1,9 +1,8 @@
 import { dailyChange, type Exact, formatChange, formatRate, instrumentOf } from "@lira/core";
-import { shallowEqual } from "react-redux";
 import { ageWords } from "../../../components/ageWords";
 import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
 import { ageNoteOf, selectBook } from "./selectors";
+import { usePrices } from "./usePrices";
 
 export interface RowFacts {
 	name: string;
@@ -23,11 +22,11 @@ export interface RowFacts {
 /** It selects only what a row shows, so a refresh that leaves those alone doesn't render the row again. */
 export const useRowFacts = (code: string): RowFacts => {
 	const words = useWords();
-	const { buy, sell, prevClose, usdPrice, ...note } = useAppSelector((state) => {
+	const { buy, sell, prevClose, usdPrice, ...note } = usePrices((state) => {
 		const quote = selectBook(state)[code];
 		const { buy = null, sell = null, prevClose = null, usdPrice = null } = quote ?? {};
 		return { buy, sell, prevClose, usdPrice, ...ageNoteOf(state, quote ? [quote] : []) };
-	}, shallowEqual);
+	});
 
 	const { t, language, price } = words;
 	const name = words.name(code);
