@@ -1,7 +1,6 @@
 const onPlatform = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
-	rootDir: __dirname,
 	testMatch: ["<rootDir>/test/**/*.test.ts?(x)"],
 	resolver: "react-native-worklets/jest/resolver.js",
 	setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setup.ts"],

@@ -4,7 +4,6 @@ import {
 	expectOrder,
 	expectSaved,
 	idsInOrder,
-	idsInOrder,
 	leaveAndReturn,
 	pickUnit,
 	star,

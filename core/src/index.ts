@@ -1,28 +1,175 @@
-export * from "./analysis/indicators";
-export * from "./analysis/period";
-export * from "./analysis/statistics";
-export * from "./analysis/whatIf";
-export * from "./api/alarms";
-export * from "./api/health";
-export * from "./api/history";
-export * from "./api/quotes";
-export * from "./assets/portfolio";
-export * from "./converter/convert";
-export * from "./converter/keypad";
-export * from "./converter/offer";
-export * from "./entitlement";
-export * from "./gold/budget";
-export * from "./gold/value";
-export * from "./instruments/catalog";
-export * from "./instruments/instrument";
+// Named one by one, because `export *` would make the app load every module, and zod, before its first screen.
+export { type Indicator, INDICATOR_INPUTS, indicatorsOf } from "./analysis/indicators";
+export { type PeriodFigures, periodFigures } from "./analysis/period";
+export { type GroupStatistics, INTENSITY_FLOORS, marketStatistics, type Mover } from "./analysis/statistics";
+export { type Histories, WHAT_IF_RIVALS, whatIf, whatIfDateProblem } from "./analysis/whatIf";
+export {
+	type Alarm,
+	alarmSchema,
+	type Device,
+	deviceSchema,
+	type Direction,
+	DIRECTIONS,
+	MAX_ALARMS_KEPT,
+	type Message,
+	messageSchema,
+	SUMMARY_CODES,
+} from "./api/alarms";
+export { type FeedHealth, type Health, healthSchema, type Problem, problemSchema } from "./api/health";
+export { historySchema, type PricePoint, type Range, RANGES } from "./api/history";
+export {
+	instantSchema,
+	instrumentCodeSchema,
+	type Quote,
+	quoteSchema,
+	type QuoteSnapshot,
+	snapshotSchema,
+} from "./api/quotes";
+export {
+	type Holding,
+	HOLDING_KINDS,
+	type HoldingKind,
+	holdingSchema,
+	kindOf,
+	type Portfolio,
+	portfolioOf,
+	profitPercent,
+	type Standing,
+	standingOf,
+} from "./assets/portfolio";
+export {
+	convert,
+	exchangeRateOf,
+	isSamePair,
+	type Pair,
+	pairChange,
+	POPULAR_PAIRS,
+	presetsFor,
+	rateOf,
+	reversed,
+} from "./converter/convert";
+export {
+	DIGIT_KEYS,
+	EMPTY_ENTRY,
+	type Entry,
+	entryFigure,
+	entryFromResult,
+	entryOf,
+	entrySchema,
+	entryValue,
+	isCalculation,
+	type Key,
+	type KeyRefusal,
+	KEYS,
+	OPERATOR_SIGNS,
+	pressKey,
+	writeEntry,
+} from "./converter/keypad";
+export { boardPair, judgeOffer, type OfferVerdict, type Stance, yieldAtOffer } from "./converter/offer";
+export {
+	AD_BREAK,
+	type Entitlement,
+	entitlementSchema,
+	FREE_ENTITLEMENT,
+	LIMITS,
+	type Plan,
+	showsAds,
+	type Tier,
+	tierAt,
+} from "./entitlement";
+export { budgetGrams, planBudget, type Purchase } from "./gold/budget";
+export {
+	COIN_CODES,
+	type CoinPremium,
+	coinPremium,
+	coinSchema,
+	fineGrams,
+	type GoldItem,
+	goldItemSchema,
+	type GoldTotal,
+	goldTotal,
+	goldValue,
+	grossGrams,
+	HALLMARKS,
+	type Karat,
+	KARAT_QUOTES,
+	KARATS,
+	karatSchema,
+	pricedBy,
+	roundTripCost,
+	WORKMANSHIP_UNITS,
+	workmanshipCost,
+} from "./gold/value";
+export {
+	categoryOf,
+	codesIn,
+	GROUPS,
+	instrumentOf,
+	INSTRUMENTS,
+	isInstrument,
+	isUnit,
+	nameOf,
+	UNIT_CODES,
+	UNITS,
+} from "./instruments/catalog";
+export { type Instrument } from "./instruments/instrument";
 export { COINS, GRAMS_PER_OUNCE } from "./instruments/metals";
-export * from "./instruments/search";
-export * from "./language";
-export * from "./numbers/exact";
-export * from "./numbers/format";
-export * from "./numbers/read";
-export * from "./prices/book";
-export * from "./prices/freshness";
-export * from "./prices/marketHours";
-export * from "./prices/snapshot";
-export * from "./time";
+export { foldText, searchInstruments } from "./instruments/search";
+export { type Language, LANGUAGES } from "./language";
+export { Exact, type ExactLike, percentChange } from "./numbers/exact";
+export {
+	formatAmount,
+	formatChange,
+	formatGain,
+	formatPercent,
+	formatRate,
+	MARKS,
+	NO_FIGURE,
+	roundAmount,
+	shownSign,
+	writeDecimal,
+} from "./numbers/format";
+export {
+	type AmountProblem,
+	asTyped,
+	type FieldRule,
+	limitProblem,
+	MAX_AMOUNT_LENGTH,
+	MAX_DECIMALS,
+	NO_AMOUNT,
+	readAmount,
+	readDecimal,
+	readField,
+	textIn,
+	type TypedAmount,
+	typedAmountSchema,
+	writeUnambiguous,
+} from "./numbers/read";
+export {
+	type Book,
+	dailyChange,
+	legsOf,
+	liraPrice,
+	quotesBehind,
+	type Side,
+	SIDES,
+	spreadPercent,
+	toBook,
+} from "./prices/book";
+export { freshnessOf, isFrozen, isStale, STALE_AFTER } from "./prices/freshness";
+export { BULLETIN_TIME, isMarketOpen, wasOpenLongerThan } from "./prices/marketHours";
+export { isOlderThanSaved, mergeSnapshots, readSnapshot } from "./prices/snapshot";
+export {
+	DAY,
+	HOUR,
+	isCalendarDate,
+	isIstanbulWeekend,
+	ISTANBUL_OFFSET,
+	istanbulDate,
+	istanbulMidnight,
+	istanbulStartOf,
+	MINUTE,
+	SECOND,
+	toIso,
+	yearBefore,
+} from "./time";

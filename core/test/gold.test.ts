@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import {
+	budgetGrams,
 	COIN_CODES,
 	coinPremium,
 	Exact,
@@ -41,9 +42,9 @@ test("a coin has its own quote, a premium over its gold and a cost to buy and se
 });
 
 test("20,000 buys 6.0422 g, or 3 quarters with 3,650 left", () => {
-	const { grams, coins, best } = planBudget({ ...book, TAM: quote("TAM", 21000, 21500) }, Exact.of(20000));
+	const { coins, best } = planBudget({ ...book, TAM: quote("TAM", 21000, 21500) }, Exact.of(20000));
 	const purchase = Object.fromEntries(coins.map((coin) => [coin.code, coin.purchase]));
-	expect(formatAmount(grams, "GRA", "en", "down")).toBe("6.0422");
+	expect(formatAmount(budgetGrams(book, Exact.of(20000)), "GRA", "en", "down")).toBe("6.0422");
 	expect([purchase.CEYREK.count, purchase.CEYREK.change.round(2)]).toEqual(["3", "3650"]);
 	expect([purchase.TAM.count, purchase.TAM.shortfall.round(2), purchase.ATA]).toEqual(["0", "1500", null]);
 	expect(best).toBe("CEYREK");
@@ -56,10 +57,9 @@ test("the coin with the least premium is marked once the budget reaches it", () 
 test("a budget is never overspent, and never leaves enough for one more", () => {
 	fc.assert(
 		fc.property(positives(), positives(6, 2), (budget, price) => {
-			const { grams, coins } = planBudget(
-				toBook([quote("GRA", +price, +price), quote("CEYREK", +price, +price)]),
-				Exact.of(budget),
-			);
+			const prices = toBook([quote("GRA", +price, +price), quote("CEYREK", +price, +price)]);
+			const grams = budgetGrams(prices, Exact.of(budget));
+			const { coins } = planBudget(prices, Exact.of(budget));
 			const { count, change } = coins[0].purchase;
 			const [top, bottom] = fraction.over(fraction.of(budget), fraction.of(price));
 			expect(count).toBe(String(top / bottom));

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useLaterParts } from "../modules/later";
 import { useWords } from "../modules/words";
-import { refreshPrices } from "../screens/Markets/modules/refresh";
 import { useAppDispatch } from "../store/hooks";
 import { useLook } from "../theme/theme";
 import { IconButton } from "./IconButton";
@@ -10,12 +10,16 @@ import { WarningCard } from "./WarningCard";
 
 export const AgeBanner = (): ReactElement | null => {
 	const { t } = useWords();
+	const later = useLaterParts();
 	const dispatch = useAppDispatch();
 	const { cramped } = useLook();
 	const warning = useAgeWarning();
 	if (!warning) return null;
 	const { cause, text, urgent, passing } = warning;
-	const retry = { tone: urgent ? "falling" : "warning", onPress: () => dispatch(refreshPrices()) } as const;
+	const retry = {
+		tone: urgent ? "falling" : "warning",
+		onPress: () => later && dispatch(later.refreshPrices()),
+	} as const;
 	return (
 		<WarningCard
 			testID="age-banner"

@@ -1,10 +1,10 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
+import { type LaterParts, useLaterParts } from "../modules/later";
 import type { Tone } from "../theme/colors";
 import { useLook } from "../theme/theme";
 
-export type IconName = ComponentProps<typeof Ionicons>["name"];
+export type IconName = ComponentProps<LaterParts["Glyph"]>["name"];
 
 interface Props {
 	name: IconName;
@@ -12,9 +12,13 @@ interface Props {
 	tone?: Tone;
 }
 
-/** The box holds its place while the icon font loads. */
-export const Icon = ({ name, size = 20, tone = "secondary" }: Props): ReactElement => (
-	<View aria-hidden style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}>
-		<Ionicons name={name} size={size} color={useLook().colors[tone]} />
-	</View>
-);
+/** The box holds its place while the icons load. */
+export const Icon = ({ name, size = 20, tone = "secondary" }: Props): ReactElement => {
+	const later = useLaterParts();
+	const { colors } = useLook();
+	return (
+		<View aria-hidden style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}>
+			{later && <later.Glyph name={name} size={size} color={colors[tone]} />}
+		</View>
+	);
+};

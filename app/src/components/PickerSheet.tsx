@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useWords } from "../modules/words";
-import { selectFavorites } from "../screens/Markets/modules/favoritesSlice";
+import { selectFavorites } from "../screens/Markets/modules/favorites";
 import { useAppSelector } from "../store/hooks";
 import { GUTTER } from "../theme/metrics";
 import { Caption } from "./Caption";

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useWords } from "../modules/words";
-import { selectFavorites, starred, unstarred } from "../screens/Markets/modules/favoritesSlice";
+import { selectFavorites } from "../screens/Markets/modules/favorites";
+import { starred, unstarred } from "../screens/Markets/modules/favoritesSlice";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { IconButton } from "./IconButton";
 

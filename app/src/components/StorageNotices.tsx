@@ -3,7 +3,7 @@ import { useWords } from "../modules/words";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { retryStorage, startAfresh } from "../store/storageActions";
 import type { StorageTrouble } from "../store/storageSlice";
-import type { StoredKey } from "../store/storedFormat";
+import type { StoredKey } from "../store/keys";
 import { LinkButton } from "./LinkButton";
 import { WarningCard } from "./WarningCard";
 

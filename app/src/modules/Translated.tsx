@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { selectLanguage } from "../screens/Settings/modules/settingsSlice";
+import { selectLanguage } from "../screens/Settings/modules/settings";
 import { useAppSelector } from "../store/hooks";
 import { i18n } from "./translations";
 import { buildWords, WordsScope } from "./words";

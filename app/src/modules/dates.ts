@@ -1,18 +1,20 @@
 import type { Language } from "@lira/core";
+import type { Locale } from "date-fns";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { lightFormat } from "date-fns/lightFormat";
 import { enUS } from "date-fns/locale/en-US";
 import { tr } from "date-fns/locale/tr";
 
-const LOCALES = { tr, en: enUS };
+const localeOf = (language: Language): Locale => (language === "tr" ? tr : enUS);
 
-export const formatClock = (at: number): string => format(at, "HH:mm:ss");
+export const formatClock = (at: number): string => lightFormat(at, "HH:mm:ss");
 
 export const formatDateTime = (at: number, language: Language): string =>
-	format(at, "d MMM yyyy HH:mm:ss", { locale: LOCALES[language] });
+	format(at, "d MMM yyyy HH:mm:ss", { locale: localeOf(language) });
 
 export const formatShortTime = (at: number, withHours: boolean, language: Language): string =>
-	format(at, withHours ? "d MMM HH:mm" : "d MMM yyyy", { locale: LOCALES[language] });
+	format(at, withHours ? "d MMM HH:mm" : "d MMM yyyy", { locale: localeOf(language) });
 
 /** A calendar date on the phone's own clock, as a date picker takes it. */
 export const middayOf = (date: string): Date => new Date(`${date}T12:00:00`);
@@ -23,4 +25,4 @@ export const formatDay = (date: string, language: Language): string =>
 
 /** Such as "2 hours ago". */
 export const formatAgo = (age: number, language: Language): string =>
-	formatDistanceStrict(0, age, { addSuffix: true, roundingMethod: "floor", locale: LOCALES[language] });
+	formatDistanceStrict(0, age, { addSuffix: true, roundingMethod: "floor", locale: localeOf(language) });

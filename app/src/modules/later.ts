@@ -1,27 +1,19 @@
-import { useSyncExternalStore } from "react";
+import { createContext, useContext } from "react";
 import type * as laterParts from "../routes/laterParts";
 
 // All that the opening view can do without is one piece of code that loads behind it. It is one piece because the
 // bundler would load whatever several pieces share before the opening view.
 
-type Parts = typeof laterParts;
+export type LaterParts = typeof laterParts;
 const RETRY_AFTER = 3000;
 
-let parts: Parts | undefined;
-const listeners = new Set<() => void>();
+const pause = (milliseconds: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
-export const loadLaterParts = async (): Promise<void> => {
-	while (!parts) {
-		parts = await import("../routes/laterParts").catch(
-			() => new Promise<undefined>((resolve) => setTimeout(resolve, RETRY_AFTER, undefined)),
-		);
-	}
-	listeners.forEach((listener) => listener());
-};
+export const afterNextFrame = (): Promise<void> => new Promise(requestAnimationFrame).then(() => pause(0));
 
-const subscribe = (listener: () => void): (() => void) => {
-	listeners.add(listener);
-	return () => listeners.delete(listener);
-};
+export const loadLaterParts = (): Promise<LaterParts> =>
+	import("../routes/laterParts").catch(() => pause(RETRY_AFTER).then(loadLaterParts));
 
-export const useLaterParts = (): Parts | undefined => useSyncExternalStore(subscribe, () => parts);
+export const LaterScope = createContext<LaterParts | undefined>(undefined);
+
+export const useLaterParts = (): LaterParts | undefined => useContext(LaterScope);

@@ -1,14 +1,12 @@
 import { SECOND } from "@lira/core";
-import * as z from "zod/mini";
 
 /** The server's time at one moment of the phone's clock. Ages are measured from it, so the phone's may be wrong. */
-export const clockSchema = z.object({
-	serverTime: z.number(),
-	deviceTime: z.number(),
+export interface ServerClock {
+	serverTime: number;
+	deviceTime: number;
 	/** The time on the latest reply, believed or not. */
-	lastHeard: z.number(),
-});
-export type ServerClock = z.infer<typeof clockSchema>;
+	lastHeard: number;
+}
 
 /** Where the steady clock stood when the server's was last read in this run. */
 let mark: { deviceTime: number; steadyTime: number } | null = null;

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useWords } from "../modules/words";
 import { AlarmKeeper } from "../screens/Alarms/AlarmKeeper";
+import { startPolling } from "../screens/Markets/modules/polling";
+import { useAppDispatch } from "../store/hooks";
 import { useLook } from "../theme/theme";
 import { FloatingTabBar } from "./FloatingTabBar";
 import { LINKS } from "./links";
@@ -19,6 +21,9 @@ interface Props {
 export const Routes = ({ meanwhile }: Props): ReactElement => {
 	const { dark, colors } = useLook();
 	const { t } = useWords();
+	const dispatch = useAppDispatch();
+	useEffect(() => dispatch(startPolling()), [dispatch]);
+
 	const base = dark ? DarkTheme : DefaultTheme;
 	return (
 		<NavigationContainer

@@ -25,7 +25,8 @@ import { settingsFormat, settingsSlice } from "../screens/Settings/modules/setti
 import { watchOtherWriters } from "./otherTabs";
 import { persisted } from "./persisted";
 import { storageSlice, troubleChanged } from "./storageSlice";
-import type { StoredFormat, StoredKey } from "./storedFormat";
+import type { StoredKey } from "./keys";
+import type { StoredFormat } from "./storedFormat";
 import { Vault } from "./vault";
 
 export type Vaults = Map<StoredKey, Vault<object>>;

@@ -1,6 +1,6 @@
 import { REHYDRATE } from "redux-persist";
 import type { Thunk } from "./hooks";
-import type { StoredKey } from "./storedFormat";
+import type { StoredKey } from "./keys";
 
 /** Tries again whichever failed: the write, or the read. */
 export const retryStorage =

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { StoredKey } from "./storedFormat";
+import type { StoredKey } from "./keys";
 
 export type StorageTrouble = "slow" | "unreadable" | "newer" | "unsaved";
 

@@ -1,16 +1,5 @@
 import * as z from "zod/mini";
-
-export type StoredKey =
-	| "snapshot"
-	| "favorites"
-	| "settings"
-	| "device"
-	| "converter"
-	| "gold"
-	| "charts"
-	| "holdings"
-	| "alarms"
-	| "entitlement";
+import type { StoredKey } from "./keys";
 
 /** How one slice is kept on the device: as `{version, data}` under a key of its own. */
 export interface StoredFormat<State> {

@@ -1,10 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StorageTrouble } from "./storageSlice";
-import { decode, encode, NewerFormatError, type StoredFormat, type StoredKey } from "./storedFormat";
+import { storageKeyOf } from "./keys";
+import { decode, encode, NewerFormatError, type StoredFormat } from "./storedFormat";
 
 const SLOW_READ = 1500;
-
-export const storageKeyOf = (key: StoredKey): string => `lira:${key}`;
 
 /** One key of the device's storage. It never writes over what it hasn't read whole. */
 export class Vault<State> {

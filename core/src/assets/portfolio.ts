@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { categoryOf, isUnit } from "../instruments/catalog";
-import { decimalSchema, Exact } from "../numbers/exact";
+import { Exact } from "../numbers/exact";
+import { decimalSchema } from "../numbers/read";
 import { type Book, liraPrice } from "../prices/book";
 
 export const HOLDING_KINDS = ["gold", "cash", "crypto"] as const;

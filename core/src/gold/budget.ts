@@ -1,4 +1,5 @@
-import { Exact } from "../numbers/exact";
+import { convert } from "../converter/convert";
+import type { Exact } from "../numbers/exact";
 import { type Book, liraPrice } from "../prices/book";
 import { COIN_CODES, fineGrams } from "./value";
 
@@ -11,8 +12,6 @@ export interface Purchase {
 }
 
 export interface BudgetPlan {
-	/** Show it rounded down. */
-	grams: Exact | null;
 	/** A purchase is null where the coin has no quote. */
 	coins: { code: string; purchase: Purchase | null }[];
 	/** Among the coins that the budget buys, the one with the least premium. */
@@ -29,9 +28,12 @@ const purchaseOf = (budget: Exact, code: string, price: Exact): Purchase => {
 	};
 };
 
-/** What lira buys, always at sell prices. */
+/** The grams that lira buys, always at the sell price. Show them rounded down. */
+export const budgetGrams = (book: Book, budget: Exact): Exact | null =>
+	convert(book, budget, { from: "TRY", to: "GRA" }, "sell");
+
+/** The coins that lira buys, always at sell prices. */
 export const planBudget = (book: Book, budget: Exact): BudgetPlan => {
-	const gramPrice = liraPrice(book, "GRA", "sell");
 	const coins = COIN_CODES.map((code) => {
 		const price = liraPrice(book, code, "sell");
 		return { code, purchase: price && purchaseOf(budget, code, price) };
@@ -42,5 +44,5 @@ export const planBudget = (book: Book, budget: Exact): BudgetPlan => {
 			purchase && !purchase.shortfall ? { code, perGram: budget.minus(purchase.change).over(purchase.fineGrams) } : [],
 		)
 		.sort((one, other) => one.perGram.compare(other.perGram));
-	return { grams: gramPrice && budget.over(gramPrice), coins, best: best?.code ?? null };
+	return { coins, best: best?.code ?? null };
 };

@@ -1,7 +1,8 @@
 import * as z from "zod/mini";
 import { instrumentOf } from "../instruments/catalog";
 import { COINS } from "../instruments/metals";
-import { decimalSchema, Exact, percentChange } from "../numbers/exact";
+import { Exact, percentChange } from "../numbers/exact";
+import { decimalSchema } from "../numbers/read";
 import { type Book, liraPrice, type Side } from "../prices/book";
 
 export const KARATS = [8, 14, 18, 21, 22, 24] as const;

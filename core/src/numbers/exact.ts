@@ -1,11 +1,7 @@
 import Big from "big.js";
-import * as z from "zod/mini";
 
 export type ExactLike = Exact | number | string;
 export type Rounding = "halfUp" | "down";
-
-/** A plain decimal, such as "12.5". */
-export const decimalSchema = z.string().check(z.regex(/^\d+(\.\d+)?$/));
 
 // A constructor of our own, because division reads its precision from the constructor.
 const Decimal = Big();

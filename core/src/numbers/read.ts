@@ -104,6 +104,9 @@ export const readField = ({ text, language }: TypedAmount, rule: FieldRule): Fie
 	return { value: reading.value };
 };
 
+/** A plain decimal, such as "12.5". */
+export const decimalSchema = z.string().check(z.regex(/^\d+(\.\d+)?$/));
+
 export const typedAmountSchema = z.object({ text: z.string(), language: z.enum(LANGUAGES) });
 export const NO_AMOUNT: TypedAmount = { text: "", language: "en" };
 

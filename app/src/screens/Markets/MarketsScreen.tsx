@@ -21,7 +21,7 @@ import { FavoritesList } from "./components/FavoritesList";
 import { PriceList } from "./components/PriceList";
 import { TickerBand } from "./components/TickerBand";
 import { codesOnChip, selectOpeningChip } from "./modules/chips";
-import { selectFavorites } from "./modules/favoritesSlice";
+import { selectFavorites } from "./modules/favorites";
 import { refreshPrices } from "./modules/refresh";
 
 export const MarketsScreen = (): ReactElement => {

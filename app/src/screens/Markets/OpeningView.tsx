@@ -9,7 +9,7 @@ import { themed, useLook } from "../../theme/theme";
 import { ColumnHeads } from "./components/ColumnHeads";
 import { PriceRow } from "./components/PriceRow";
 import { codesOnChip, selectOpeningChip } from "./modules/chips";
-import { selectFavorites } from "./modules/favoritesSlice";
+import { selectFavorites } from "./modules/favorites";
 
 const LEAST_ROW_HEIGHT = 66;
 const ABOVE_AND_BELOW = HEADER_HEIGHT + 6 * TARGET;

@@ -5,7 +5,7 @@ import { prepareSystemNotifications, showSystemNotification } from "../../../mod
 import { buildWords } from "../../../modules/words";
 import { flushStorage } from "../../../store/flush";
 import type { Thunk } from "../../../store/hooks";
-import { selectLanguage } from "../../Settings/modules/settingsSlice";
+import { selectLanguage } from "../../Settings/modules/settings";
 import { messageShown, permissionLearned } from "./alarmsSlice";
 import { deviceCall } from "./deviceCall";
 import { messageArrived } from "./inboxSlice";

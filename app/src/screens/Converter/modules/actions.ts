@@ -15,7 +15,7 @@ import { getStringAsync, setStringAsync } from "expo-clipboard";
 import type { ConverterLink } from "../../../routes/params";
 import type { AppState } from "../../../store/createStore";
 import type { Thunk } from "../../../store/hooks";
-import { selectLanguage } from "../../Settings/modules/settingsSlice";
+import { selectLanguage } from "../../Settings/modules/settings";
 import { type End, entered, modeChosen, otherEnd, rowTyped, unitChosen } from "./converterSlice";
 import { deskChanged } from "./deskSlice";
 import { selectAmounts, selectFocus, selectFocusedUnit, selectRowAmount } from "./selectors";

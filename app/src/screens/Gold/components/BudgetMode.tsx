@@ -1,5 +1,5 @@
-import { coinPremium, Exact, formatAmount, formatRate, planBudget, readField, writeDecimal } from "@lira/core";
-import type { ReactElement } from "react";
+import { budgetGrams, Exact, formatAmount, formatRate, readField, writeDecimal } from "@lira/core";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { AmountField } from "../../../components/AmountField";
 import { Card } from "../../../components/Card";
@@ -10,13 +10,13 @@ import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
 import { useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
-import { PurchaseCard } from "./PurchaseCard";
+import { Purchases } from "./Purchases";
 
 export const BudgetMode = (): ReactElement => {
 	const { t, name, language } = useWords();
 	const { form, change, book } = useGoldForm();
 	const budget = readField(form.budget, "positive").value;
-	const plan = budget ? planBudget(book, Exact.of(budget)) : null;
+	const grams = budget ? budgetGrams(book, Exact.of(budget)) : null;
 	const working = budget ? `${writeDecimal(budget, language)} ÷ ${formatRate(book.GRA?.sell ?? null, language)}` : " ";
 
 	return (
@@ -25,7 +25,7 @@ export const BudgetMode = (): ReactElement => {
 				<View>
 					<Headline
 						label={t("gold.buys")}
-						figure={formatAmount(plan?.grams ?? null, "GRA", language, "down")}
+						figure={formatAmount(grams, "GRA", language, "down")}
 						unit="g"
 						testID="gold-result"
 					/>
@@ -45,15 +45,8 @@ export const BudgetMode = (): ReactElement => {
 				<Note>{t("gold.budgetSide")}</Note>
 				<ForeignWorth lira={budget ? Exact.of(budget) : null} side="sell" />
 			</Card>
-			{plan?.coins.map(({ code, purchase }) => (
-				<PurchaseCard
-					key={code}
-					code={code}
-					purchase={purchase}
-					premium={coinPremium(book, code, "sell")}
-					best={code === plan.best}
-				/>
-			))}
+			{/* The ten coins follow the headline, so that they don't hold a key up. */}
+			<Purchases budget={useDeferredValue(budget)} />
 		</>
 	);
 };

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { ChangePill } from "../../../components/ChangePill";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
-import { StarButton } from "../../../components/StarButton";
 import { Tap } from "../../../components/Tap";
+import { useLaterParts } from "../../../modules/later";
 import { useWords } from "../../../modules/words";
 import { GUTTER, RADII, TARGET } from "../../../theme/metrics";
 import { surface, themed, useLook } from "../../../theme/theme";
@@ -26,6 +26,7 @@ export const PriceRow = memo(function PriceRow({ code, onOpen }: Props): ReactEl
 	const { name, buy, sell, change, detail, age, frozen, level, sentence } = useRowFacts(code);
 	const move = usePriceMove(code, level);
 	const still = useReducedMotion();
+	const later = useLaterParts();
 	const { cramped } = theme;
 
 	const figure = (side: "buy" | "sell", text: string): ReactElement => (
@@ -40,7 +41,7 @@ export const PriceRow = memo(function PriceRow({ code, onOpen }: Props): ReactEl
 	);
 
 	return (
-		<View style={styles.card} testID={`row-${code}`}>
+		<View style={[styles.card, !later && styles.starless]} testID={`row-${code}`}>
 			{move && !still && <PriceFlash key={level} rose={move === "rose"} />}
 			<Tap aria-label={sentence} onPress={() => onOpen(code)} style={styles.body}>
 				<Mark code={code} size={MARK_SIZE} />
@@ -74,7 +75,7 @@ export const PriceRow = memo(function PriceRow({ code, onOpen }: Props): ReactEl
 					)}
 				</View>
 			</Tap>
-			<StarButton code={code} testID={`star-${code}`} />
+			{later && <later.StarButton code={code} testID={`star-${code}`} />}
 		</View>
 	);
 });
@@ -87,6 +88,7 @@ const useStyles = themed((theme) => ({
 		marginHorizontal: GUTTER,
 		marginVertical: 4,
 	},
+	starless: { paddingRight: TARGET },
 	body: {
 		flex: 1,
 		minHeight: TARGET + 8,

@@ -1,30 +1,9 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Silence } from "../../../modules/api";
-
-export type CallOutcome = "ok" | Silence | "noNetwork" | "serverError" | "notPrices" | "olderReply";
-
-interface ConnectionState {
-	/** How the latest call for prices ended. Null until one has. */
-	outcome: CallOutcome | null;
-	refreshing: boolean;
-	hasNetwork: boolean;
-	/** The server's time at the latest call that succeeded. */
-	checkedAt: number | null;
-	/** The server's time, moved on every few seconds. Null until the saved clock has been read. */
-	now: number | null;
-}
-
-const initialState: ConnectionState = {
-	outcome: null,
-	refreshing: false,
-	hasNetwork: true,
-	checkedAt: null,
-	now: null,
-};
+import { type CallOutcome, NO_CALL_YET } from "./connection";
 
 export const connectionSlice = createSlice({
 	name: "connection",
-	initialState,
+	initialState: NO_CALL_YET,
 	reducers: {
 		refreshShown(state, { payload }: PayloadAction<boolean>) {
 			state.refreshing = payload;

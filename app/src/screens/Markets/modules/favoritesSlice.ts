@@ -1,16 +1,13 @@
 import { instrumentCodeSchema } from "@lira/core";
-import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
-import type { AppState } from "../../../store/createStore";
 import type { StoredFormat } from "../../../store/storedFormat";
+import { codesOf } from "./favorites";
 
 const schema = z.object({ items: z.array(z.object({ code: instrumentCodeSchema, position: z.int() })) });
-type FavoritesState = z.infer<typeof schema>;
+export type FavoritesState = z.infer<typeof schema>;
 
 export const favoritesFormat: StoredFormat<FavoritesState> = { key: "favorites", schema, migrations: [] };
-
-const codesOf = ({ items }: FavoritesState): string[] =>
-	[...items].sort((one, other) => one.position - other.position).map(({ code }) => code);
 
 const inOrder = (codes: string[]): FavoritesState => ({
 	items: [...new Set(codes)].map((code, position) => ({ code, position })),
@@ -29,8 +26,3 @@ export const favoritesSlice = createSlice({
 });
 
 export const { starred, unstarred, favoritesReordered } = favoritesSlice.actions;
-
-export const selectFavorites: (state: AppState) => string[] = createSelector(
-	({ favorites }: AppState) => favorites,
-	codesOf,
-);

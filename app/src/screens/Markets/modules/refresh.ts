@@ -3,7 +3,8 @@ import { callServer } from "../../../modules/api";
 import { newId } from "../../../modules/ids";
 import { hearTime, serverNow, timeOnReply } from "../../../modules/serverClock";
 import type { Thunk } from "../../../store/hooks";
-import { callEnded, type CallOutcome, refreshShown } from "./connectionSlice";
+import { type CallOutcome } from "./connection";
+import { callEnded, refreshShown } from "./connectionSlice";
 import { isOutdated, snapshotReceived } from "./snapshotSlice";
 
 /** A quick call would otherwise show "refreshing" too briefly to be seen. */

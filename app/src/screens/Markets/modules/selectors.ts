@@ -1,8 +1,8 @@
 import { type Book, freshnessOf, isStale, MINUTE, type Quote, quotesBehind, toBook } from "@lira/core";
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector } from "reselect";
 import { serverNow } from "../../../modules/serverClock";
 import type { AppState } from "../../../store/createStore";
-import type { CallOutcome } from "./connectionSlice";
+import type { CallOutcome } from "./connection";
 
 export type PriceState = Pick<AppState, "snapshot" | "connection">;
 

@@ -1,9 +1,10 @@
 import { isOlderThanSaved, mergeSnapshots, MINUTE, type QuoteSnapshot, snapshotSchema } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
-import { clockSchema, type ServerClock } from "../../../modules/serverClock";
+import type { ServerClock } from "../../../modules/serverClock";
 import type { StoredFormat } from "../../../store/storedFormat";
 
+const clockSchema = z.object({ serverTime: z.number(), deviceTime: z.number(), lastHeard: z.number() });
 const schema = z.object({ saved: z.nullable(snapshotSchema), clock: z.nullable(clockSchema) });
 type SnapshotState = z.infer<typeof schema>;
 

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "reselect";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useAppSelector } from "../../../store/hooks";

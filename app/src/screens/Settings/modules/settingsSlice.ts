@@ -1,9 +1,8 @@
-import { GROUPS, type Language, LANGUAGES, SIDES } from "@lira/core";
+import { GROUPS, LANGUAGES, SIDES } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
-import { deviceLanguageTag } from "../../../modules/deviceLanguage";
-import type { AppState } from "../../../store/createStore";
 import type { StoredFormat } from "../../../store/storedFormat";
+import { DEFAULT_SETTINGS } from "./settings";
 
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
 export const MARKET_CHIPS = ["favorites", ...GROUPS] as const;
@@ -17,28 +16,16 @@ const schema = z.object({
 	marketChip: z.enum(MARKET_CHIPS),
 	tickerPaused: z.boolean(),
 });
-type SettingsState = z.infer<typeof schema>;
+export type SettingsState = z.infer<typeof schema>;
 
 export const settingsFormat: StoredFormat<SettingsState> = { key: "settings", schema, migrations: [] };
 
-const initialState: SettingsState = {
-	theme: "system",
-	language: null,
-	priceBasis: "sell",
-	marketChip: "currency",
-	tickerPaused: false,
-};
-
 export const settingsSlice = createSlice({
 	name: "settings",
-	initialState,
+	initialState: DEFAULT_SETTINGS,
 	reducers: {
 		settingsChanged: (state, { payload }: PayloadAction<Partial<SettingsState>>) => ({ ...state, ...payload }),
 	},
 });
 
 export const { settingsChanged } = settingsSlice.actions;
-
-const DEVICE_LANGUAGE: Language = /^tr\b/i.test(deviceLanguageTag()) ? "tr" : "en";
-
-export const selectLanguage = ({ settings }: AppState): Language => settings.language ?? DEVICE_LANGUAGE;

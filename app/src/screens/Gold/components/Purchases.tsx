@@ -1,0 +1,23 @@
+import { coinPremium, Exact, planBudget } from "@lira/core";
+import { memo, type ReactElement } from "react";
+import { useAppSelector } from "../../../store/hooks";
+import { selectBook } from "../../Markets/modules/selectors";
+import { PurchaseCard } from "./PurchaseCard";
+
+interface Props {
+	budget: string | undefined;
+}
+
+export const Purchases = memo(function Purchases({ budget }: Props): ReactElement[] {
+	const book = useAppSelector(selectBook);
+	const plan = budget ? planBudget(book, Exact.of(budget)) : null;
+	return (plan?.coins ?? []).map(({ code, purchase }) => (
+		<PurchaseCard
+			key={code}
+			code={code}
+			purchase={purchase}
+			premium={coinPremium(book, code, "sell")}
+			best={code === plan?.best}
+		/>
+	));
+});

@@ -1,0 +1,13 @@
+export type StoredKey =
+	| "snapshot"
+	| "favorites"
+	| "settings"
+	| "device"
+	| "converter"
+	| "gold"
+	| "charts"
+	| "holdings"
+	| "alarms"
+	| "entitlement";
+
+export const storageKeyOf = (key: StoredKey): string => `lira:${key}`;
