@@ -55,10 +55,21 @@ test("calls never overlap", async ({ page, standIn }) => {
 	const before = await calls();
 	const held = new Promise((resolve) => (standIn.quotes = (...exchange) => resolve(exchange)));
 	await page.getByTestId("refresh").click({ clickCount: 3 });
-	await leaveAndReturn(page);
 	standIn.passOn(...(await held));
 	await settle(page);
 	expect(await calls()).toBe(before + 1);
+});
+
+test("a call from before the app was left is given up for a new one", async ({ page, standIn }) => {
+	await openHeld(page, standIn.url);
+	await settle(page);
+	const hung = new Promise((resolve) => (standIn.quotes = (_request, response) => resolve(response)));
+	await page.getByTestId("refresh").click();
+	const response = await hung;
+	standIn.quotes = standIn.passOn;
+	await leaveAndReturn(page);
+	await settle(page);
+	await expect.poll(() => response.closed).toBe(true);
 });
 
 test("it refreshes at once when the network returns", async ({ page, context, market }) => {

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { promisify } from "node:util";
-import { brotliCompress, gzip } from "node:zlib";
+import { brotliCompress, constants, gzip } from "node:zlib";
 import type { Publication } from "./store";
 
 export type Encoding = "br" | "gzip" | "identity";
@@ -26,7 +26,8 @@ export class Board {
 		if (this.reply?.etag === etag) return this.reply;
 		const identity = Buffer.from(json);
 		const [br, gzipped] = await Promise.all([
-			promisify(brotliCompress)(identity),
+			// The top quality would take longer than all the rest of a poll.
+			promisify(brotliCompress)(identity, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
 			promisify(gzip)(identity, { level: 9 }),
 		]);
 		return { etag, bodies: { br, gzip: gzipped, identity } };
