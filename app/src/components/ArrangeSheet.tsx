@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useWords } from "../modules/words";
-import { GUTTER, RADII } from "../theme/metrics";
-import { surface, themed } from "../theme/theme";
+import { listRow, themed } from "../theme/theme";
 import { IconButton } from "./IconButton";
 import { Label } from "./Label";
 import { Scroller } from "./Scroller";
@@ -58,15 +57,7 @@ export const ArrangeSheet = ({ title, items, onMove, onRemove, onClose }: Props)
 };
 
 const useStyles = themed((theme) => ({
-	row: {
-		...surface(theme, RADII.row),
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		marginHorizontal: GUTTER,
-		marginVertical: 3,
-		paddingLeft: 14,
-	},
+	row: { ...listRow(theme), flexWrap: "wrap", paddingLeft: 14 },
 	name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * theme.fontScale },
 	buttons: { flexDirection: "row", marginLeft: "auto" },
 }));

@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 import { type Colors, LIGHT } from "./colors";
-import { COLUMN_WIDTH, GUTTER, INSET } from "./metrics";
+import { COLUMN_WIDTH, GUTTER, INSET, RADII } from "./metrics";
 
 export interface Theme {
 	colors: Colors;
@@ -58,4 +58,13 @@ export const surface = ({ colors, dark }: Theme, borderRadius: number): ViewStyl
 	borderWidth: StyleSheet.hairlineWidth,
 	borderColor: colors.hairline,
 	...(!dark && { boxShadow: `0 2px 6px ${colors.shadow}` }),
+});
+
+/** A row of a list, as a card of its own. */
+export const listRow = (theme: Theme): ViewStyle => ({
+	...surface(theme, RADII.row),
+	flexDirection: "row",
+	alignItems: "center",
+	marginHorizontal: GUTTER,
+	marginVertical: 4,
 });

@@ -19,7 +19,7 @@ export const COIN_CODES: readonly string[] = COINS.map(({ code }) => code);
 export const karatSchema = z.literal(KARATS);
 export const coinSchema = z.string().check(z.refine((code) => COIN_CODES.includes(code)));
 
-export const goldItemSchema = z.discriminatedUnion("kind", [
+export const goldLotSchema = z.discriminatedUnion("kind", [
 	z.object({
 		kind: z.literal("jewelry"),
 		karat: karatSchema,
@@ -28,19 +28,19 @@ export const goldItemSchema = z.discriminatedUnion("kind", [
 	}),
 	z.object({ kind: z.literal("coin"), code: coinSchema, count: decimalSchema }),
 ]);
-export type GoldItem = z.infer<typeof goldItemSchema>;
+export type GoldLot = z.infer<typeof goldLotSchema>;
 
 /** The instrument whose price an item's value rests on. */
-export const pricedBy = (item: GoldItem): string => (item.kind === "coin" ? item.code : "GRA");
+export const pricedBy = (item: GoldLot): string => (item.kind === "coin" ? item.code : "GRA");
 
-export const grossGrams = (item: GoldItem): Exact =>
+export const grossGrams = (item: GoldLot): Exact =>
 	Exact.of(item.count).times(item.kind === "coin" ? (instrumentOf(item.code).goldGrams ?? 0) : item.grams);
 
-export const fineGrams = (item: GoldItem): Exact =>
+export const fineGrams = (item: GoldLot): Exact =>
 	grossGrams(item).times(item.kind === "coin" ? (instrumentOf(item.code).purity ?? 0) : Exact.of(item.karat).over(24));
 
 /** Jewelry is worth its fine gold at the gram price. A coin is worth its own quote. */
-export const goldValue = (book: Book, item: GoldItem, side: Side): Exact | null =>
+export const goldValue = (book: Book, item: GoldLot, side: Side): Exact | null =>
 	liraPrice(book, pricedBy(item), side)?.times(item.kind === "coin" ? item.count : fineGrams(item)) ?? null;
 
 export interface CoinPremium {
@@ -57,7 +57,7 @@ export const coinPremium = (book: Book, code: string, side: Side): CoinPremium |
 };
 
 /** What buying an item and selling it back at once would cost. Null where the feed gives one price. */
-export const roundTripCost = (book: Book, item: GoldItem): Exact | null => {
+export const roundTripCost = (book: Book, item: GoldLot): Exact | null => {
 	const cost = goldValue(book, item, "sell")?.minus(goldValue(book, item, "buy") ?? 0);
 	return cost?.sign ? cost : null;
 };
@@ -80,7 +80,7 @@ export interface GoldTotal {
 	unpriced: string[];
 }
 
-export const goldTotal = (book: Book, items: readonly GoldItem[]): GoldTotal => {
+export const goldTotal = (book: Book, items: readonly GoldLot[]): GoldTotal => {
 	const total = (side: Side): Exact | null => Exact.sumOfKnown(items.map((item) => goldValue(book, item, side)));
 	return {
 		value: { buy: total("buy"), sell: total("sell") },

@@ -10,8 +10,7 @@ import { Toggle } from "../../../components/Toggle";
 import { formatShortTime } from "../../../modules/dates";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER, RADII } from "../../../theme/metrics";
-import { surface, type Theme, themed, useLook } from "../../../theme/theme";
+import { listRow, type Theme, themed, useLook } from "../../../theme/theme";
 import { alarmDeleted, alarmTurned } from "../modules/alarmsSlice";
 import { selectCanEnableAlarm } from "../modules/useNewAlarm";
 
@@ -83,17 +82,7 @@ export const AlarmRow = ({
 };
 
 const useStyles = themed((theme) => ({
-	row: {
-		...surface(theme, RADII.row),
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		columnGap: 10,
-		marginHorizontal: GUTTER,
-		marginVertical: 4,
-		paddingLeft: 12,
-		paddingVertical: 8,
-	},
+	row: { ...listRow(theme), flexWrap: "wrap", columnGap: 10, paddingLeft: 12, paddingVertical: 8 },
 	words: { flexGrow: 1, flexShrink: 1, flexBasis: wordsWidth(theme) },
 	controls: { flexDirection: "row", marginLeft: "auto" },
 }));

@@ -14,7 +14,7 @@ import { formatDay } from "../../../modules/dates";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER, RADII } from "../../../theme/metrics";
-import { surface, themed, useLook } from "../../../theme/theme";
+import { listRow, themed, useLook } from "../../../theme/theme";
 import { selectBook } from "../../Markets/modules/selectors";
 import { holdingDeleted } from "../modules/holdingsSlice";
 import { profitText } from "../modules/profitText";
@@ -91,15 +91,7 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 });
 
 const useStyles = themed((theme) => ({
-	row: {
-		...surface(theme, RADII.row),
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 10,
-		marginHorizontal: GUTTER,
-		marginVertical: 4,
-		padding: 12,
-	},
+	row: { ...listRow(theme), gap: 10, padding: 12 },
 	words: { flex: 1, gap: 2 },
 	pair: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
 	bin: {

@@ -6,8 +6,7 @@ import { QuoteAge } from "../../../components/QuoteAge";
 import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER, RADII } from "../../../theme/metrics";
-import { surface, themed } from "../../../theme/theme";
+import { listRow, themed } from "../../../theme/theme";
 import { CHROME_SCALE } from "../../../theme/type";
 import { deskChanged } from "../modules/deskSlice";
 import { selectFocusedUnit } from "../modules/selectors";
@@ -48,16 +47,12 @@ export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 
 const useStyles = themed((theme) => ({
 	row: {
-		...surface(theme, RADII.row),
+		...listRow(theme),
 		borderWidth: 1,
-		flexDirection: "row",
 		flexWrap: "wrap",
-		alignItems: "center",
 		alignContent: "center",
 		columnGap: 10,
 		minHeight: 58,
-		marginHorizontal: GUTTER,
-		marginVertical: 4,
 		paddingHorizontal: 12,
 		paddingVertical: 6,
 	},

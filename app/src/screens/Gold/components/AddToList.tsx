@@ -1,4 +1,4 @@
-import type { GoldItem } from "@lira/core";
+import type { GoldLot } from "@lira/core";
 import type { ReactElement } from "react";
 import { LinkButton } from "../../../components/LinkButton";
 import { Note } from "../../../components/Note";
@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { lineAdded, MAX_LINES } from "../modules/goldSlice";
 
 interface Props {
-	item: GoldItem | null;
+	item: GoldLot | null;
 }
 
 export const AddToList = ({ item }: Props): ReactElement => {

@@ -2,7 +2,7 @@ import {
 	coinPremium,
 	fineGrams,
 	formatChange,
-	type GoldItem,
+	type GoldLot,
 	goldValue,
 	grossGrams,
 	NO_FIGURE,
@@ -27,7 +27,7 @@ export const CoinsMode = (): ReactElement => {
 	const { t, money, language } = words;
 	const { form, change, book, side } = useGoldForm();
 	const item = coinsFrom(form.coin, form.count);
-	const one: GoldItem = { kind: "coin", code: form.coin, count: "1" };
+	const one: GoldLot = { kind: "coin", code: form.coin, count: "1" };
 	const value = item && goldValue(book, item, side);
 	const premium = coinPremium(book, form.coin, side);
 

@@ -1,4 +1,4 @@
-import { formatAmount, type GoldItem, goldValue } from "@lira/core";
+import { formatAmount, type GoldLot, goldValue } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Headline } from "../../../components/Headline";
@@ -11,7 +11,7 @@ import { useGoldForm } from "../modules/useGoldForm";
 interface Props {
 	label: string;
 	/** Null while a field can't be read. */
-	item: GoldItem | null;
+	item: GoldLot | null;
 	/** The instrument that it is priced by. */
 	code: string;
 }

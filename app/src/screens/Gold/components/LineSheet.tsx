@@ -1,4 +1,4 @@
-import { asTyped, type GoldItem } from "@lira/core";
+import { asTyped, type GoldLot } from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { Card } from "../../../components/Card";
 import { MainButton } from "../../../components/MainButton";
@@ -13,8 +13,8 @@ import { JewelryFields } from "./JewelryFields";
 interface Props {
 	title: string;
 	/** What the fields start with. */
-	start: GoldItem;
-	onSave: (item: GoldItem) => void;
+	start: GoldLot;
+	onSave: (item: GoldLot) => void;
 	onClose: () => void;
 }
 

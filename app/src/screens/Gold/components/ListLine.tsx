@@ -1,4 +1,4 @@
-import { type GoldItem, goldValue, pricedBy } from "@lira/core";
+import { type GoldLot, goldValue, pricedBy } from "@lira/core";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
@@ -9,15 +9,14 @@ import { QuoteAge } from "../../../components/QuoteAge";
 import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER, RADII } from "../../../theme/metrics";
-import { surface, themed, useLook } from "../../../theme/theme";
+import { listRow, themed, useLook } from "../../../theme/theme";
 import { selectBook } from "../../Markets/modules/selectors";
 import { lineRemoved, selectGoldSide } from "../modules/goldSlice";
 import { describeItem } from "../modules/itemWords";
 
 interface Props {
 	at: number;
-	item: GoldItem;
+	item: GoldLot;
 	onEdit: (at: number) => void;
 }
 
@@ -51,13 +50,7 @@ export const ListLine = memo(function ListLine({ at, item, onEdit }: Props): Rea
 });
 
 const useStyles = themed((theme) => ({
-	line: {
-		...surface(theme, RADII.row),
-		flexDirection: "row",
-		alignItems: "center",
-		marginHorizontal: GUTTER,
-		marginVertical: 4,
-	},
+	line: listRow(theme),
 	body: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: 10, paddingRight: 0 },
 	words: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { type GoldItem, goldTotal } from "@lira/core";
+import { type GoldLot, goldTotal } from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../../components/Card";
@@ -15,7 +15,7 @@ import { LineSheet } from "./LineSheet";
 import { ListLine } from "./ListLine";
 import { ListTotal } from "./ListTotal";
 
-const NEW_LINES: Record<"addJewelry" | "addCoins", GoldItem> = {
+const NEW_LINES: Record<"addJewelry" | "addCoins", GoldLot> = {
 	addJewelry: { kind: "jewelry", karat: 22, grams: "10", count: "1" },
 	addCoins: { kind: "coin", code: "CEYREK", count: "1" },
 };

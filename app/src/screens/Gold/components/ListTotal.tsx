@@ -1,4 +1,4 @@
-import { formatAmount, type GoldItem, type GoldTotal, pricedBy } from "@lira/core";
+import { formatAmount, type GoldLot, type GoldTotal, pricedBy } from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { Card } from "../../../components/Card";
 import { Headline } from "../../../components/Headline";
@@ -15,7 +15,7 @@ import { useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
 
 interface Props {
-	lines: readonly GoldItem[];
+	lines: readonly GoldLot[];
 	total: GoldTotal;
 }
 

@@ -1,7 +1,7 @@
 import {
 	coinSchema,
-	type GoldItem,
-	goldItemSchema,
+	type GoldLot,
+	goldLotSchema,
 	karatSchema,
 	NO_AMOUNT,
 	type Side,
@@ -35,11 +35,11 @@ const formSchema = z.object({
 });
 export type GoldForm = z.infer<typeof formSchema>;
 
-const schema = z.object({ form: formSchema, lines: z.array(goldItemSchema) });
+const schema = z.object({ form: formSchema, lines: z.array(goldLotSchema) });
 
 interface GoldState extends z.infer<typeof schema> {
 	/** The list before its latest change. It is not stored. */
-	undo?: { lines: GoldItem[]; change: "added" | "changed" | "removed" };
+	undo?: { lines: GoldLot[]; change: "added" | "changed" | "removed" };
 }
 
 export const goldFormat: StoredFormat<GoldState> = { key: "gold", schema, migrations: [] };
@@ -62,7 +62,7 @@ const initialState: GoldState = {
 	lines: [],
 };
 
-const withLines = (state: GoldState, change: NonNullable<GoldState["undo"]>["change"], lines: GoldItem[]): void => {
+const withLines = (state: GoldState, change: NonNullable<GoldState["undo"]>["change"], lines: GoldLot[]): void => {
 	state.undo = { lines: state.lines, change };
 	state.lines = lines;
 };
@@ -74,10 +74,10 @@ export const goldSlice = createSlice({
 		formChanged(state, { payload }: PayloadAction<Partial<GoldForm>>) {
 			Object.assign(state.form, payload);
 		},
-		lineAdded(state, { payload }: PayloadAction<GoldItem>) {
+		lineAdded(state, { payload }: PayloadAction<GoldLot>) {
 			if (state.lines.length < MAX_LINES) withLines(state, "added", [...state.lines, payload]);
 		},
-		lineChanged(state, { payload: { at, item } }: PayloadAction<{ at: number; item: GoldItem }>) {
+		lineChanged(state, { payload: { at, item } }: PayloadAction<{ at: number; item: GoldLot }>) {
 			withLines(
 				state,
 				"changed",

@@ -3,7 +3,7 @@ import {
 	type Exact,
 	formatAmount,
 	formatRate,
-	type GoldItem,
+	type GoldLot,
 	goldTotal,
 	goldValue,
 	liraPrice,
@@ -20,11 +20,11 @@ export const gramsText = (grams: Exact | null, { language }: Words): string =>
 	grams ? `${formatAmount(grams, "GRA", language)}\u00a0g` : formatAmount(null, "GRA", language);
 
 /** Such as "3 × Quarter Gold Coin" or "2 × 20 g of 22K". */
-export const describeItem = (item: GoldItem, { t, name, language }: Words): string =>
+export const describeItem = (item: GoldLot, { t, name, language }: Words): string =>
 	`${writeDecimal(item.count, language)} × ${item.kind === "coin" ? name(item.code) : t("gold.piece", { grams: writeDecimal(item.grams, language), karat: item.karat })}`;
 
 /** Such as "10 g × 22/24 × 3,310.00". */
-export const workingOf = (book: Book, item: GoldItem, side: Side, { language }: Words): string => {
+export const workingOf = (book: Book, item: GoldLot, side: Side, { language }: Words): string => {
 	const quantity =
 		item.kind === "coin"
 			? writeDecimal(item.count, language)
@@ -35,7 +35,7 @@ export const workingOf = (book: Book, item: GoldItem, side: Side, { language }: 
 /** The list as plain text, with the time of its oldest price. */
 export const listAsText = (
 	book: Book,
-	lines: readonly GoldItem[],
+	lines: readonly GoldLot[],
 	side: Side,
 	sample: boolean,
 	words: Words,

@@ -6,8 +6,8 @@ import { Mark } from "../../../components/marks/Mark";
 import { Tap } from "../../../components/Tap";
 import { useLaterParts } from "../../../modules/later";
 import { useWords } from "../../../modules/words";
-import { GUTTER, RADII, TARGET } from "../../../theme/metrics";
-import { surface, themed, useLook } from "../../../theme/theme";
+import { TARGET } from "../../../theme/metrics";
+import { listRow, themed, useLook } from "../../../theme/theme";
 import { useReducedMotion } from "../../../theme/useReducedMotion";
 import { COLUMN_GAP, MARK_SIZE, priceColumnWidth, ROW_PADDING, rowContentWidth } from "../modules/rowLayout";
 import { usePriceMove } from "../modules/usePriceMove";
@@ -81,13 +81,7 @@ export const PriceRow = memo(function PriceRow({ code, onOpen }: Props): ReactEl
 });
 
 const useStyles = themed((theme) => ({
-	card: {
-		...surface(theme, RADII.row),
-		flexDirection: "row",
-		alignItems: "center",
-		marginHorizontal: GUTTER,
-		marginVertical: 4,
-	},
+	card: listRow(theme),
 	starless: { paddingRight: TARGET },
 	body: {
 		flex: 1,
