@@ -4,10 +4,12 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useWords } from "../modules/words";
 import { selectFavorites } from "../screens/Markets/modules/favorites";
+import { selectIsSample } from "../screens/Markets/modules/selectors";
 import { useAppSelector } from "../store/hooks";
 import { GUTTER } from "../theme/metrics";
 import { Caption } from "./Caption";
 import { EmptyState } from "./EmptyState";
+import { Note } from "./Note";
 import { PickerRow } from "./PickerRow";
 import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
@@ -29,6 +31,7 @@ export const PickerSheet = ({ title, among, chosen, side = "sell", onPick, onClo
 	const { t } = useWords();
 	const [query, setQuery] = useState("");
 	const favorites = useAppSelector(selectFavorites);
+	const sample = useAppSelector(selectIsSample);
 	const recent = useAppSelector(({ converter }) => converter.recent);
 
 	const section = (heading: string, codes: string[]): Item[] => {
@@ -61,6 +64,11 @@ export const PickerSheet = ({ title, among, chosen, side = "sell", onPick, onClo
 				testID="picker-search"
 				style={styles.search}
 			/>
+			{sample && (
+				<Note warning bold align="center">
+					{t("status.sampleBadge")}
+				</Note>
+			)}
 			<FlashList
 				// A new search starts at the top.
 				key={query}

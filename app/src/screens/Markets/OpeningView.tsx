@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { AgeBanner } from "../../components/AgeBanner";
@@ -11,6 +11,8 @@ import { PriceRow } from "./components/PriceRow";
 import { codesOnChip, selectOpeningChip } from "./modules/chips";
 import { selectFavorites } from "./modules/favorites";
 
+/** These are drawn at once, and the rest of the screenful a frame later. */
+const FIRST_ROWS = 3;
 const LEAST_ROW_HEIGHT = 66;
 const ABOVE_AND_BELOW = HEADER_HEIGHT + 6 * TARGET;
 
@@ -21,6 +23,10 @@ export const OpeningView = (): ReactElement | null => {
 	const styles = useStyles();
 	const { cramped } = useLook();
 	const { height } = useWindowDimensions();
+	const rows = useDeferredValue(
+		Math.max(FIRST_ROWS, Math.floor((height - ABOVE_AND_BELOW) / LEAST_ROW_HEIGHT)),
+		FIRST_ROWS,
+	);
 	const chip = useAppSelector(selectOpeningChip);
 	const favorites = useAppSelector(selectFavorites);
 	if (useAppSelector(({ snapshot }) => snapshot.saved === null)) return null;
@@ -40,7 +46,7 @@ export const OpeningView = (): ReactElement | null => {
 			<AgeBanner />
 			<ColumnHeads />
 			{codesOnChip(chip, favorites)
-				.slice(0, Math.max(1, Math.floor((height - ABOVE_AND_BELOW) / LEAST_ROW_HEIGHT)))
+				.slice(0, rows)
 				.map((code) => (
 					<PriceRow key={code} code={code} onOpen={ignore} />
 				))}
