@@ -40,6 +40,7 @@ jest.mock("expo-background-task", () => ({
 	registerTaskAsync: jest.fn(async () => undefined),
 	unregisterTaskAsync: jest.fn(async () => undefined),
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: "DateTimePicker" }));
 
 // Nothing is laid out here, so lists are given a phone's size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

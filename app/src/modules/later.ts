@@ -12,7 +12,11 @@ const pause = (milliseconds: number): Promise<void> => new Promise((resolve) => 
 export const afterNextFrame = (): Promise<void> => new Promise(requestAnimationFrame).then(() => pause(0));
 
 export const loadLaterParts = (): Promise<LaterParts> =>
-	import("../routes/laterParts").catch(() => pause(RETRY_AFTER).then(loadLaterParts));
+	import("../routes/laterParts").catch((error: unknown) => {
+		// Only a download that failed is worth another try.
+		if (error instanceof Error && error.name === "AsyncRequireError") return pause(RETRY_AFTER).then(loadLaterParts);
+		throw error;
+	});
 
 export const LaterScope = createContext<LaterParts | undefined>(undefined);
 
