@@ -12,6 +12,9 @@ export const bundleProgram = async (entry: string, outfile: string): Promise<voi
 		format: "esm",
 		target: "node20",
 		external: ["better-sqlite3", "pg-native"],
+		// Node keeps a program's text in memory, at two bytes a character if one comment isn't Latin-1.
+		minifyWhitespace: true,
+		lineLimit: 200,
 		legalComments: "linked",
 		// The bundled CommonJS libraries need `require` for Node's own modules.
 		banner: {

@@ -11,6 +11,13 @@ export interface PreparedReply {
 	bodies: Record<Encoding, Buffer>;
 }
 
+const BROTLI = {
+	// The top quality would take longer than all the rest of a poll.
+	[constants.BROTLI_PARAM_QUALITY]: 6,
+	// 64 KB holds a whole snapshot. The default of 4 MB leaves its tables behind on every thread of the pool.
+	[constants.BROTLI_PARAM_LGWIN]: 16,
+};
+
 /** What this server answers from. The reply is compressed once per poll, not once per request. */
 export class Board {
 	publication: Publication = { snapshot: null, feeds: [] };
@@ -26,8 +33,7 @@ export class Board {
 		if (this.reply?.etag === etag) return this.reply;
 		const identity = Buffer.from(json);
 		const [br, gzipped] = await Promise.all([
-			// The top quality would take longer than all the rest of a poll.
-			promisify(brotliCompress)(identity, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
+			promisify(brotliCompress)(identity, { params: BROTLI }),
 			promisify(gzip)(identity, { level: 9 }),
 		]);
 		return { etag, bodies: { br, gzip: gzipped, identity } };
