@@ -17,7 +17,8 @@ interface Props extends Pick<TapProps, "onPress" | "testID" | "style" | "aria-la
 
 export const Chip = ({ title, detail, chosen, role = "radio", gold, style, ...rest }: Props): ReactElement => {
 	const styles = useStyles();
-	const choice = chosen === undefined ? {} : { role, [role === "tab" ? "aria-selected" : "aria-checked"]: chosen };
+	const state = role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen };
+	const choice = chosen === undefined ? {} : { role, ...state };
 	const tone = chosen ? "onFill" : gold ? "gold" : "text";
 	return (
 		<Tap {...choice} {...rest} style={[role === "tab" && styles.tab, style]}>

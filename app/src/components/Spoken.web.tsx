@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, type TextStyle } from "react-native";
 import type { SpokenProps } from "./Spoken";
 
 /** A live region, since announceForAccessibility does nothing on the web. */
@@ -10,5 +10,5 @@ export const Spoken = ({ text, testID }: SpokenProps): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-	unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 },
+	unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0, contain: "strict" } as TextStyle,
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from "react";
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from "react-native";
-import { TARGET } from "../theme/metrics";
+import { PRESSED_OPACITY, TARGET } from "../theme/metrics";
 
 export interface TapProps extends Omit<PressableProps, "style"> {
 	ref?: Ref<View>;
@@ -19,6 +19,6 @@ export const Tap = ({ style, disabled, ...rest }: TapProps): ReactElement => (
 
 const styles = StyleSheet.create({
 	target: { minWidth: TARGET, minHeight: TARGET, justifyContent: "center" },
-	pressed: { opacity: 0.55 },
+	pressed: { opacity: PRESSED_OPACITY },
 	off: { opacity: 0.4 },
 });

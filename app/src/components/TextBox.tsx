@@ -10,7 +10,8 @@ import {
 } from "react-native";
 import { RADII, TARGET } from "../theme/metrics";
 import { themed, useLook } from "../theme/theme";
-import { FONTS, TEXT_SIZES } from "../theme/type";
+import { FONTS, LINE_HEIGHT, TEXT_SIZES } from "../theme/type";
+import { Sealed } from "./Sealed";
 
 export interface TextBoxProps extends TextInputProps {
 	"aria-label": string;
@@ -41,24 +42,26 @@ export const TextBox = ({
 	return (
 		<View style={[styles.box, boxStyle, focused && styles.focused, invalid && styles.invalid]}>
 			{before}
-			<TextInput
-				allowFontScaling={false}
-				autoCorrect={false}
-				autoComplete="off"
-				aria-invalid={invalid}
-				keyboardAppearance={dark ? "dark" : "light"}
-				placeholderTextColor={colors.secondary}
-				style={[styles.input, NO_RING, style]}
-				onFocus={(event) => {
-					setFocused(true);
-					onFocus?.(event);
-				}}
-				onBlur={(event) => {
-					setFocused(false);
-					onBlur?.(event);
-				}}
-				{...rest}
-			/>
+			<Sealed style={styles.room}>
+				<TextInput
+					allowFontScaling={false}
+					autoCorrect={false}
+					autoComplete="off"
+					aria-invalid={invalid}
+					keyboardAppearance={dark ? "dark" : "light"}
+					placeholderTextColor={colors.secondary}
+					style={[styles.input, NO_RING, style]}
+					onFocus={(event) => {
+						setFocused(true);
+						onFocus?.(event);
+					}}
+					onBlur={(event) => {
+						setFocused(false);
+						onBlur?.(event);
+					}}
+					{...rest}
+				/>
+			</Sealed>
 			{after}
 		</View>
 	);
@@ -77,10 +80,10 @@ const useStyles = themed(({ colors, fontScale }) => ({
 	},
 	focused: { borderColor: colors.accentIcon },
 	invalid: { borderColor: colors.falling },
+	room: { flex: 1, minWidth: TARGET, height: Math.max(TARGET, Math.ceil(TEXT_SIZES.title * fontScale * LINE_HEIGHT)) },
 	input: {
-		flex: 1,
-		minWidth: TARGET,
-		minHeight: TARGET,
+		width: "100%",
+		height: "100%",
 		padding: 0,
 		color: colors.text,
 		fontFamily: FONTS.regular,

@@ -5,19 +5,20 @@ import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
 import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
+import type { AppState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { RADII } from "../../../theme/metrics";
 import { themed, useLook } from "../../../theme/theme";
-import { CHROME_SCALE, fittedSize, TEXT_SIZES, textWidth } from "../../../theme/type";
+import { CHROME_SCALE, TEXT_SIZES, textWidth } from "../../../theme/type";
 import type { End } from "../modules/converterSlice";
 import { deskChanged } from "../modules/deskSlice";
-import { figureOf } from "../modules/figureOf";
-import { selectAmounts, selectFocus } from "../modules/selectors";
+import { needsOwnLine } from "../modules/figureOf";
+import { selectFigures, selectFocus } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
+import { LiveFigure } from "./LiveFigure";
 
 /** The pill's mark, chevron and padding, and the gap and the caret beside it. */
 const PILL_EXTRAS = 86;
-const SMALLEST_BESIDE_PILL = 14;
 
 interface Props {
 	end: End;
@@ -27,36 +28,30 @@ interface Props {
 export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 	const styles = useStyles();
 	const { innerWidth, fontScale, cramped } = useLook();
-	const { t, name, language } = useWords();
+	const { t, name } = useWords();
 	const dispatch = useAppDispatch();
 	const unit = useAppSelector(({ converter }) => converter.pair[end]);
-	const entry = useAppSelector(({ converter }) => (converter.typedEnd === end ? converter.entry : null));
-	const amount = useAppSelector((state) => selectAmounts(state)[end]);
+	const expression = useAppSelector((state) => selectFigures(state)[end].expression);
 	const focused = useAppSelector(selectFocus) === end;
 
-	const { figure, expression } = figureOf(entry, amount, unit, language);
-
-	// A figure that would get too small beside the pill takes a line of its own.
+	const selectFigure = (state: AppState): string => selectFigures(state)[end].figure;
 	const besidePill = innerWidth - PILL_EXTRAS - textWidth(unit, TEXT_SIZES.small * Math.min(fontScale, CHROME_SCALE));
-	const stacked = fittedSize(figure, TEXT_SIZES.amount, besidePill) < SMALLEST_BESIDE_PILL;
+	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besidePill));
 
 	return (
 		<View style={[styles.row, stacked && styles.stacked]}>
 			<Tap
-				aria-label={t("converter.typeHere", { figure, name: name(unit) })}
+				accessibilityHint={t("converter.typeHere")}
 				onPress={() => dispatch(deskChanged({ focus: end }))}
 				style={stacked ? styles.wide : styles.figureSide}
 			>
 				<View style={styles.figure}>
-					<Label
+					<LiveFigure
+						select={selectFigure}
 						size="amount"
-						bold
-						maxScale={1.5}
-						fit={stacked ? innerWidth - CARET_ROOM : besidePill}
 						testID={end === "from" ? "converter-amount" : "converter-result"}
-					>
-						{figure}
-					</Label>
+						room={stacked ? innerWidth - CARET_ROOM : besidePill}
+					/>
 					{focused && <Caret />}
 				</View>
 				{expression ? (

@@ -1,5 +1,5 @@
 import type { Exact } from "@lira/core";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { Line } from "../../../components/Line";
 import { useWords } from "../../../modules/words";
 import { useAppSelector } from "../../../store/hooks";
@@ -14,12 +14,6 @@ interface Props {
 export const ExchangeLine = ({ rate, unit }: Props): ReactElement => {
 	const { t, money } = useWords();
 	const { from } = useAppSelector(selectAmounts);
-	return (
-		<Line
-			size="caption"
-			label={t("converter.exchange")}
-			value={money(from && from.times(rate), unit)}
-			testID="converter-exchange"
-		/>
-	);
+	const value = useDeferredValue(money(from && from.times(rate), unit));
+	return <Line size="caption" label={t("converter.exchange")} value={value} testID="converter-exchange" />;
 };

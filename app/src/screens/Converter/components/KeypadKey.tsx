@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Label } from "../../../components/Label";
-import { Tap } from "../../../components/Tap";
 import { tapLightly } from "../../../modules/haptics";
 import { useWords } from "../../../modules/words";
 import { RADII } from "../../../theme/metrics";
 import { surface, themed } from "../../../theme/theme";
 import { CHROME_SCALE } from "../../../theme/type";
+import { KeyButton } from "./KeyButton";
 
 const FACES: Partial<Record<Key, string>> = {
 	plus: OPERATOR_SIGNS["+"],
@@ -33,7 +33,7 @@ export const KeypadKey = ({ name, span = 1, onPress }: Props): ReactElement => {
 	const { t, language } = useWords();
 	const isFigure = isDigit(name) || name === "point";
 	return (
-		<Tap
+		<KeyButton
 			testID={`key-${name}`}
 			aria-label={isDigit(name) ? name : t(`converter.keys.${name}`)}
 			style={[styles.key, { flexGrow: span }]}
@@ -57,7 +57,7 @@ export const KeypadKey = ({ name, span = 1, onPress }: Props): ReactElement => {
 					</Label>
 				)}
 			</View>
-		</Tap>
+		</KeyButton>
 	);
 };
 

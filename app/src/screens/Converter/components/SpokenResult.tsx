@@ -1,20 +1,15 @@
-import { formatAmount } from "@lira/core";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { Spoken } from "../../../components/Spoken";
 import { useWords } from "../../../modules/words";
 import { useAppSelector } from "../../../store/hooks";
 import { otherEnd } from "../modules/converterSlice";
-import { selectAmounts } from "../modules/selectors";
+import { selectAmounts, selectFigures } from "../modules/selectors";
 
 export const SpokenResult = (): ReactElement => {
-	const { t, name, language } = useWords();
-	const end = useAppSelector(({ converter }) => otherEnd(converter.typedEnd));
-	const unit = useAppSelector(({ converter }) => converter.pair[end]);
-	const result = useAppSelector(selectAmounts)[end];
-	return (
-		<Spoken
-			testID="converter-spoken"
-			text={result ? `${formatAmount(result, unit, language)} ${name(unit)}` : t("converter.noResult")}
-		/>
-	);
+	const { t, name } = useWords();
+	const text = useAppSelector((state) => {
+		const end = otherEnd(state.converter.typedEnd);
+		return selectAmounts(state)[end] && `${selectFigures(state)[end].figure} ${name(state.converter.pair[end])}`;
+	});
+	return <Spoken testID="converter-spoken" text={useDeferredValue(text) ?? t("converter.noResult")} />;
 };

@@ -3,14 +3,21 @@ import { View } from "react-native";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
 import { QuoteAge } from "../../../components/QuoteAge";
+import { Sealed } from "../../../components/Sealed";
 import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
+import type { AppState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { listRow, themed } from "../../../theme/theme";
-import { CHROME_SCALE } from "../../../theme/type";
+import { listRow, themed, useLook } from "../../../theme/theme";
+import { CHROME_SCALE, LINE_HEIGHT, TEXT_SIZES, textWidth } from "../../../theme/type";
 import { deskChanged } from "../modules/deskSlice";
-import { selectFocusedUnit } from "../modules/selectors";
-import { UnitFigure } from "./UnitFigure";
+import { FIGURE_SCALE, needsOwnLine } from "../modules/figureOf";
+import { selectFocusedUnit, selectRow } from "../modules/selectors";
+import { Caret, CARET_ROOM } from "./Caret";
+import { LiveFigure } from "./LiveFigure";
+
+/** The mark, and the gaps on each side of the code. */
+const CODE_EXTRAS = 52;
 
 interface Props {
 	unit: string;
@@ -19,10 +26,24 @@ interface Props {
 /** A tap sends the keys to it. Nothing changes until one is pressed. */
 export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 	const styles = useStyles();
+	const { innerWidth, fontScale } = useLook();
 	const { name } = useWords();
 	const dispatch = useAppDispatch();
 	const focused = useAppSelector((state) => selectFocusedUnit(state) === unit);
 	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
+	const expression = useAppSelector((state) => selectRow(state, unit).expression);
+
+	const selectFigure = (state: AppState): string => selectRow(state, unit).figure;
+	const wholeLine = innerWidth - CARET_ROOM;
+	const besideCode = wholeLine - CODE_EXTRAS - textWidth(unit, TEXT_SIZES.body * Math.min(fontScale, CHROME_SCALE));
+	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besideCode));
+
+	const figure = (
+		<Sealed style={[styles.figure, stacked && styles.wide]}>
+			<LiveFigure select={selectFigure} size="title" testID={`multi-${unit}`} room={stacked ? wholeLine : besideCode} />
+			{focused && <Caret />}
+		</Sealed>
+	);
 
 	return (
 		<Tap
@@ -31,16 +52,34 @@ export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
 			style={[styles.row, focused && styles.focused]}
 		>
 			<Mark code={unit} />
-			<View style={styles.names}>
-				<Label bold maxScale={CHROME_SCALE}>
-					{unit}
-				</Label>
-				<Label size="caption" tone="secondary" maxScale={CHROME_SCALE}>
-					{name(unit)}
-				</Label>
+			<View style={styles.lines}>
+				<View style={styles.line}>
+					<Label bold maxScale={CHROME_SCALE}>
+						{unit}
+					</Label>
+					{!stacked && figure}
+				</View>
+				<View style={[styles.line, styles.wrapping]}>
+					<Label size="caption" tone="secondary" maxScale={CHROME_SCALE} style={styles.name}>
+						{name(unit)}
+					</Label>
+					{expression && (
+						<Label
+							size="caption"
+							tone="accent"
+							bold
+							align="right"
+							maxScale={CHROME_SCALE}
+							testID="converter-expression"
+							style={styles.expression}
+						>
+							{expression}
+						</Label>
+					)}
+				</View>
 			</View>
-			<UnitFigure unit={unit} focused={focused} />
-			<QuoteAge codes={[unit, typedUnit]} style={styles.age} />
+			{stacked && figure}
+			<QuoteAge codes={[unit, typedUnit]} style={styles.wide} />
 		</Tap>
 	);
 });
@@ -57,6 +96,11 @@ const useStyles = themed((theme) => ({
 		paddingVertical: 6,
 	},
 	focused: { borderColor: theme.colors.accentFill, backgroundColor: theme.colors.accentTint },
-	names: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-	age: { width: "100%" },
+	lines: { flex: 1 },
+	line: { flexDirection: "row", alignItems: "center", columnGap: 10 },
+	wrapping: { flexWrap: "wrap" },
+	name: { flexShrink: 1 },
+	expression: { flexShrink: 1, marginLeft: "auto" },
+	figure: { flexGrow: 1, height: Math.round(TEXT_SIZES.title * Math.min(theme.fontScale, FIGURE_SCALE) * LINE_HEIGHT) },
+	wide: { width: "100%" },
 }));

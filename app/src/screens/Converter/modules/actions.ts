@@ -18,7 +18,7 @@ import type { Thunk } from "../../../store/hooks";
 import { selectLanguage } from "../../Settings/modules/settings";
 import { type End, entered, modeChosen, otherEnd, rowTyped, unitChosen } from "./converterSlice";
 import { deskChanged } from "./deskSlice";
-import { selectAmounts, selectFocus, selectFocusedUnit, selectRowAmount } from "./selectors";
+import { selectAmounts, selectFocus, selectFocusedUnit, selectRow } from "./selectors";
 
 const MAX_QUOTED_LENGTH = 24;
 
@@ -50,7 +50,7 @@ const focusedSlot = (state: AppState): Slot => {
 	const unit = selectFocusedUnit(state);
 	return {
 		unit,
-		amount: selectRowAmount(state, unit),
+		amount: selectRow(state, unit).amount,
 		entry: unit === typedRow.unit ? typedRow.entry : null,
 		enter: (entry) => rowTyped({ unit, entry }),
 	};

@@ -8,8 +8,16 @@ import {
 	NO_FIGURE,
 	writeEntry,
 } from "@lira/core";
+import { textWidth } from "../../../theme/type";
 
-interface Shown {
+/** The most that the system's text size may enlarge a figure. */
+export const FIGURE_SCALE = 1.5;
+const SMALLEST_SIZE = 14;
+
+/** Whether a figure would get too small in the room beside its unit. */
+export const needsOwnLine = (figure: string, room: number): boolean => textWidth(figure, SMALLEST_SIZE) > room;
+
+export interface Shown {
 	figure: string;
 	/** The calculation behind it, or what was typed where that gives no amount. */
 	expression: string | null;

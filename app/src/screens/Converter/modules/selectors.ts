@@ -1,8 +1,10 @@
 import { convert, entryValue, type Exact, reversed, type Side } from "@lira/core";
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { AppState } from "../../../store/createStore";
 import { selectBook } from "../../Markets/modules/selectors";
+import { selectLanguage } from "../../Settings/modules/settings";
 import type { End } from "./converterSlice";
+import { figureOf, type Shown } from "./figureOf";
 
 export const selectSide = ({ desk, settings }: AppState): Side => desk.side ?? settings.priceBasis;
 
@@ -19,19 +21,37 @@ export const selectAmounts: (state: AppState) => Record<End, Exact | null> = cre
 	},
 );
 
+/** What each end shows. */
+export const selectFigures: (state: AppState) => Record<End, Shown> = createSelector(
+	[selectAmounts, selectLanguage, ({ converter }: AppState) => converter],
+	(amounts, language, { pair, typedEnd, entry }) => {
+		const shownAt = (end: End): Shown => figureOf(end === typedEnd ? entry : null, amounts[end], pair[end], language);
+		return { from: shownAt("from"), to: shownAt("to") };
+	},
+);
+
 export const selectFocusedUnit = ({ desk, converter: { units, typedRow } }: AppState): string =>
 	[desk.focusedUnit, typedRow.unit].find((unit) => unit !== null && units.includes(unit)) ?? units[0] ?? typedRow.unit;
 
-const selectTypedRowAmount = createSelector(({ converter }: AppState) => converter.typedRow.entry, entryValue);
+const selectTypedRow = ({ converter }: AppState): AppState["converter"]["typedRow"] => converter.typedRow;
 
-/** A row's exact amount. Each comes straight from the typed figure, so moving between rows can't make them drift. */
-export const selectRowAmount: (state: AppState, unit: string) => Exact | null = createSelector(
-	[
-		selectTypedRowAmount,
-		selectBook,
-		selectSide,
-		({ converter }: AppState) => converter.typedRow.unit,
-		(_state: AppState, unit: string) => unit,
-	],
-	(typed, book, side, from, to) => (from === to ? typed : convert(book, typed, { from, to }, side)),
+interface Row extends Shown {
+	amount: Exact | null;
+}
+
+/**
+ * Gives a row's exact amount and what it shows, worked out when first asked for. Each comes straight from the typed
+ * figure, so moving between rows can't make them drift.
+ */
+const selectRows = createSelector(
+	[selectTypedRow, selectBook, selectSide, selectLanguage],
+	({ unit: from, entry }, book, side, language) => {
+		const typed = entryValue(entry);
+		return weakMapMemoize((to: string): Row => {
+			const amount = from === to ? typed : convert(book, typed, { from, to }, side);
+			return { amount, ...figureOf(from === to ? entry : null, amount, to, language) };
+		});
+	},
 );
+
+export const selectRow = (state: AppState, unit: string): Row => selectRows(state)(unit);

@@ -8,16 +8,21 @@ import { Note } from "../../../components/Note";
 import { Phrase } from "../../../components/Phrase";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
-import { useGoldForm } from "../modules/useGoldForm";
+import { useGoldField, useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
 import { Purchases } from "./Purchases";
 
 export const BudgetMode = (): ReactElement => {
 	const { t, name, language } = useWords();
-	const { form, change, book } = useGoldForm();
-	const budget = readField(form.budget, "positive").value;
+	const { change, book } = useGoldForm();
+	const typed = useGoldField("budget");
+	const budget = readField(typed, "positive").value;
+	// The lesser figures follow the headline, so that they don't hold a key up.
+	const settled = useDeferredValue(budget);
 	const grams = budget ? budgetGrams(book, Exact.of(budget)) : null;
-	const working = budget ? `${writeDecimal(budget, language)} ÷ ${formatRate(book.GRA?.sell ?? null, language)}` : " ";
+	const working = settled
+		? `${writeDecimal(settled, language)} ÷ ${formatRate(book.GRA?.sell ?? null, language)}`
+		: " ";
 
 	return (
 		<>
@@ -38,15 +43,14 @@ export const BudgetMode = (): ReactElement => {
 					required
 					label={t("gold.budget")}
 					unit="TRY"
-					amount={form.budget}
-					onChange={(typed) => change({ budget: typed })}
+					amount={typed}
+					onChange={(next) => change({ budget: next })}
 					testID="gold-budget"
 				/>
 				<Note>{t("gold.budgetSide")}</Note>
-				<ForeignWorth lira={budget ? Exact.of(budget) : null} side="sell" />
+				<ForeignWorth lira={settled ? Exact.of(settled) : null} side="sell" />
 			</Card>
-			{/* The ten coins follow the headline, so that they don't hold a key up. */}
-			<Purchases budget={useDeferredValue(budget)} />
+			<Purchases budget={settled} />
 		</>
 	);
 };

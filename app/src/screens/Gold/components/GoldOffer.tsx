@@ -6,7 +6,7 @@ import { Label } from "../../../components/Label";
 import { Line } from "../../../components/Line";
 import { OfferVerdictCard } from "../../../components/OfferVerdictCard";
 import { useWords } from "../../../modules/words";
-import { useGoldForm } from "../modules/useGoldForm";
+import { useGoldField, useGoldForm } from "../modules/useGoldForm";
 
 interface Props {
 	field: "jewelryOffer" | "coinsOffer" | "listOffer";
@@ -19,9 +19,10 @@ interface Props {
 /** The jeweller's figure against the value. */
 export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElement => {
 	const { t, money } = useWords();
-	const { form, change, side } = useGoldForm();
+	const { change, side } = useGoldForm();
+	const offer = useGoldField(field);
 	const stance = side === "buy" ? "getting" : "paying";
-	const offered = readField(form[field], "positive").value;
+	const offered = readField(offer, "positive").value;
 	const verdict = offered && value ? judgeOffer(Exact.of(offered), value, stance) : null;
 
 	return (
@@ -32,7 +33,7 @@ export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElem
 			<AmountField
 				label={t(`gold.offerField.${stance}`)}
 				unit="TRY"
-				amount={form[field]}
+				amount={offer}
 				onChange={(typed) => change({ [field]: typed })}
 				problem={offered && grams && !value ? t("gold.offerUnpriced") : undefined}
 				testID="gold-offer"

@@ -1,5 +1,5 @@
 import { formatAmount, type GoldLot, goldValue } from "@lira/core";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { Headline } from "../../../components/Headline";
 import { Phrase } from "../../../components/Phrase";
@@ -21,6 +21,7 @@ export const ItemResult = ({ label, item, code }: Props): ReactElement => {
 	const words = useWords();
 	const { t, name, language } = words;
 	const { book, side } = useGoldForm();
+	const worked = useDeferredValue(item);
 	return (
 		<View>
 			<Headline
@@ -31,7 +32,7 @@ export const ItemResult = ({ label, item, code }: Props): ReactElement => {
 			/>
 			<Phrase size="caption" tone={book[code] ? "secondary" : "warning"} testID="gold-working">
 				{/* A space keeps the line's height, so that the fields don't jump while one is empty. */}
-				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, words) : " "}
+				{!book[code] ? t("gold.noQuote", { names: name(code) }) : worked ? workingOf(book, worked, side, words) : " "}
 			</Phrase>
 			<QuoteAge withSource always={code !== "GRA"} codes={[code]} />
 		</View>

@@ -4,7 +4,6 @@ import { selectBook } from "../../Markets/modules/selectors";
 import { formChanged, type GoldForm, selectGoldSide } from "./goldSlice";
 
 interface GoldDesk {
-	form: GoldForm;
 	change: (changes: Partial<GoldForm>) => void;
 	book: Book;
 	side: Side;
@@ -13,9 +12,12 @@ interface GoldDesk {
 export const useGoldForm = (): GoldDesk => {
 	const dispatch = useAppDispatch();
 	return {
-		form: useAppSelector(({ gold }) => gold.form),
 		change: (changes) => dispatch(formChanged(changes)),
 		book: useAppSelector(selectBook),
 		side: useAppSelector(selectGoldSide),
 	};
 };
+
+/** One field at a time, so that a key renders only what depends on its own field. */
+export const useGoldField = <Name extends keyof GoldForm>(name: Name): GoldForm[Name] =>
+	useAppSelector(({ gold }) => gold.form[name]);
