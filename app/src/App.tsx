@@ -2,6 +2,7 @@ import type { Store } from "@reduxjs/toolkit";
 import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { Provider } from "react-redux";
+import { atOnce } from "./modules/atOnce";
 import { afterNextFrame, type LaterParts, LaterScope, loadLaterParts } from "./modules/later";
 import { keepAppForOffline } from "./modules/serviceWorker";
 import { Translated } from "./modules/Translated";
@@ -18,7 +19,7 @@ interface Stage {
 /** It opens in two stages: the saved prices alone, and then everything. */
 const open = async (show: (stage: Stage) => void): Promise<void> => {
 	const [glimpse] = await Promise.all([openGlimpse(), loadOpeningFonts()]);
-	show({ store: glimpse });
+	atOnce(() => show({ store: glimpse }));
 	await afterNextFrame();
 	const later = await loadLaterParts();
 	void later.loadFonts();
