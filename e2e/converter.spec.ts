@@ -1,3 +1,4 @@
+import { categoryOf, UNIT_CODES } from "@lira/core";
 import { expect, open, test } from "./support/fixtures";
 import {
 	expectAmounts,
@@ -178,4 +179,16 @@ test.describe("multi mode", () => {
 		await page.reload();
 		await expectRows(page, ["4,000.00", "100", "0.001", "1.2085"]);
 	});
+});
+
+test("the picker mounts only the rows near its window, and scrolls to the last", async ({ page }) => {
+	await open(page, "/app/converter");
+	await page.getByTestId("converter-from").click();
+	await page.getByTestId("pick-EUR").hover();
+	expect(await page.locator("[data-testid^=pick-]").count()).toBeLessThan(50);
+	const last = page.getByTestId(`pick-${UNIT_CODES.findLast((code) => categoryOf(code) === "crypto")}`);
+	await expect(async () => {
+		await page.mouse.wheel(0, 3000);
+		await expect(last).toBeInViewport({ ratio: 0.9, timeout: 300 });
+	}).toPass();
 });

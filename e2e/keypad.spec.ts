@@ -173,3 +173,50 @@ for (const locale of ["en-US", "tr-TR"]) {
 		});
 	});
 }
+
+test.describe("on a touch screen", () => {
+	test.use({ hasTouch: true });
+
+	const fingersOn = async (page) => {
+		await open(page, "/app/converter");
+		await page.getByTestId("key-clear").tap();
+		const session = await page.context().newCDPSession(page);
+		const at = async (key, id) => {
+			const { x, y, width, height } = await page.getByTestId(`key-${key}`).boundingBox();
+			return { id, x: x + width / 2, y: y + height / 2 };
+		};
+		return { at, send: (type, ...touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints }) };
+	};
+
+	test("a tap types once, and so does each of two thumbs that overlap", async ({ page }) => {
+		const { at, send } = await fingersOn(page);
+		await page.getByTestId("key-7").tap();
+		const [left, right] = [await at("1", 0), await at("9", 1)];
+		await send("touchStart", left);
+		await expect(page.getByTestId("key-1")).toHaveCSS("opacity", "0.55");
+		await send("touchStart", left, right);
+		await send("touchEnd", left);
+		await send("touchEnd", right);
+		await expectAmounts(page, "719", "28,760.00");
+		await expect(page.getByTestId("key-1")).toHaveCSS("opacity", "1");
+	});
+
+	test("a finger that slides away, or that the system takes over, types nothing", async ({ page }) => {
+		const { at, send } = await fingersOn(page);
+		await send("touchStart", await at("7", 0));
+		await send("touchMove", await at("9", 0));
+		await send("touchEnd");
+		await send("touchStart", await at("4", 0));
+		await send("touchCancel");
+		await page.getByTestId("key-2").tap();
+		await expectAmounts(page, "2", "80.00");
+		for (const key of ["7", "4"]) await expect(page.getByTestId(`key-${key}`)).toHaveCSS("opacity", "1");
+	});
+});
+
+test("Enter and Space press the key that has the focus, once", async ({ page }) => {
+	await open(page, "/app/converter");
+	await page.getByTestId("key-5").press("Enter");
+	await page.getByTestId("key-6").press("Space");
+	await expectAmounts(page, "56", "2,240.00");
+});

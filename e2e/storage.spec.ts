@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { UNIT_CODES } from "@lira/core";
 import { expect, open, START, test } from "./support/fixtures";
 import {
 	expectAmounts,
@@ -6,11 +7,13 @@ import {
 	expectSaved,
 	expectStatus,
 	expectTexts,
+	launchPhone,
 	SECOND,
 	star,
 	stored,
 	tap,
 	tapKeys,
+	waitUntilKeptForOffline,
 } from "./support/steps";
 
 const FAVORITES = '{"version":1,"data":{"items":[{"code":"GRA","position":0},{"code":"BTC","position":1}]}}';
@@ -135,6 +138,70 @@ test("a snapshot cut off in mid-write costs no other key", async ({ page }) => {
 	await expectOrder(page, "row-", ["GRA", "BTC", "USD"]);
 	await expect(page.getByTestId("row-GRA")).toContainText("3,310.00");
 	expect(await bytesOf(page, "snapshot")).toBe(half);
+});
+
+test("a browser that is killed while the app is saving reopens with everything whole", async ({ market }, testInfo) => {
+	const profile = testInfo.outputPath("profile");
+	const start = async () => {
+		const phone = await launchPhone(profile, { baseURL: market.url });
+		return { phone, page: await phone.newPage() };
+	};
+	const first = await start();
+	await seed(first.page, { favorites: FAVORITES });
+	await open(first.page, "/app/converter?from=EUR&to=TRY&amount=7");
+	await expectSaved(first.page, "converter", { pair: { from: "EUR" } });
+	await waitUntilKeptForOffline(first.page);
+	await first.phone.close();
+
+	const killed = await start();
+	await open(killed.page, "/app/converter");
+	const session = await killed.phone.browser().newBrowserCDPSession();
+	const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+	await tapKeys(killed.page, "C7");
+	// Each key is a write, and they go on until the browser is gone.
+	await killed.page.evaluate(() => {
+		const keys = ["7", "back"].map((key) => document.querySelector(`[data-testid=key-${key}]`));
+		setInterval(() => keys.reverse()[1].click(), 5);
+	});
+	await expect.poll(async () => (await stored(killed.page, "converter")).entry.typed).toBe("77");
+	const gone = killed.phone.waitForEvent("close");
+	process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
+	await gone;
+	await market.stop();
+
+	const { phone, page } = await start();
+	await page.goto("/");
+	await expectStatus(page, "Offline");
+	await tap(page, "chip-favorites");
+	await expectOrder(page, "row-", ["GRA", "BTC"]);
+	await expect(page.getByTestId("row-GRA")).toContainText("3,310.00");
+	await tap(page, "tab-converter");
+	await expectTexts(page, { "converter-result": /^(308|3,388)\.00$/ });
+	await expect(notice(page)).toHaveCount(0);
+	await phone.close();
+});
+
+test("saved prices are drawn by the first script alone, from what this release writes", async ({ page }) => {
+	await open(page, "/");
+	await expectSaved(page, "snapshot", { saved: { quotes: expect.any(Array) } });
+	await star(page, ["GRA"]);
+	await expectSaved(page, "settings", { marketChip: "favorites" });
+	await page.addInitScript(() =>
+		document.addEventListener("DOMContentLoaded", () => (window.firstText = document.getElementById("root").innerText)),
+	);
+	await page.reload();
+	const firstText = await page.evaluate(() => window.firstText);
+	expect(firstText).toContain("3,310.00");
+	expect(firstText).not.toContain("Live");
+});
+
+test("a list of favorites longer than a screen shows them all", async ({ page }) => {
+	const codes = UNIT_CODES.slice(1, 26);
+	const items = codes.map((code, position) => ({ code, position }));
+	await seed(page, { favorites: JSON.stringify({ version: 1, data: { items } }) });
+	await open(page, "/");
+	await tap(page, "chip-favorites");
+	await expectOrder(page, "row-", codes);
 });
 
 test("a full disk is reported and loses nothing, and Retry saves once there is room", async ({ page }) => {

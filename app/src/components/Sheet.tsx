@@ -1,6 +1,15 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+	KeyboardAvoidingView,
+	Modal,
+	Platform,
+	Pressable,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+	type ViewStyle,
+} from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "../modules/words";
@@ -25,6 +34,8 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 	const { t } = useWords();
 	const { cramped } = useLook();
 	const { top, bottom } = useSafeAreaInsets();
+	// Until the sheet has been measured it sets no height, and a list in it would mount every row.
+	const maxHeight = useWindowDimensions().height;
 	return (
 		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
 			<KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
@@ -50,7 +61,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 						)}
 						onClose={onClose}
 					>
-						<View style={[styles.body, { paddingBottom: bottom }]} testID="sheet">
+						<View style={[styles.body, { maxHeight, paddingBottom: bottom }]} testID="sheet">
 							<View style={styles.titleRow}>
 								<Label role="heading" size="title" bold maxScale={CHROME_SCALE} style={styles.title}>
 									{title}

@@ -5,6 +5,7 @@ import { Card } from "../../../components/Card";
 import { Label } from "../../../components/Label";
 import { LinkButton } from "../../../components/LinkButton";
 import { Note } from "../../../components/Note";
+import { useFirstScreenful } from "../../../modules/useFirstScreenful";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER } from "../../../theme/metrics";
@@ -25,6 +26,7 @@ export const ListMode = (): ReactElement => {
 	const { t } = useWords();
 	const dispatch = useAppDispatch();
 	const lines = useAppSelector(({ gold }) => gold.lines);
+	const mounted = useFirstScreenful(lines);
 	const side = useAppSelector(selectGoldSide);
 	const total = goldTotal(useAppSelector(selectBook), lines);
 	const [editing, setEditing] = useState<Adding | number | null>(null);
@@ -57,7 +59,7 @@ export const ListMode = (): ReactElement => {
 					))
 				)}
 			</View>
-			{lines.map((item, at) => (
+			{mounted.map((item, at) => (
 				<ListLine key={at} at={at} item={item} onEdit={setEditing} />
 			))}
 			{/* An offer for the whole list can't be held against a total that leaves some of it out. */}

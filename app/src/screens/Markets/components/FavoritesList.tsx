@@ -9,6 +9,7 @@ import { Label } from "../../../components/Label";
 import { LinkButton } from "../../../components/LinkButton";
 import { tapLightly } from "../../../modules/haptics";
 import { moved } from "../../../modules/lists";
+import { useFirstScreenful } from "../../../modules/useFirstScreenful";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch } from "../../../store/hooks";
 import { GUTTER } from "../../../theme/metrics";
@@ -27,6 +28,7 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 	const scroller = useAnimatedRef<Animated.ScrollView>();
 	const tapsIgnoredUntil = useRef(0);
 	const [arranging, setArranging] = useState(false);
+	const mounted = useFirstScreenful(codes);
 
 	const open = (code: string): void => {
 		if (performance.now() > tapsIgnoredUntil.current) onOpen(code);
@@ -37,7 +39,7 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 			<Animated.ScrollView ref={scroller} refreshControl={usePull()} testID="price-list">
 				{header}
 				<Sortable.Grid
-					data={[...codes]}
+					data={mounted}
 					keyExtractor={(code) => code}
 					renderItem={({ item }) => <PriceRow code={item} onOpen={open} />}
 					scrollableRef={scroller}
