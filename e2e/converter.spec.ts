@@ -163,9 +163,25 @@ test.describe("multi mode", () => {
 
 	test("a result past the input limits is started afresh", async ({ page }) => {
 		await typeIntoRow(page, "USD", "999999999999");
-		await page.getByRole("button", { name: "Turkish Lira 39,999,999,999,960.00" }).click();
+		await page.getByRole("button", { name: "TRY 39,999,999,999,960.00 Turkish Lira" }).click();
 		await tapKeys(page, "<80");
 		await expectRows(page, ["80", "2.00", "1.82", "0.02417"]);
+	});
+
+	test("a key brings its whole row into sight, under a banner and as the row grows", async ({ page, context }) => {
+		await page.setViewportSize({ width: 320, height: 640 });
+		await context.setOffline(true);
+		await expect(page.getByTestId("age-banner")).toBeInViewport({ ratio: 1 });
+		await tapKeys(page, "250+5");
+		await expect(page.getByTestId("unit-USD")).toBeInViewport({ ratio: 0.98 });
+		await page.getByTestId("multi-add").click();
+		await pickUnit(page, "CUMHURIYET");
+		const added = page.getByTestId("unit-CUMHURIYET");
+		await expect(added).toBeInViewport({ ratio: 0.98 });
+		const { height } = await added.boundingBox();
+		await tapKeys(page, "C999999999999.12345678");
+		expect((await added.boundingBox()).height).toBeGreaterThan(height);
+		await expect(added).toBeInViewport({ ratio: 0.98 });
 	});
 
 	test("units are added, removed and reordered, and the list is saved", async ({ page }) => {

@@ -195,10 +195,24 @@ test.describe("on a touch screen", () => {
 		await send("touchStart", left);
 		await expect(page.getByTestId("key-1")).toHaveCSS("opacity", "0.55");
 		await send("touchStart", left, right);
-		await send("touchEnd", left);
-		await send("touchEnd", right);
-		await expectAmounts(page, "719", "28,760.00");
+		// Real thumbs never keep still.
+		const [movedLeft, movedRight] = [left, right].map((finger) => ({ ...finger, x: finger.x + 4, y: finger.y - 3 }));
+		await send("touchMove", movedLeft, movedRight);
+		await send("touchEnd", movedLeft);
+		await send("touchEnd", movedRight);
+		await send("touchStart", left);
+		await send("touchMove", { ...left, y: left.y + 20 });
+		await send("touchEnd");
+		await expectAmounts(page, "7,191", "287,640.00");
 		await expect(page.getByTestId("key-1")).toHaveCSS("opacity", "1");
+	});
+
+	test("after a tap on a key, a keyboard's Enter is the equals key", async ({ page }) => {
+		await fingersOn(page);
+		for (const id of ["converter-swap", "key-8", "key-times", "key-5"]) await page.getByTestId(id).tap();
+		await page.keyboard.press("Enter");
+		await expect(page.getByTestId("converter-expression")).toBeHidden();
+		await expectAmounts(page, "40", "1.00");
 	});
 
 	test("a finger that slides away, or that the system takes over, types nothing", async ({ page }) => {
@@ -219,4 +233,25 @@ test("Enter and Space press the key that has the focus, once", async ({ page }) 
 	await page.getByTestId("key-5").press("Enter");
 	await page.getByTestId("key-6").press("Space");
 	await expectAmounts(page, "56", "2,240.00");
+});
+
+test("no key moves when a remark comes or goes, a figure takes its own line, or the mode changes", async ({ page }) => {
+	await open(page, "/app/converter?from=BTC&to=CUMHURIYET&amount=50.000");
+	const place = () => page.getByTestId("key-9").boundingBox();
+	const first = await place();
+	await tapKeys(page, "C9999999999999");
+	await expect(page.getByTestId("converter-remark")).toBeVisible();
+	expect(await place()).toEqual(first);
+	await page.getByTestId("converter-mode-multi").click();
+	expect(await place()).toEqual(first);
+});
+
+test("with large text, a long unit leaves an offer's figure readable", async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 640 });
+	await doubleTextSize(page);
+	await open(page, "/app/converter?from=BTC&to=CUMHURIYET");
+	await page.getByTestId("converter-compare").click();
+	const field = page.getByTestId("offer-rate");
+	await field.fill("100.6403");
+	expect(await field.evaluate((input) => parseFloat(getComputedStyle(input).fontSize))).toBeGreaterThan(24);
 });

@@ -1,5 +1,5 @@
 import { expect, open, test } from "./support/fixtures";
-import { expectStatus, HOUR, leaveAndReturn, MINUTE, passTime, SECOND, setInFront } from "./support/steps";
+import { expectSaved, expectStatus, HOUR, leaveAndReturn, MINUTE, passTime, SECOND, setInFront } from "./support/steps";
 
 /** Counts calls as the page starts them, so that a call that wasn't made needs no waiting for. */
 const countCalls = async (page) => {
@@ -151,4 +151,13 @@ test("the banner counts on, insists past a day, covers nothing and is heard once
 	await page.getByTestId("converter-mode-multi").click();
 	await expect(banner).toBeInViewport();
 	await expect(announcement).toHaveText(heard);
+});
+
+test("prices over a day old say so at once, while the first call still hangs", async ({ page }) => {
+	await open(page, "/");
+	await expectSaved(page, "snapshot", { saved: { quotes: expect.any(Array) } });
+	await page.route("**/quotes*", () => undefined);
+	await page.clock.install({ time: Date.now() + 49 * HOUR });
+	await page.reload();
+	await expect(page.getByTestId("age-banner")).toContainText(/Getting new prices.*2 days ago.*over a day old/);
 });

@@ -32,6 +32,8 @@ interface Props extends Pick<TextBoxProps, "testID" | "placeholder" | "onFocus" 
 }
 
 const PADDING = 34;
+/** The most of the box that the unit may take from the figure. */
+const UNIT_SHARE = 0.4;
 
 /** The one field for amounts. It keeps the text as typed, and says why it can't be read or how it was read. */
 export const AmountField = ({
@@ -53,10 +55,11 @@ export const AmountField = ({
 	const reading = readAmount(text, language);
 	const own = readField(amount, rule).problem;
 	const message = own && (own !== "empty" || required) ? t(`amount.${own}`) : problem;
-	const width = (room ?? innerWidth - PADDING) - textWidth(unit ?? "", TEXT_SIZES.small * fontScale);
+	const inside = room ?? innerWidth - PADDING;
+	const unitWidth = Math.min(textWidth(unit ?? "", TEXT_SIZES.small * fontScale), inside * UNIT_SHARE);
 	const fontSize = Math.max(
 		TEXT_SIZES.caps,
-		fittedSize(text || (box.placeholder ?? ""), TEXT_SIZES.title * fontScale, width),
+		fittedSize(text || (box.placeholder ?? ""), TEXT_SIZES.title * fontScale, inside - unitWidth),
 	);
 
 	return (
@@ -74,7 +77,7 @@ export const AmountField = ({
 				style={{ fontFamily: FONTS.bold, fontSize, textAlign: align }}
 				after={
 					unit ? (
-						<Label size="small" tone="secondary">
+						<Label size="small" tone="secondary" fit={inside * UNIT_SHARE}>
 							{unit}
 						</Label>
 					) : (

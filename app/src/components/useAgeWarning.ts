@@ -21,7 +21,7 @@ export const useAgeWarning = (): AgeWarning | null => {
 	if (!hitch || fetchedAt === null) return null;
 
 	const passing = hitch === "updating";
-	const urgent = age > DAY && !passing;
+	const urgent = age > DAY;
 	const text = t("banner.age", { age: ago(age), time: formatDateTime(fetchedAt, language) });
 	return { cause: t(`banner.${hitch}`), text: urgent ? `${text} ${t("banner.overADay")}` : text, urgent, passing };
 };

@@ -1,4 +1,4 @@
-import { type PointerEvent, type ReactElement, type TouchEvent, useRef } from "react";
+import { type MouseEvent, type PointerEvent, type ReactElement, type TouchEvent, useRef } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { PRESSED_OPACITY, TARGET } from "../../../theme/metrics";
 import type { KeyButtonProps } from "./KeyButton";
@@ -7,6 +7,8 @@ import type { KeyButtonProps } from "./KeyButton";
 const SLIP = 16;
 /** A key stays dim for this long, so that the quickest tap shows, and the result is drawn first. */
 const AFTERGLOW = 70;
+/** A click this soon after a finger's press is the same press. */
+const ECHO = 400;
 
 const isNear = ({ left, right, top, bottom }: DOMRect, x: number, y: number): boolean =>
 	x >= left - SLIP && x <= right + SLIP && y >= top - SLIP && y <= bottom + SLIP;
@@ -14,36 +16,42 @@ const isNear = ({ left, right, top, bottom }: DOMRect, x: number, y: number): bo
 const restore = ({ currentTarget }: PointerEvent<HTMLElement>): void =>
 	void setTimeout(() => (currentTarget.style.opacity = ""), AFTERGLOW);
 
+const withoutClick = (event: TouchEvent): void => {
+	if (event.cancelable) event.preventDefault();
+};
+
 /**
  * It answers as the finger lifts. Before its click, a browser plays a whole mouse at a button and moves the focus, and
  * it sends no click at all while another finger is down, which loses keys that are typed with two thumbs.
  */
 export const KeyButton = ({ onPress, style, ...rest }: KeyButtonProps): ReactElement => {
 	const box = useRef<DOMRect>(null);
+	const liftedAt = useRef(-Infinity);
 
 	const onPointerDown = ({ currentTarget }: PointerEvent<HTMLElement>): void => {
 		box.current = currentTarget.getBoundingClientRect();
 		currentTarget.style.opacity = String(PRESSED_OPACITY);
+		// Or a keyboard's Enter would go to the button that was tapped before.
+		if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
 	};
 
-	const onTouchEnd = (event: TouchEvent<HTMLElement>): void => {
-		const finger = Array.from(event.changedTouches).find(({ target }) => target === event.target);
-		if (!finger || !box.current || !event.cancelable) return;
-		event.preventDefault();
-		if (isNear(box.current, finger.clientX, finger.clientY)) onPress();
+	const onPointerUp = (event: PointerEvent<HTMLElement>): void => {
+		restore(event);
+		if (event.pointerType !== "touch" || !box.current || !isNear(box.current, event.clientX, event.clientY)) return;
+		liftedAt.current = event.timeStamp;
+		onPress();
 	};
 
 	// A mouse, a keyboard and a screen reader still click.
-	const handlers: object = {
-		onClick: onPress,
-		onTouchEnd,
-		onPointerDown,
-		onPointerUp: restore,
-		onPointerLeave: restore,
+	const onClick = ({ timeStamp }: MouseEvent): void => {
+		if (timeStamp - liftedAt.current > ECHO) onPress();
 	};
+
+	const handlers: object = { onPointerDown, onPointerUp, onPointerLeave: restore, onTouchEnd: withoutClick, onClick };
 	return <View role="button" style={[styles.key, style]} {...handlers} {...rest} />;
 };
 
 const styles = StyleSheet.create({
-	key: { minWidth: TARGET, minHeight: TARGET, cursor: "pointer", touchAction: "manipulation" } as ViewStyle,
+	// Otherwise the browser takes a finger that moves for a scroll, and two for a pinch.
+	key: { minWidth: TARGET, minHeight: TARGET, cursor: "pointer", touchAction: "none" } as ViewStyle,
 });

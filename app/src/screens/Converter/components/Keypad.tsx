@@ -1,8 +1,10 @@
 import type { Key } from "@lira/core";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "../../../modules/words";
 import { GUTTER, TARGET } from "../../../theme/metrics";
+import { useLook } from "../../../theme/theme";
 import { KeypadKey } from "./KeypadKey";
 
 const ROWS: Key[][] = [
@@ -13,16 +15,23 @@ const ROWS: Key[][] = [
 ];
 const LAST_COLUMN: Key[] = ["back", "clear", "equals"];
 const DOUBLE: Key[] = ["0", "equals"];
+const TALLEST_KEY = 72;
+/** What the rest of the converter takes at the usual text size. */
+const REST_OF_SCREEN = 596;
 
 interface Props {
 	onPress: (key: Key) => void;
 }
 
 export const Keypad = ({ onPress }: Props): ReactElement => {
+	const { top, bottom } = useSafeAreaInsets();
+	// Its height comes from the window alone, so that no key moves under a finger when a figure or a remark takes a line.
+	const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN * useLook().fontScale;
+	const height = Math.min(Math.max(spare, ROWS.length * TARGET), ROWS.length * TALLEST_KEY);
 	const keys = (names: Key[]): ReactElement[] =>
 		names.map((name) => <KeypadKey key={name} name={name} span={DOUBLE.includes(name) ? 2 : 1} onPress={onPress} />);
 	return (
-		<View role="group" aria-label={useWords().t("converter.keypad")} style={styles.keypad}>
+		<View role="group" aria-label={useWords().t("converter.keypad")} style={[styles.keypad, { height }]}>
 			<View style={styles.rows}>
 				{ROWS.map((row) => (
 					<View key={row[0]} style={styles.row}>
@@ -36,15 +45,7 @@ export const Keypad = ({ onPress }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-	// It takes what height the page leaves over.
-	keypad: {
-		flexGrow: 1,
-		flexShrink: 0,
-		flexBasis: 4 * TARGET,
-		maxHeight: 4 * 72,
-		flexDirection: "row",
-		paddingHorizontal: GUTTER - 3,
-	},
+	keypad: { flexDirection: "row", paddingHorizontal: GUTTER - 3 },
 	rows: { flex: 4 },
 	row: { flex: 1, flexDirection: "row" },
 	lastColumn: { flex: 1 },

@@ -1,6 +1,6 @@
 import { type Key, UNITS } from "@lira/core";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ArrangeSheet } from "../../../components/ArrangeSheet";
 import { Disclaimer } from "../../../components/Disclaimer";
@@ -18,6 +18,7 @@ import { keyPressed } from "../modules/actions";
 import { MIN_UNITS, unitAdded, unitMoved, unitRemoved } from "../modules/converterSlice";
 import { selectFocusedUnit, selectSide } from "../modules/selectors";
 import { usePhysicalKeys } from "../modules/usePhysicalKeys";
+import { useRowInSight } from "../modules/useRowInSight";
 import { ClipboardButtons } from "./ClipboardButtons";
 import { Keypad } from "./Keypad";
 import { RemarkLine } from "./RemarkLine";
@@ -34,16 +35,7 @@ export const MultiMode = (): ReactElement => {
 	const add = { testID: "multi-add", onPress: () => setSheet("add") };
 	const close = (): void => setSheet(null);
 
-	const list = useRef<FlashListRef<string>>(null);
-	const focusedAt = units.indexOf(useAppSelector(selectFocusedUnit));
-
-	// A row that was just added or typed into is brought into sight.
-	const reveal = useCallback((): void => {
-		const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
-		if (focusedAt < startIndex || focusedAt > endIndex)
-			void list.current?.scrollToIndex({ index: focusedAt, viewPosition: 0.5 });
-	}, [focusedAt]);
-	useEffect(reveal, [reveal]);
+	const { attach, reveal, onLaidOut } = useRowInSight(units.indexOf(useAppSelector(selectFocusedUnit)));
 
 	const press = (key: Key): void => {
 		dispatch(keyPressed(key));
@@ -55,7 +47,8 @@ export const MultiMode = (): ReactElement => {
 		<>
 			<View style={styles.list}>
 				<FlashList
-					ref={list}
+					ref={attach}
+					onCommitLayoutEffect={onLaidOut}
 					testID="multi-list"
 					data={units}
 					keyExtractor={(unit) => unit}
@@ -113,7 +106,7 @@ export const MultiMode = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-	list: { flex: 8 },
+	list: { flex: 1 },
 	tools: { paddingLeft: GUTTER + 4, paddingRight: GUTTER },
 	actions: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 	add: { flex: 1 },

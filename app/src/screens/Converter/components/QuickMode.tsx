@@ -1,6 +1,6 @@
 import { type Key, UNITS } from "@lira/core";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Disclaimer } from "../../../components/Disclaimer";
 import { Notices } from "../../../components/Notices";
 import { PickerSheet } from "../../../components/PickerSheet";
@@ -43,7 +43,6 @@ export const QuickMode = (): ReactElement => {
 				onLayout={(event) => measure("window", event)}
 				onScroll={onScroll}
 				scrollEventThrottle={32}
-				style={styles.scroller}
 				contentContainerStyle={undefined}
 				testID="converter-page"
 			>
@@ -75,6 +74,3 @@ export const QuickMode = (): ReactElement => {
 		</>
 	);
 };
-
-// It grows only once the keypad has all the height that it can use.
-const styles = StyleSheet.create({ scroller: { flexGrow: 0.001 } });
