@@ -4,6 +4,7 @@ import {
 	expectAmounts,
 	expectOrder,
 	expectSaved,
+	expectStatus,
 	idsInOrder,
 	leaveAndReturn,
 	pickUnit,
@@ -169,7 +170,11 @@ test.describe("multi mode", () => {
 	});
 
 	test("a key brings its whole row into sight, under a banner and as the row grows", async ({ page, context }) => {
-		await page.setViewportSize({ width: 320, height: 640 });
+		await page.setViewportSize({ width: 320, height: 568 });
+		await expectSaved(page, "converter", { mode: "multi" });
+		await page.reload();
+		await expectStatus(page, "Live");
+		await expect(page.getByTestId("unit-USD")).toBeInViewport({ ratio: 0.98 });
 		await context.setOffline(true);
 		await expect(page.getByTestId("age-banner")).toBeInViewport({ ratio: 1 });
 		await tapKeys(page, "250+5");

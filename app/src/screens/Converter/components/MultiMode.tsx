@@ -35,7 +35,8 @@ export const MultiMode = (): ReactElement => {
 	const add = { testID: "multi-add", onPress: () => setSheet("add") };
 	const close = (): void => setSheet(null);
 
-	const { attach, reveal, onLaidOut } = useRowInSight(units.indexOf(useAppSelector(selectFocusedUnit)));
+	const focusedAt = units.indexOf(useAppSelector(selectFocusedUnit));
+	const { attach, onHeaderLayout, onScroll, onRowsLayout, reveal } = useRowInSight(focusedAt);
 
 	const press = (key: Key): void => {
 		dispatch(keyPressed(key));
@@ -48,7 +49,8 @@ export const MultiMode = (): ReactElement => {
 			<View style={styles.list}>
 				<FlashList
 					ref={attach}
-					onCommitLayoutEffect={onLaidOut}
+					onScroll={onScroll}
+					onCommitLayoutEffect={onRowsLayout}
 					testID="multi-list"
 					data={units}
 					keyExtractor={(unit) => unit}
@@ -56,7 +58,11 @@ export const MultiMode = (): ReactElement => {
 					// A key renders every row that is mounted, so few are kept beyond those in sight.
 					drawDistance={60}
 					maintainVisibleContentPosition={{ disabled: true }}
-					ListHeaderComponent={<Notices priced />}
+					ListHeaderComponent={
+						<View onLayout={onHeaderLayout}>
+							<Notices priced />
+						</View>
+					}
 					ListFooterComponent={
 						<>
 							<QuoteAge always codes={[typedUnit, ...units]} align="center" />

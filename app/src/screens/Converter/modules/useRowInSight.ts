@@ -1,36 +1,39 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 
 /** Rows can grow, or be measured for the first time, for a moment after a key. */
 const FOLLOW_FOR = 400;
 
-type List = FlashListRef<string>;
-
 interface RowInSight {
-	attach: (list: List | null) => void;
+	attach: (list: FlashListRef<string> | null) => void;
+	onHeaderLayout: (event: LayoutChangeEvent) => void;
+	onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+	onRowsLayout: () => void;
 	/** Scrolls no further than it must to show the whole row. */
 	reveal: () => void;
-	onLaidOut: () => void;
 }
-
-const scrollTo = (list: List | null, index: number): void => {
-	const row = list?.getLayout(index);
-	if (!list || !row) return;
-	const top = list.getFirstItemOffset() + row.y;
-	const scrolled = list.getAbsoluteLastScrollOffset();
-	const offset = Math.max(Math.min(scrolled, top), top + row.height - list.getWindowSize().height);
-	if (Math.abs(offset - scrolled) > 1) list.scrollToOffset({ offset, animated: false });
-};
 
 /** Keeps the row that the keys go to in sight. It leaves the list at its top, with any banner, until a row is used. */
 export const useRowInSight = (index: number): RowInSight => {
-	const list = useRef<List | null>(null);
+	const list = useRef<FlashListRef<string> | null>(null);
+	// The list's own figures for these two go wrong when a banner comes into its header.
+	const header = useRef(0);
+	const scrolled = useRef(0);
 	const followUntil = useRef(0);
 	const lastIndex = useRef(index);
 
+	const follow = (): void => {
+		const row = list.current?.getLayout(index);
+		if (!list.current || !row || performance.now() > followUntil.current) return;
+		const top = header.current + row.y;
+		const offset = Math.max(Math.min(scrolled.current, top), top + row.height - list.current.getWindowSize().height);
+		if (Math.abs(offset - scrolled.current) > 1) list.current.scrollToOffset({ offset, animated: false });
+	};
+
 	const reveal = (): void => {
 		followUntil.current = performance.now() + FOLLOW_FOR;
-		scrollTo(list.current, index);
+		follow();
 	};
 
 	useEffect(() => {
@@ -42,9 +45,13 @@ export const useRowInSight = (index: number): RowInSight => {
 		attach: (view) => {
 			list.current = view;
 		},
-		reveal,
-		onLaidOut: () => {
-			if (performance.now() < followUntil.current) scrollTo(list.current, index);
+		onHeaderLayout: ({ nativeEvent }) => {
+			header.current = nativeEvent.layout.height;
 		},
+		onScroll: ({ nativeEvent }) => {
+			scrolled.current = nativeEvent.contentOffset.y;
+		},
+		onRowsLayout: follow,
+		reveal,
 	};
 };
