@@ -54,7 +54,12 @@ export const startServer = async () => {
 		env,
 		stdio: ["ignore", "pipe", "inherit"],
 	});
-	const port = await new Promise((resolve) => child.stdout.on("data", (text) => resolve(/:(\d+)\s*$/.exec(text)[1])));
+	const port = await new Promise((resolve) =>
+		child.stdout.on("data", (text) => {
+			const address = /running at \S+:(\d+)/.exec(text);
+			if (address) resolve(address[1]);
+		}),
+	);
 	process.env.EXPO_PUBLIC_SERVER_PORT = port;
 	axios.defaults.adapter = overNodeHttp;
 

@@ -49,7 +49,7 @@ export class Term {
 	private async record(feed: Feed, outcome: PollOutcome): Promise<boolean> {
 		const gavePrices = await this.market.record(feed, outcome);
 		this.unheard.delete(feed);
-		const { snapshot } = this.setup.board.publication;
+		const snapshot = this.market.forAlarms();
 		if (snapshot) {
 			this.firing
 				.add(() => fireAlarms(this.context, snapshot, this.over.signal))

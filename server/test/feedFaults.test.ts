@@ -1,7 +1,8 @@
 import { gzipSync } from "node:zlib";
-import { MINUTE, SECOND } from "@lira/core";
+import { HOUR, MINUTE, SECOND } from "@lira/core";
 import { describe, expect, test } from "vitest";
 import { waitAfter } from "../src/feeds/poller";
+import { alarmOf, deviceOf } from "./support/device";
 import { PRICES, sending, snapshotOf } from "./support/feedServer";
 import { localFeed, localServer, NOON, runServer, SOON } from "./support/harness";
 
@@ -88,6 +89,52 @@ test("a feed that freezes gives way, and with none current the newest quote is s
 		.poll(() => server.get("/health"), SOON)
 		.toMatchObject({ fetchedAt: "2027-01-06T09:32:00Z", stale: true });
 	expect(await server.quote("USD")).toMatchObject({ source: "backup", updatedAt: "2027-01-06T09:16:00Z" });
+});
+
+test("a failing feed gives way to yesterday's bulletin only once it is frozen, and that fires no alarm", async () => {
+	let now = NOON;
+	const main = await localFeed(PRICES, () => now);
+	const rate =
+		'<Currency Kod="USD"><Unit>1</Unit><ForexBuying>39.1</ForexBuying><ForexSelling>39.2</ForexSelling></Currency>';
+	const bank = await localServer(sending(`<Tarih_Date Tarih="05.01.2027">${rate}</Tarih_Date>`));
+	const server = await runServer({ feeds: [main, { url: bank.url, config: { format: "bank-xml" } }], now: () => now });
+	await expect
+		.poll(async () => (await server.get("/health")).feeds.every(({ lastSuccess }) => lastSuccess), SOON)
+		.toBe(true);
+	const device = deviceOf(server);
+	await device.put(alarmOf({ direction: "below", level: 39.5 }));
+
+	main.handler = sending("");
+	await expect.poll(async () => (await server.get("/health")).feeds[0].lastError, SOON).toBeTruthy();
+	expect(await server.quote("USD")).toMatchObject({ sell: 40, source: "main" });
+
+	now += 16 * MINUTE;
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 39.2, source: "backup" });
+	const polls = bank.requests.length;
+	await expect.poll(() => bank.requests.length, SOON).toBeGreaterThan(polls);
+	expect(await device.alarms()).toMatchObject([{ state: "active" }]);
+
+	bank.handler = sending(`<Tarih_Date Tarih="06.01.2027">${rate.replace("39.2", "39.3")}</Tarih_Date>`);
+	now += 4 * HOUR;
+	await expect.poll(() => device.alarms(), SOON).toMatchObject([{ state: "triggered" }]);
+});
+
+test("a backup's wrong first price for a coin neither holds the right one out nor stands in for it", async () => {
+	const [main, backup] = [await localFeed(), await localFeed({ ...BACKUP_PRICES, BTC: [100_000, 100_000] })];
+	const feedsNow = async () => (await server.get("/health")).feeds;
+	await main.close();
+	const server = await runServer({ feeds: [main, backup] });
+	await expect.poll(() => server.quote("GBP"), SOON).toMatchObject({ source: "backup" });
+	await main.reopen();
+	await expect.poll(() => server.quote("BTC"), SOON).toMatchObject({ sell: 4_000_000, source: "main" });
+	await expect.poll(async () => (await feedsNow())[1].withheld, SOON).toMatchObject([{ code: "BTC" }]);
+
+	await main.close();
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "backup" });
+	expect(await server.quote("BTC")).toMatchObject({ sell: 4_000_000 });
+
+	backup.prices = { ...BACKUP_PRICES, BTC: [4_100_000, 4_100_000] };
+	await expect.poll(() => server.quote("BTC"), SOON).toMatchObject({ sell: 4_100_000, source: "backup" });
 });
 
 test("Retry-After is honoured", async () => {

@@ -57,11 +57,35 @@ describe("history import", () => {
 		[() => [scratchFile(FILE), "--code", "DOLAR"], /--code.*not an instrument's code/],
 		[() => [scratchFile(FILE), "--code", "USD", "--from", "03/04/2024"], /--from.*YYYY-MM-DD/],
 		[() => [scratchFile(Buffer.from(FILE, "utf16le")), "--code", "USD"], /Save the file as UTF-8/],
+		// Turkish Excel's plain CSV is Windows-1254.
+		[
+			() => [
+				scratchFile(Buffer.from("Tarih;Fiyat Al\xfd\xfe;Sat\xfd\xfe\n13.03.2024;32,00;32,05\n", "latin1")),
+				"--code",
+				"USD",
+			],
+			/headers are not UTF-8.*--column NUMBER/,
+		],
 		[() => [scratchFile('Date,Close\n2024-03-13,32\n"2024-03-14,32\n'), "--code", "USD"], /Quote Not Closed/],
 	])("names the cause of mistake %#, without a stack", async (args, message) => {
 		const { code, stderr } = await runCommand(["history", "import", ...args()]);
 		expect([code, stderr]).toEqual([1, expect.stringMatching(message)]);
 		expect(stderr).not.toMatch(/\n\s+at /);
+	});
+
+	test("the right file also mends the days that it skips, and keeps a close that fits", async () => {
+		const db = await connectTo(await newDatabase());
+		const load = (closes) =>
+			importCloses(
+				db,
+				"USD",
+				Object.entries(closes).map(([day, close]) => ({ date: `2024-04-${day}`, close })),
+				"2027-01-06",
+			);
+		await load({ 10: 2330, 11: 2332, 15: 2340 });
+		await load({ 12: 32.03, 16: 32.2 });
+		await load({ 10: 32, 15: 32.1 });
+		expect((await pointsIn(db)).map(({ close }) => close)).toEqual([32, 32.03, 32.1, 32.2]);
 	});
 
 	test("stores nothing if the database fails part of the way", async () => {

@@ -44,6 +44,13 @@ export const savePoints = async (
 	}
 };
 
+export const dropDailyPoint = async (db: Database, code: string, ts: number): Promise<void> => {
+	await db
+		.deleteFrom("price_points")
+		.where((where) => where.and({ step: DAY, code, bucket: bucketOf(ts, DAY) }))
+		.execute();
+};
+
 /** Records each quote at its own time, so that a frozen one adds nothing. */
 export const recordQuotes = async (db: Database, quotes: readonly Quote[], now: number): Promise<void> => {
 	if (quotes.length === 0) return;

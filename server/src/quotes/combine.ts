@@ -8,6 +8,7 @@ import {
 	type Quote,
 	type QuoteSnapshot,
 	SECOND,
+	STALE_AFTER,
 	toIso,
 } from "@lira/core";
 import type { FeedState, GoodQuote } from "./feedState";
@@ -45,13 +46,27 @@ export const newestGoodQuote = (states: FeedStates, code: string): GoodQuote | u
 		({ updatedAt }) => updatedAt,
 	);
 
+/** The feeds that are preferred to this one. */
+export const feedsAhead = (states: FeedStates, name: string): FeedStates =>
+	new Map([...states].slice(0, [...states.keys()].indexOf(name)));
+
+const isWellBefore = (quote: Quote, at: number): boolean => Date.parse(quote.updatedAt) + STALE_AFTER < at;
+
+/** Whether a quote stands in for a preferred feed with a price from before that feed's last. */
+export const isStepBack = (states: FeedStates, quote: Quote): boolean =>
+	isWellBefore(quote, newestGoodQuote(feedsAhead(states, quote.source ?? ""), quote.code)?.updatedAt ?? 0);
+
 const chooseQuote = (states: FeedStates, code: string, now: number, sample: boolean): Quote | undefined => {
 	const candidates: Quote[] = [];
 	for (const [name, { quotes, delivered }] of states) {
 		const good = quotes[code];
 		if (!good) continue;
 		const quote = toQuote(good, name);
-		if (delivered.includes(code) && !isFrozen(quote, now, sample)) return quote;
+		// One failed poll must not swap a price from a minute ago for yesterday's bulletin.
+		const isOutdone = candidates.some(
+			(kept) => !isFrozen(kept, now, sample) && isWellBefore(quote, Date.parse(kept.updatedAt)),
+		);
+		if (delivered.includes(code) && !isFrozen(quote, now, sample) && !isOutdone) return quote;
 		candidates.push(quote);
 	}
 	return newest(candidates, ({ updatedAt }) => Date.parse(updatedAt));

@@ -1,3 +1,4 @@
+import type { QuoteSnapshot } from "@lira/core";
 import PQueue from "p-queue";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
@@ -5,7 +6,7 @@ import type { PollOutcome } from "../feeds/poller";
 import type { Feed } from "../feeds/reply";
 import { recordQuotes } from "../history/store";
 import type { Board } from "./board";
-import { combineFeeds, newestGoodQuote } from "./combine";
+import { combineFeeds, feedsAhead, type FeedStates, isStepBack, newestGoodQuote } from "./combine";
 import { type FeedState, NEW_FEED_STATE } from "./feedState";
 import { feedHealthOf } from "./health";
 import { requireKind } from "./marketKind";
@@ -22,12 +23,15 @@ export interface MarketSetup {
 export class Market {
 	private readonly queue = new PQueue({ concurrency: 1 });
 	private readonly reported = new Set<string>();
+	private readonly statesAtStart: FeedStates;
 
 	private constructor(
 		private readonly context: Context,
 		private readonly setup: MarketSetup,
 		private readonly states: Map<string, FeedState>,
-	) {}
+	) {
+		this.statesAtStart = new Map(states);
+	}
 
 	static async load(context: Context, setup: MarketSetup): Promise<Market> {
 		const stored = await loadFeedStates(context.db);
@@ -44,10 +48,14 @@ export class Market {
 			const { board, sample } = this.setup;
 			const now = this.context.now();
 			const before = this.states.get(feed.name) ?? NEW_FEED_STATE;
+			const ahead = feedsAhead(this.states, feed.name);
+			// A lesser feed that merely answered first is no measure for a feed's first reply.
+			const known = before.lastSuccess === null ? new Map([...this.statesAtStart, ...ahead]) : this.states;
 			const state = applyPoll(outcome, {
 				state: before,
 				trust: feed.trust,
-				elsewhere: (code) => newestGoodQuote(this.states, code),
+				elsewhere: (code) => newestGoodQuote(known, code),
+				preferred: (code) => newestGoodQuote(ahead, code),
 				now,
 			});
 			this.states.set(feed.name, state);
@@ -61,6 +69,12 @@ export class Market {
 			await board.publish(publication);
 			return state.delivered.length > 0;
 		});
+	}
+
+	/** The prices that may fire alarms. Falling back to an older price is no move of the market. */
+	forAlarms(): QuoteSnapshot | null {
+		const { snapshot } = this.setup.board.publication;
+		return snapshot && { ...snapshot, quotes: snapshot.quotes.filter((quote) => !isStepBack(this.states, quote)) };
 	}
 
 	/** A database that is full or away must not stop good prices from being served. */

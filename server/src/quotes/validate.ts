@@ -1,4 +1,4 @@
-import { isInstrument } from "@lira/core";
+import { HOUR, isInstrument } from "@lira/core";
 import type { PollOutcome } from "../feeds/poller";
 import { FeedError, type FeedRow } from "../feeds/reply";
 import { deriveMetals } from "./derive";
@@ -21,6 +21,8 @@ export interface PollInput {
 	trust: readonly string[];
 	/** The newest good quote from any feed, for an instrument that this feed hasn't given yet. */
 	elsewhere: (code: string) => GoodQuote | undefined;
+	/** The newest good quote from the feeds that are preferred to this one. */
+	preferred?: (code: string) => GoodQuote | undefined;
 	now: number;
 }
 
@@ -30,7 +32,7 @@ interface Verdicts {
 	unconfirmed: FeedState["unconfirmed"];
 }
 
-const judgeRows = (reply: readonly FeedRow[], { state, trust, elsewhere, now }: PollInput): Verdicts => {
+const judgeRows = (reply: readonly FeedRow[], { state, trust, elsewhere, preferred, now }: PollInput): Verdicts => {
 	const rows = new Map(reply.map((row) => [row.code, row]));
 	const accepted = new Map<string, GoodQuote>();
 	const withheld: Withheld[] = [];
@@ -39,11 +41,14 @@ const judgeRows = (reply: readonly FeedRow[], { state, trust, elsewhere, now }: 
 	const dollarRate = lastGood("USD")?.sell ?? impliedDollarRate([...rows.values()]);
 
 	const checkLevel = ({ code, buy, sell }: FeedRow & Prices, last: GoodQuote | undefined): Objection | undefined => {
-		const reference = last?.sell ?? roughPrice(code, dollarRate);
+		// A feed's own first price for a coin may be wrong, so a preferred feed that is still heard from counts for more.
+		const other = preferred?.(code);
+		const measure = other && now - other.seenAt < HOUR ? other : last;
+		const reference = measure?.sell ?? roughPrice(code, dollarRate);
 		const tooFar =
 			reference &&
 			!trust.includes(code) &&
-			checkMagnitude(sell, reference, last ? "its last good price" : "its rough worth");
+			checkMagnitude(sell, reference, measure ? "its last good price" : "its rough worth");
 		if (tooFar) return tooFar;
 		const prices = { buy, sell };
 		const waiting = state.unconfirmed[code];

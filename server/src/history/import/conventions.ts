@@ -40,6 +40,11 @@ export const choosePriceColumn = ({ header, rows, dateColumn }: Table, wanted: s
 	};
 
 	const likeliest = (): number[] => {
+		// With its Turkish letters lost, "Satış" can't be told from "Alış".
+		if (numeric.length > 1 && numeric.some((at) => header[at]?.includes("\ufffd")))
+			throw new OperatorError(
+				`The headers are not UTF-8. Save the file as "CSV UTF-8", or choose from ${list(numeric)} with --column NUMBER.`,
+			);
 		for (const pattern of PRICE_HEADERS) {
 			const columns = named((name) => pattern.test(name));
 			if (columns.length > 0) return columns;

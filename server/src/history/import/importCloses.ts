@@ -3,7 +3,7 @@ import type { Database } from "../../context";
 import { OperatorError } from "../../errors";
 import { becomeReal } from "../../quotes/marketKind";
 import { isPlausibleBeside } from "../../quotes/rules";
-import { loadPoints, type Point, savePoints } from "../store";
+import { dropDailyPoint, loadPoints, type Point, savePoints } from "../store";
 import type { DailyClose } from "./readCloses";
 
 const NEARBY = 31 * DAY;
@@ -16,6 +16,18 @@ const refuseMismatch = async (db: Database, code: string, last: Point): Promise<
 	throw new OperatorError(
 		`The file ends at ${last.close}, but ${code} stood at ${next.close} on ${istanbulDate(next.ts)}. Check --code, and the file's unit.`,
 	);
+};
+
+/** An earlier import of the wrong file leaves its closes on the days that this file skips. */
+const dropStrays = async (db: Database, code: string, points: readonly Point[]): Promise<void> => {
+	const imported = new Set(points.map(({ ts }) => ts));
+	const [from, to] = [points[0]?.ts ?? 0, points.at(-1)?.ts ?? 0];
+	let previous: Point | undefined;
+	for (const point of await loadPoints(db, code, DAY, from)) {
+		if (imported.has(point.ts)) previous = point;
+		else if (previous && point.ts < to && !isPlausibleBeside(point.close, previous.close))
+			await dropDailyPoint(db, code, point.ts);
+	}
 };
 
 /** All or nothing. A day that is stored already gets the file's close. */
@@ -31,4 +43,5 @@ export const importCloses = (db: Database, code: string, closes: readonly DailyC
 		const last = points.at(-1);
 		if (last) await refuseMismatch(inside, code, last);
 		await savePoints(inside, DAY, points);
+		await dropStrays(inside, code, points);
 	});
