@@ -65,7 +65,7 @@ export const MultiMode = (): ReactElement => {
 					}
 					ListFooterComponent={
 						<>
-							<QuoteAge always codes={[typedUnit, ...units]} align="center" />
+							<QuoteAge always codes={[typedUnit, ...units]} align="center" style={styles.age} />
 							<Disclaimer />
 						</>
 					}
@@ -113,6 +113,7 @@ export const MultiMode = (): ReactElement => {
 
 const styles = StyleSheet.create({
 	list: { flex: 1 },
+	age: { paddingHorizontal: GUTTER + 4 },
 	tools: { paddingLeft: GUTTER + 4, paddingRight: GUTTER },
 	actions: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 	add: { flex: 1 },

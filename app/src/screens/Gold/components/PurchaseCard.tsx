@@ -1,4 +1,4 @@
-import { type CoinPremium, formatChange, NO_FIGURE, type Purchase, writeDecimal } from "@lira/core";
+import { coinPremium, formatChange, NO_FIGURE, type Purchase, writeDecimal } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card } from "../../../components/Card";
@@ -8,22 +8,25 @@ import { Mark } from "../../../components/marks/Mark";
 import { Note } from "../../../components/Note";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
+import { useAppSelector } from "../../../store/hooks";
 import { RADII } from "../../../theme/metrics";
 import { themed, useLook } from "../../../theme/theme";
+import { selectBook } from "../../Markets/modules/selectors";
 import { gramsText } from "../modules/itemWords";
 
 interface Props {
 	code: string;
 	purchase: Purchase | null;
-	premium: CoinPremium | null;
 	best: boolean;
 }
 
 /** What a budget buys of one coin. */
-export const PurchaseCard = ({ code, purchase, premium, best }: Props): ReactElement => {
+export const PurchaseCard = ({ code, purchase, best }: Props): ReactElement => {
 	const styles = useStyles();
 	const words = useWords();
 	const { t, name, money, language } = words;
+	const book = useAppSelector(selectBook);
+	const premium = formatChange(coinPremium(book, code, "sell")?.percent ?? null, language);
 	return (
 		<Card style={[styles.card, best && styles.best]} testID={`budget-${code}`}>
 			<View style={styles.head}>
@@ -48,7 +51,7 @@ export const PurchaseCard = ({ code, purchase, premium, best }: Props): ReactEle
 				<>
 					<Line label={t("gold.left")} value={money(purchase.change, "TRY")} />
 					<Line label={t("gold.fine")} value={gramsText(purchase.fineGrams, words)} />
-					<Line label={t("gold.premiumShort")} value={formatChange(premium?.percent ?? null, language)} />
+					<Line label={t("gold.premiumShort")} value={premium} />
 				</>
 			)}
 			<QuoteAge withSource codes={[code]} />

@@ -1,4 +1,4 @@
-import { coinPremium, Exact, planBudget } from "@lira/core";
+import { Exact, planBudget } from "@lira/core";
 import { memo, type ReactElement } from "react";
 import { useAppSelector } from "../../../store/hooks";
 import { selectBook } from "../../Markets/modules/selectors";
@@ -12,12 +12,6 @@ export const Purchases = memo(function Purchases({ budget }: Props): ReactElemen
 	const book = useAppSelector(selectBook);
 	const plan = budget ? planBudget(book, Exact.of(budget)) : null;
 	return (plan?.coins ?? []).map(({ code, purchase }) => (
-		<PurchaseCard
-			key={code}
-			code={code}
-			purchase={purchase}
-			premium={coinPremium(book, code, "sell")}
-			best={code === plan?.best}
-		/>
+		<PurchaseCard key={code} code={code} purchase={purchase} best={code === plan?.best} />
 	));
 });
