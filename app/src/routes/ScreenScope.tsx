@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { InFrontScope } from "../modules/inFront";
 
-// In a browser, a tab that is behind is only covered. It would still be painted, and take the keyboard's focus.
-const BEHIND = Platform.select({ web: { visibility: "hidden" } }) as ViewStyle | undefined;
+// In a browser, a tab that is behind is only covered. It would still be laid out and painted, and take the focus.
+const BEHIND = Platform.select({ web: { visibility: "hidden", contentVisibility: "hidden" } }) as ViewStyle | undefined;
 
 interface Props {
 	children: ReactNode;

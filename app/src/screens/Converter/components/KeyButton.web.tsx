@@ -1,4 +1,4 @@
-import { type MouseEvent, type PointerEvent, type ReactElement, type TouchEvent, useRef } from "react";
+import { type MouseEvent, type PointerEvent, type ReactElement, useRef } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { PRESSED_OPACITY, TARGET } from "../../../theme/metrics";
 import type { KeyButtonProps } from "./KeyButton";
@@ -16,9 +16,16 @@ const isNear = ({ left, right, top, bottom }: DOMRect, x: number, y: number): bo
 const restore = ({ currentTarget }: PointerEvent<HTMLElement>): void =>
 	void setTimeout(() => (currentTarget.style.opacity = ""), AFTERGLOW);
 
-const withoutClick = (event: TouchEvent): void => {
-	if (event.cancelable) event.preventDefault();
-};
+// A finger on a key sends all these as well. Nothing needs them, and React would look each one up before the next frame.
+for (const type of ["touchstart", "touchmove", "touchend", "gotpointercapture", "lostpointercapture", "pointerout"]) {
+	const mute = (event: Event): void => {
+		const isMouse = "pointerType" in event && event.pointerType !== "touch";
+		if (isMouse || !(event.target instanceof Element) || !event.target.closest("[data-key]")) return;
+		event.stopPropagation();
+		if (type === "touchend" && event.cancelable) event.preventDefault();
+	};
+	window.addEventListener(type, mute, { capture: true });
+}
 
 /**
  * It answers as the finger lifts. Before its click, a browser plays a whole mouse at a button and moves the focus, and
@@ -47,8 +54,15 @@ export const KeyButton = ({ onPress, style, ...rest }: KeyButtonProps): ReactEle
 		if (timeStamp - liftedAt.current > ECHO) onPress();
 	};
 
-	const handlers: object = { onPointerDown, onPointerUp, onPointerLeave: restore, onTouchEnd: withoutClick, onClick };
-	return <View role="button" style={[styles.key, style]} {...handlers} {...rest} />;
+	const webProps: object = {
+		dataSet: { key: "" },
+		onPointerDown,
+		onPointerUp,
+		onPointerCancel: restore,
+		onPointerLeave: restore,
+		onClick,
+	};
+	return <View role="button" style={[styles.key, style]} {...webProps} {...rest} />;
 };
 
 const styles = StyleSheet.create({
