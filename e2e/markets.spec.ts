@@ -137,6 +137,23 @@ test("a refresh flashes the three changed rows, touches no other, and keeps the 
 	expect(await list.evaluate((element) => element.scrollTop)).toBe(60);
 });
 
+test("behind another screen the list keeps its place, and its prices keep up", async ({ page, market }) => {
+	await open(page, "/");
+	const list = page.getByTestId("price-list");
+	await list.evaluate((element) => (element.scrollTop = 60));
+	await page.getByTestId("tab-converter").click();
+	await market.setPrices({ EUR: [44.4, 44.5, 44.2] });
+	await leaveAndReturn(page);
+	await expect(page.getByTestId("pair-EUR-TRY")).toContainText("44.50");
+	await page.getByTestId("tab-markets").click();
+	await expect(page.getByTestId("row-EUR")).toContainText("44.4044.50");
+	await page.getByTestId("row-EUR").click();
+	await expect(list).toBeHidden();
+	await page.goBack();
+	await expect(page.getByTestId("row-EUR")).toBeInViewport();
+	expect(await list.evaluate((element) => element.scrollTop)).toBe(60);
+});
+
 test.describe("on a touch screen", () => {
 	test.use({ hasTouch: true });
 

@@ -6,7 +6,7 @@ import type { Context, Database } from "../context";
 import { interestOf } from "./pushGateway";
 
 /** Small enough that SQLite, which blocks the event loop, lets requests through between batches. */
-const BATCH = 250;
+const BATCH = 100;
 
 interface Trigger {
 	quote: Quote;
