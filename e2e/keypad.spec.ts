@@ -215,6 +215,20 @@ test.describe("on a touch screen", () => {
 		await expectAmounts(page, "40", "1.00");
 	});
 
+	test("a pen types once, whether or not a click follows it", async ({ page }) => {
+		const { at } = await fingersOn(page);
+		const { x, y } = await at("4", 0);
+		const session = await page.context().newCDPSession(page);
+		for (const type of ["mousePressed", "mouseReleased"])
+			await session.send("Input.dispatchMouseEvent", { type, x, y, button: "left", clickCount: 1, pointerType: "pen" });
+		// On a phone a pen is a touch as well, and no click follows.
+		for (const type of ["pointerdown", "pointerup"]) {
+			const place = await at("2", 0);
+			await page.getByTestId("key-2").dispatchEvent(type, { pointerType: "pen", clientX: place.x, clientY: place.y });
+		}
+		await expectAmounts(page, "42", "1,680.00");
+	});
+
 	test("a finger that slides away, or that the system takes over, types nothing", async ({ page }) => {
 		const { at, send } = await fingersOn(page);
 		await send("touchStart", await at("7", 0));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLook } from "../theme/theme";
-import type { TextSize } from "../theme/type";
+import { FIGURE_SCALE, type TextSize } from "../theme/type";
 import { Label } from "./Label";
 
 interface Props {
@@ -21,7 +21,7 @@ export const Headline = ({ label, figure, unit, size = "price", testID, children
 			{label}
 		</Label>
 		<View style={styles.figures}>
-			<Label size={size} bold maxScale={1.5} fit={useLook().innerWidth} testID={testID}>
+			<Label size={size} bold maxScale={FIGURE_SCALE} fit={useLook().innerWidth} testID={testID}>
 				{figure}
 			</Label>
 			{unit && (

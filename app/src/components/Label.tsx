@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import type { Tone } from "../theme/colors";
 import { useLook } from "../theme/theme";
@@ -6,6 +6,7 @@ import { fittedSize, FONTS, LINE_HEIGHT, TEXT_SIZES, type TextSize } from "../th
 import { Spoken } from "./Spoken";
 
 export interface LabelProps extends TextProps {
+	ref?: Ref<Text>;
 	size?: TextSize;
 	tone?: Tone;
 	bold?: boolean;

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
+import { Pausable } from "../store/Pausable";
 import type { ScreenParams, TabName } from "./params";
 import { ScreenScope } from "./ScreenScope";
 import { SCREENS, screensOf } from "./stacks";
@@ -16,12 +18,15 @@ interface Props {
 
 /** One tab's stack. Each screen draws the shared PageHeader itself. */
 export const TabStack = ({ route }: Props): ReactElement => (
-	<Stack.Navigator
-		screenOptions={{ headerShown: false, presentation: PRESENTATION }}
-		screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
-	>
-		{screensOf(route.name).map((name) => (
-			<Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
-		))}
-	</Stack.Navigator>
+	// A tab that is behind can't be seen, so neither a key nor a poll should pay for it.
+	<Pausable paused={!useIsFocused()}>
+		<Stack.Navigator
+			screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+			screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
+		>
+			{screensOf(route.name).map((name) => (
+				<Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
+			))}
+		</Stack.Navigator>
+	</Pausable>
 );

@@ -2,20 +2,21 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Label } from "../../../components/Label";
+import { LiveFigure } from "../../../components/LiveFigure";
 import { Mark } from "../../../components/marks/Mark";
+import { Sealed } from "../../../components/Sealed";
 import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
 import type { AppState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { RADII } from "../../../theme/metrics";
 import { themed, useLook } from "../../../theme/theme";
-import { CHROME_SCALE, TEXT_SIZES, textWidth } from "../../../theme/type";
+import { CHROME_SCALE, figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
 import type { End } from "../modules/converterSlice";
 import { deskChanged } from "../modules/deskSlice";
 import { needsOwnLine } from "../modules/figureOf";
 import { selectFigures, selectFocus } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
-import { LiveFigure } from "./LiveFigure";
 
 /** The pill's mark, chevron and padding, and the gap and the caret beside it. */
 const PILL_EXTRAS = 86;
@@ -45,7 +46,7 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 				onPress={() => dispatch(deskChanged({ focus: end }))}
 				style={stacked ? styles.wide : styles.figureSide}
 			>
-				<View style={styles.figure}>
+				<Sealed style={styles.figure}>
 					<LiveFigure
 						select={selectFigure}
 						size="amount"
@@ -53,7 +54,7 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 						room={stacked ? innerWidth - CARET_ROOM : besidePill}
 					/>
 					{focused && <Caret />}
-				</View>
+				</Sealed>
 				{expression ? (
 					<Label size="caption" tone="accent" bold maxScale={CHROME_SCALE} testID="converter-expression">
 						{expression}
@@ -81,12 +82,12 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = themed(({ colors, fontScale }) => ({
 	row: { flexDirection: "row", alignItems: "center", gap: 8 },
 	stacked: { flexDirection: "column-reverse", alignItems: "flex-end", gap: 0 },
 	figureSide: { flex: 1 },
 	wide: { alignSelf: "stretch" },
-	figure: { flexDirection: "row", alignItems: "center" },
+	figure: { height: figureHeight("amount", fontScale) },
 	pill: {
 		flexDirection: "row",
 		alignItems: "center",

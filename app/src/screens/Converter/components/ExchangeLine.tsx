@@ -1,19 +1,13 @@
-import type { Exact } from "@lira/core";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { Line } from "../../../components/Line";
 import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
-import { selectAmounts } from "../modules/selectors";
+import { useTrailing } from "../../../store/useTrailing";
+import { selectExchange } from "../modules/selectors";
 
-interface Props {
-	rate: Exact;
-	unit: string;
-}
-
-/** What an exchange at the quoted buy and sell prices yields. */
-export const ExchangeLine = ({ rate, unit }: Props): ReactElement => {
+export const ExchangeLine = (): ReactElement => {
 	const { t, money } = useWords();
-	const { from } = useAppSelector(selectAmounts);
-	const value = useDeferredValue(money(from && from.times(rate), unit));
-	return <Line size="caption" label={t("converter.exchange")} value={value} testID="converter-exchange" />;
+	const { amount, unit } = useTrailing(selectExchange);
+	return (
+		<Line size="caption" label={t("converter.exchange")} value={money(amount, unit)} testID="converter-exchange" />
+	);
 };

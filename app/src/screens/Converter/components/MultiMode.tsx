@@ -35,8 +35,8 @@ export const MultiMode = (): ReactElement => {
 	const add = { testID: "multi-add", onPress: () => setSheet("add") };
 	const close = (): void => setSheet(null);
 
-	const focusedAt = units.indexOf(useAppSelector(selectFocusedUnit));
-	const { attach, onHeaderLayout, onScroll, onRowsLayout, reveal } = useRowInSight(focusedAt);
+	const focusedUnit = useAppSelector(selectFocusedUnit);
+	const { attach, onHeaderLayout, onScroll, onRowsLayout, reveal } = useRowInSight(units.indexOf(focusedUnit));
 
 	const press = (key: Key): void => {
 		dispatch(keyPressed(key));
@@ -54,8 +54,8 @@ export const MultiMode = (): ReactElement => {
 					testID="multi-list"
 					data={units}
 					keyExtractor={(unit) => unit}
-					renderItem={({ item }) => <UnitRow unit={item} />}
-					// A key renders every row that is mounted, so few are kept beyond those in sight.
+					renderItem={({ item }) => <UnitRow unit={item} focused={item === focusedUnit} typedUnit={typedUnit} />}
+					// A key works out every row that is mounted, so few are kept beyond those in sight.
 					drawDistance={60}
 					maintainVisibleContentPosition={{ disabled: true }}
 					ListHeaderComponent={

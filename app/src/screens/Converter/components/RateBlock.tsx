@@ -38,7 +38,7 @@ export const RateBlock = (): ReactElement => {
 			<Label size="small" bold fit={innerWidth * share} testID="converter-rate">
 				{`${there} ·${oneLine ? " " : "\n"}${back}`}
 			</Label>
-			{differs && <ExchangeLine rate={exchangeRate} unit={pair.to} />}
+			{differs && <ExchangeLine />}
 			{unpriced.length > 0 ? (
 				<Label size="caption" tone="warning" testID="converter-age">
 					{t("converter.noPrice", { codes: unpriced.join(", ") })}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Label } from "../../../components/Label";
+import { LiveFigure } from "../../../components/LiveFigure";
 import { Mark } from "../../../components/marks/Mark";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { Sealed } from "../../../components/Sealed";
@@ -9,37 +10,37 @@ import { useWords } from "../../../modules/words";
 import type { AppState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { listRow, themed, useLook } from "../../../theme/theme";
-import { CHROME_SCALE, LINE_HEIGHT, TEXT_SIZES, textWidth } from "../../../theme/type";
+import { CHROME_SCALE, figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
 import { deskChanged } from "../modules/deskSlice";
-import { FIGURE_SCALE, needsOwnLine } from "../modules/figureOf";
-import { selectFocusedUnit, selectRow } from "../modules/selectors";
+import { needsOwnLine } from "../modules/figureOf";
+import { selectRow } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
-import { LiveFigure } from "./LiveFigure";
 
 /** The mark, and the gaps on each side of the code. */
 const CODE_EXTRAS = 52;
 
 interface Props {
 	unit: string;
+	focused: boolean;
+	/** The unit of the figure that it follows from. */
+	typedUnit: string;
 }
 
 /** A tap sends the keys to it. Nothing changes until one is pressed. */
-export const UnitRow = memo(function UnitRow({ unit }: Props): ReactElement {
+export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit }: Props): ReactElement {
 	const styles = useStyles();
 	const { innerWidth, fontScale } = useLook();
 	const { name } = useWords();
 	const dispatch = useAppDispatch();
-	const focused = useAppSelector((state) => selectFocusedUnit(state) === unit);
-	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
-	const expression = useAppSelector((state) => selectRow(state, unit).expression);
 
 	const selectFigure = (state: AppState): string => selectRow(state, unit).figure;
 	const wholeLine = innerWidth - CARET_ROOM;
 	const besideCode = wholeLine - CODE_EXTRAS - textWidth(unit, TEXT_SIZES.body * Math.min(fontScale, CHROME_SCALE));
+	const expression = useAppSelector((state) => selectRow(state, unit).expression);
 	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besideCode));
 
 	const figure = (
-		<Sealed style={[styles.figure, stacked && styles.wide]}>
+		<Sealed style={[styles.figure, stacked && styles.wide]} inside={styles.digits}>
 			<LiveFigure select={selectFigure} size="title" testID={`multi-${unit}`} room={stacked ? wholeLine : besideCode} />
 			{focused && <Caret />}
 		</Sealed>
@@ -101,6 +102,7 @@ const useStyles = themed((theme) => ({
 	wrapping: { flexWrap: "wrap" },
 	name: { flexShrink: 1 },
 	expression: { flexShrink: 1, marginLeft: "auto" },
-	figure: { flexGrow: 1, height: Math.round(TEXT_SIZES.title * Math.min(theme.fontScale, FIGURE_SCALE) * LINE_HEIGHT) },
+	figure: { flexGrow: 1, height: figureHeight("title", theme.fontScale) },
+	digits: { justifyContent: "flex-end" },
 	wide: { width: "100%" },
 }));

@@ -10,8 +10,6 @@ import {
 } from "@lira/core";
 import { textWidth } from "../../../theme/type";
 
-/** The most that the system's text size may enlarge a figure. */
-export const FIGURE_SCALE = 1.5;
 const SMALLEST_SIZE = 14;
 
 /** Whether a figure would get too small in the room beside its unit. */

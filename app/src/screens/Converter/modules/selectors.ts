@@ -1,4 +1,4 @@
-import { convert, entryValue, type Exact, reversed, type Side } from "@lira/core";
+import { convert, entryValue, type Exact, exchangeRateOf, reversed, type Side } from "@lira/core";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { AppState } from "../../../store/createStore";
 import { selectBook } from "../../Markets/modules/selectors";
@@ -28,6 +28,12 @@ export const selectFigures: (state: AppState) => Record<End, Shown> = createSele
 		const shownAt = (end: End): Shown => figureOf(end === typedEnd ? entry : null, amounts[end], pair[end], language);
 		return { from: shownAt("from"), to: shownAt("to") };
 	},
+);
+
+/** What an exchange at the quoted buy and sell prices yields. */
+export const selectExchange: (state: AppState) => { amount: Exact | null; unit: string } = createSelector(
+	[selectAmounts, selectBook, ({ converter }: AppState) => converter.pair],
+	({ from }, book, pair) => ({ amount: from && (exchangeRateOf(book, pair)?.times(from) ?? null), unit: pair.to }),
 );
 
 export const selectFocusedUnit = ({ desk, converter: { units, typedRow } }: AppState): string =>

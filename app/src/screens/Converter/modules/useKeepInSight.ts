@@ -1,6 +1,7 @@
 import { useRef } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView } from "react-native";
 import type { End } from "./converterSlice";
+import { leastScroll } from "./leastScroll";
 
 /** The card's padding, above and below the amounts. */
 const MARGIN = 12;
@@ -28,8 +29,8 @@ export const useKeepInSight = (typingInto: End): InSight => {
 
 	const reveal = (): void => {
 		const { above, amounts, window, scrolled } = measures.current;
-		const showingLower = Math.max(Math.min(scrolled, above), above + amounts + MARGIN - window);
-		const y = typingInto === "from" ? showingLower : Math.min(showingLower, above);
+		const span = { top: above, bottom: above + amounts + MARGIN };
+		const y = leastScroll(span, window, scrolled, typingInto === "from" ? "bottom" : "top");
 		isTyping.current = true;
 		if (window > 0 && Math.abs(y - scrolled) > 1) scroller.current?.scrollTo({ y, animated: false });
 	};

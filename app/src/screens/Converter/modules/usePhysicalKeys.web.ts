@@ -2,6 +2,7 @@ import { DIGIT_KEYS, type Key } from "@lira/core";
 import { useEffect } from "react";
 import { useAppDispatch } from "../../../store/hooks";
 import { copyResult, textPasted } from "./actions";
+import { dropFocus } from "./dropFocus";
 
 const KEYS = new Map<string, Key>([
 	...DIGIT_KEYS.map((digit): [string, Key] => [digit, digit]),
@@ -39,9 +40,9 @@ export const usePhysicalKeys = (listening: boolean, press: (key: Key) => void): 
 		const onKey = (event: KeyboardEvent): void => {
 			const key = KEYS.get(event.key);
 			if (!key || isTaken(event) || event.ctrlKey || event.metaKey) return;
-			// Enter belongs to a button that the user has moved to. Typing lets go of that button.
+			// Enter belongs to a button that the user has moved to.
 			if (event.key === "Enter" && document.activeElement?.hasAttribute("role")) return;
-			if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+			dropFocus();
 			event.preventDefault();
 			press(key);
 		};

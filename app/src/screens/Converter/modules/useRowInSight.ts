@@ -1,6 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import { leastScroll } from "./leastScroll";
 
 /** Rows can grow, or be measured for the first time, for a moment after a key. */
 const FOLLOW_FOR = 400;
@@ -27,7 +28,12 @@ export const useRowInSight = (index: number): RowInSight => {
 		const row = list.current?.getLayout(index);
 		if (!list.current || !row || performance.now() > followUntil.current) return;
 		const top = header.current + row.y;
-		const offset = Math.max(Math.min(scrolled.current, top), top + row.height - list.current.getWindowSize().height);
+		const offset = leastScroll(
+			{ top, bottom: top + row.height },
+			list.current.getWindowSize().height,
+			scrolled.current,
+			"bottom",
+		);
 		if (Math.abs(offset - scrolled.current) > 1) list.current.scrollToOffset({ offset, animated: false });
 	};
 

@@ -1,12 +1,13 @@
-import { formatAmount, type GoldLot, goldValue } from "@lira/core";
-import { type ReactElement, useDeferredValue } from "react";
+import type { GoldLot } from "@lira/core";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Headline } from "../../../components/Headline";
 import { Phrase } from "../../../components/Phrase";
 import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
 import { workingOf } from "../modules/itemWords";
+import { selectWorthFigure } from "../modules/selectors";
 import { useGoldForm } from "../modules/useGoldForm";
+import { LiveHeadline } from "./LiveHeadline";
 
 interface Props {
 	label: string;
@@ -19,20 +20,14 @@ interface Props {
 /** An item's value, with its working. It stands above the fields, where the keyboard can't cover it. */
 export const ItemResult = ({ label, item, code }: Props): ReactElement => {
 	const words = useWords();
-	const { t, name, language } = words;
+	const { t, name } = words;
 	const { book, side } = useGoldForm();
-	const worked = useDeferredValue(item);
 	return (
 		<View>
-			<Headline
-				label={label}
-				figure={formatAmount(item && goldValue(book, item, side), "TRY", language)}
-				unit="TRY"
-				testID="gold-result"
-			/>
+			<LiveHeadline label={label} select={selectWorthFigure} unit="TRY" />
 			<Phrase size="caption" tone={book[code] ? "secondary" : "warning"} testID="gold-working">
 				{/* A space keeps the line's height, so that the fields don't jump while one is empty. */}
-				{!book[code] ? t("gold.noQuote", { names: name(code) }) : worked ? workingOf(book, worked, side, words) : " "}
+				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, words) : " "}
 			</Phrase>
 			<QuoteAge withSource always={code !== "GRA"} codes={[code]} />
 		</View>

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Label } from "../../../components/Label";
+import { LiveFigure } from "../../../components/LiveFigure";
+import { Sealed } from "../../../components/Sealed";
+import type { Select } from "../../../store/hooks";
+import { useLook } from "../../../theme/theme";
+import { figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
+
+const GAP = 8;
+
+interface Props {
+	label: string;
+	select: Select<string>;
+	unit: string;
+}
+
+/** A headline that follows the keys. It keeps to one line, so that the field under it never moves. */
+export const LiveHeadline = ({ label, select, unit }: Props): ReactElement => {
+	const { innerWidth, fontScale } = useLook();
+	const room = innerWidth - GAP - textWidth(unit, TEXT_SIZES.small * fontScale);
+	return (
+		<View accessible aria-live="polite">
+			<Label size="small" tone="secondary">
+				{label}
+			</Label>
+			<Sealed style={{ height: figureHeight("price", fontScale) }} inside={styles.figures}>
+				<LiveFigure select={select} size="price" room={room} testID="gold-result" />
+				<Label size="small" tone="secondary">
+					{unit}
+				</Label>
+			</Sealed>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({ figures: { alignItems: "baseline", columnGap: GAP } });
