@@ -1,15 +1,14 @@
-import type { AddressInfo } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@lira/core";
 import { type Logger, pino } from "pino";
 import { mailboxGateway } from "./alarms/mailbox";
 import { openDatabase } from "./database/open";
 import { Duty } from "./duty";
-import { codeOf, OperatorError } from "./errors";
 import { loadFeeds } from "./feeds/config";
 import { createSampleFeed } from "./feeds/sample/feed";
 import type { Api } from "./http/api";
 import { createApi } from "./http/createApi";
+import { listen, requireFreePort } from "./http/listen";
 import { Board } from "./quotes/board";
 import { becomeReal, requireKind } from "./quotes/marketKind";
 import type { Settings } from "./settings";
@@ -31,17 +30,6 @@ export interface RunningServer {
 	stop: () => Promise<void>;
 }
 
-const listen = async (api: Api, { HOST, PORT }: Settings): Promise<string> => {
-	await api.ready();
-	await api.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
-		const code = codeOf(error);
-		if (code === "EADDRINUSE") throw new OperatorError(`PORT ${PORT} is in use. Set PORT to another one.`);
-		throw new OperatorError(`${code === "EACCES" ? `PORT ${PORT}` : `HOST ${HOST}`} can't be listened on (${code})`);
-	});
-	const host = ["0.0.0.0", "::"].includes(HOST) ? "127.0.0.1" : HOST.includes(":") ? `[${HOST}]` : HOST;
-	return `http://${host}:${(api.server.address() as AddressInfo).port}`;
-};
-
 /** So that whoever opens the printed address finds prices there. A slow feed doesn't hold the start up for long. */
 const waitForFirstPrices = async (board: Board): Promise<void> => {
 	const deadline = performance.now() + FIRST_PRICES_WAIT;
@@ -60,6 +48,8 @@ export const startServer = async (settings: Settings, options: ServerOptions = {
 	} = options;
 	const feeds = settings.FEEDS ? await loadFeeds(settings.FEEDS) : [createSampleFeed(now)];
 	const sample = !settings.FEEDS;
+	// Before the database is touched: the server that has the port may be using it, and real prices are for good.
+	await requireFreePort(settings);
 	const { db, locksRows, leads, close } = await openDatabase(settings);
 	const context = { db, locksRows, push: mailboxGateway, log, now };
 	const board = new Board();

@@ -73,6 +73,19 @@ describe("history import", () => {
 		expect(stderr).not.toMatch(/\n\s+at /);
 	});
 
+	test("refuses another instrument's recent closes with no stored price to go by, and leaves the database as it was", async () => {
+		const database = await newDatabase();
+		const ounces = "Date,Close\n2024-12-26,2635\n2024-12-27,2620\n";
+		expect(await runImport(database, ounces)).toMatchObject({
+			code: 1,
+			stderr: expect.stringContaining("On 2024-12-27, the file's 2620 is 55 times above the rough worth of USD, 48."),
+		});
+		expect(await (await connectTo(database)).selectFrom("market").select("kind").execute()).toEqual([
+			{ kind: "sample" },
+		]);
+		expect((await runImport(database, ounces, "--code", "ONS")).code).toBe(0);
+	});
+
 	test("the right file also mends the days that it skips, and keeps a close that fits", async () => {
 		const db = await connectTo(await newDatabase());
 		const load = (closes) =>

@@ -5,7 +5,17 @@ import { healthSchema, HOUR, MINUTE, snapshotSchema, toBook } from "@lira/core";
 import { describe, expect, test } from "vitest";
 import { createSampleFeed } from "../src/feeds/sample/feed";
 import { PRICES, sending, snapshotOf } from "./support/feedServer";
-import { localFeed, localServer, NOON, runCommand, runServer, scratchFile, SOON, spawnServer } from "./support/harness";
+import {
+	localFeed,
+	localServer,
+	newDatabase,
+	NOON,
+	runCommand,
+	runServer,
+	scratchFile,
+	SOON,
+	spawnServer,
+} from "./support/harness";
 
 const rawGet = async (url, headers) => {
 	const [response] = await once(get(url, { headers }), "response");
@@ -120,6 +130,15 @@ describe("the command", () => {
 	test("names PORT when it is taken", async () => {
 		const { port } = await localServer(sending(""));
 		expect((await runCommand(["serve"], { PORT: String(port) })).stderr).toContain(`PORT ${port} is in use`);
+	});
+
+	test("a start with FEEDS on a taken port leaves the database to the sample server that has it", async () => {
+		const database = await newDatabase();
+		const sample = await runServer({ database });
+		const second = { ...database, FEEDS: scratchFile([feed]), PORT: new URL(sample.url).port };
+		expect((await runCommand(["serve"], second)).stderr).toContain("is in use");
+		await sample.stop();
+		expect(await (await runServer({ database })).get("/quotes")).toMatchObject({ sample: true });
 	});
 
 	test("serves the app at its links, and exits cleanly on SIGTERM", async () => {

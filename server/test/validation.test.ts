@@ -56,6 +56,22 @@ describe("a bad quote is withheld, and costs no other", () => {
 		expect(Object.keys(scenario()({ USD: [3995, 4000] }).reasons)).toEqual(["USD"]);
 	});
 
+	test("a coin's first price is held against its peg, or against its own dollar price", () => {
+		const poll = scenario();
+		poll();
+		const { served, reasons } = poll({
+			USDT: [1, 1],
+			ETH: [3600, 3600, { usdPrice: 3600 }],
+			SOL: [7200, 7200, { usdPrice: 180 }],
+			PEPE: [0.000272, 0.000272, { usdPrice: 0.00001 }],
+		});
+		expect(reasons).toEqual({
+			USDT: "1 is 40 times below its rough worth, 40",
+			ETH: "3600 is 40 times below the worth of its own dollar price, 144000",
+		});
+		expect([served.SOL.sell, served.PEPE.sell]).toEqual([7200, 0.000272]);
+	});
+
 	test("years of inflation don't outdate the first poll's check", () => {
 		expect(scenario()({ USD: [799, 800], EUR: [879, 880], GBP: [1020, 1024], GRA: [66000, 66200] }).reasons).toEqual(
 			{},

@@ -2,6 +2,8 @@ import { GRAMS_PER_OUNCE, instrumentOf } from "@lira/core";
 
 // Round figures for 2026. They only have to be within five times of the truth, and are never served as real prices.
 
+/** The days on which prices stood within five times of these figures. */
+export const ROUGH_PERIOD = { from: "2024-07-01", to: "2026-12-31" };
 export const ROUGH_LIRA_PER_DOLLAR = 48;
 export const ROUGH_GOLD_OUNCE = 4150;
 
@@ -69,6 +71,8 @@ const UNITS_PER_DOLLAR: Record<string, number> = {
 	UYU: 40,
 	GEL: 2.65,
 	TND: 2.95,
+	USDT: 1,
+	USDC: 1,
 };
 
 const METAL_DOLLARS: Record<string, number> = {
@@ -78,7 +82,7 @@ const METAL_DOLLARS: Record<string, number> = {
 	PALADYUM: 1300 / GRAMS_PER_OUNCE,
 };
 
-/** What one unit is roughly worth in dollars. Crypto and the index move too far to have such a figure. */
+/** What one unit is roughly worth in dollars. The index, and a coin that is not pegged, move too far to have one. */
 export const roughDollars = (code: string): number | undefined => {
 	const { goldGrams, purity = 1 } = instrumentOf(code);
 	if (goldGrams) return (goldGrams * purity * ROUGH_GOLD_OUNCE) / GRAMS_PER_OUNCE;

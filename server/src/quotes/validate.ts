@@ -40,15 +40,20 @@ const judgeRows = (reply: readonly FeedRow[], { state, trust, elsewhere, preferr
 	const lastGood = (code: string): GoodQuote | undefined => state.quotes[code] ?? elsewhere(code);
 	const dollarRate = lastGood("USD")?.sell ?? impliedDollarRate([...rows.values()]);
 
-	const checkLevel = ({ code, buy, sell }: FeedRow & Prices, last: GoodQuote | undefined): Objection | undefined => {
+	const checkLevel = (
+		{ code, buy, sell, usdPrice }: FeedRow & Prices,
+		last: GoodQuote | undefined,
+	): Objection | undefined => {
 		// A feed's own first price for a coin may be wrong, so a preferred feed that is still heard from counts for more.
 		const other = preferred?.(code);
 		const measure = other && now - other.seenAt < HOUR ? other : last;
-		const reference = measure?.sell ?? roughPrice(code, dollarRate);
-		const tooFar =
-			reference &&
-			!trust.includes(code) &&
-			checkMagnitude(sell, reference, measure ? "its last good price" : "its rough worth");
+		const yardsticks: [number | undefined, string][] = [
+			[measure?.sell, "its last good price"],
+			[roughPrice(code, dollarRate), "its rough worth"],
+			[isPrice(usdPrice) ? usdPrice * dollarRate : undefined, "the worth of its own dollar price"],
+		];
+		const [reference, what = ""] = yardsticks.find(([price]) => price) ?? [];
+		const tooFar = reference && !trust.includes(code) && checkMagnitude(sell, reference, what);
 		if (tooFar) return tooFar;
 		const prices = { buy, sell };
 		const waiting = state.unconfirmed[code];

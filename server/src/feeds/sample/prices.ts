@@ -7,11 +7,9 @@ import { ROUGH_GOLD_OUNCE, ROUGH_LIRA_PER_DOLLAR, roughDollars } from "../../quo
 const CRYPTO_DOLLARS: Record<string, number> = {
 	BTC: 100_000,
 	ETH: 3600,
-	USDT: 1,
 	BNB: 950,
 	XRP: 2.3,
 	SOL: 180,
-	USDC: 1,
 	TRX: 0.31,
 	DOGE: 0.19,
 	ADA: 0.62,

@@ -2,19 +2,30 @@ import { DAY, istanbulDate, istanbulStartOf, SECOND } from "@lira/core";
 import type { Database } from "../../context";
 import { OperatorError } from "../../errors";
 import { becomeReal } from "../../quotes/marketKind";
-import { isPlausibleBeside } from "../../quotes/rules";
+import { ROUGH_LIRA_PER_DOLLAR, ROUGH_PERIOD } from "../../quotes/roughWorth";
+import { checkMagnitude, isPlausibleBeside, roughPrice } from "../../quotes/rules";
 import { dropDailyPoint, loadPoints, type Point, savePoints } from "../store";
 import type { DailyClose } from "./readCloses";
 
 const NEARBY = 31 * DAY;
 
-/** Catches a file that is for another instrument, or in another unit. */
+const ADVICE = "Check --code, and the file's unit.";
+
+/** Catches a file that is for another instrument, or in another unit, with no stored price to go by. */
+const refuseUnlikely = (code: string, closes: readonly DailyClose[]): void => {
+	const known = closes.findLast(({ date }) => date >= ROUGH_PERIOD.from && date <= ROUGH_PERIOD.to);
+	const rough = roughPrice(code, ROUGH_LIRA_PER_DOLLAR);
+	const objection = known && rough && checkMagnitude(known.close, rough, `the rough worth of ${code}`);
+	if (objection) throw new OperatorError(`On ${known.date}, the file's ${objection.reason}. ${ADVICE}`);
+};
+
+/** The same, by the stored prices. */
 const refuseMismatch = async (db: Database, code: string, last: Point): Promise<void> => {
 	// Only a later price is held against it, so that a wrong import can be mended by importing the right file.
 	const next = (await loadPoints(db, code, DAY, last.ts + 1))[0];
 	if (!next || next.ts - last.ts > NEARBY || isPlausibleBeside(last.close, next.close)) return;
 	throw new OperatorError(
-		`The file ends at ${last.close}, but ${code} stood at ${next.close} on ${istanbulDate(next.ts)}. Check --code, and the file's unit.`,
+		`The file ends at ${last.close}, but ${code} stood at ${next.close} on ${istanbulDate(next.ts)}. ${ADVICE}`,
 	);
 };
 
@@ -42,6 +53,7 @@ export const importCloses = (db: Database, code: string, closes: readonly DailyC
 		await becomeReal(inside);
 		const last = points.at(-1);
 		if (last) await refuseMismatch(inside, code, last);
+		refuseUnlikely(code, closes);
 		await savePoints(inside, DAY, points);
 		await dropStrays(inside, code, points);
 	});
