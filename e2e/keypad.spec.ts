@@ -215,12 +215,21 @@ test.describe("on a touch screen", () => {
 		await expectAmounts(page, "40", "1.00");
 	});
 
-	test("a pen types once, whether or not a click follows it", async ({ page }) => {
+	test("a pen types once, whether or not a click follows it, and its side button types nothing", async ({ page }) => {
 		const { at } = await fingersOn(page);
 		const { x, y } = await at("4", 0);
 		const session = await page.context().newCDPSession(page);
 		for (const type of ["mousePressed", "mouseReleased"])
 			await session.send("Input.dispatchMouseEvent", { type, x, y, button: "left", clickCount: 1, pointerType: "pen" });
+		for (const type of ["mousePressed", "mouseReleased"])
+			await session.send("Input.dispatchMouseEvent", {
+				type,
+				x,
+				y,
+				button: "right",
+				clickCount: 1,
+				pointerType: "pen",
+			});
 		// On a phone a pen is a touch as well, and no click follows.
 		for (const type of ["pointerdown", "pointerup"]) {
 			const place = await at("2", 0);
@@ -240,6 +249,23 @@ test.describe("on a touch screen", () => {
 		await expectAmounts(page, "2", "80.00");
 		for (const key of ["7", "4"]) await expect(page.getByTestId(`key-${key}`)).toHaveCSS("opacity", "1");
 	});
+});
+
+test("a mouse's other button, or a press that is dragged off, types nothing and leaves no key dim", async ({
+	page,
+}) => {
+	await open(page, "/app/converter");
+	for (const [key, button] of [
+		["7", "right"],
+		["8", "left"],
+	]) {
+		await page.getByTestId(`key-${key}`).hover();
+		await page.mouse.down({ button });
+		await page.getByTestId("key-1").hover();
+		await expect(page.getByTestId(`key-${key}`)).toHaveCSS("opacity", "1");
+		await page.mouse.up({ button });
+	}
+	await expectAmounts(page, "1", "40.00");
 });
 
 test("Enter and Space press the key that has the focus, once", async ({ page }) => {

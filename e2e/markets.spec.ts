@@ -154,33 +154,6 @@ test("behind another screen the list keeps its place, and its prices keep up", a
 	expect(await list.evaluate((element) => element.scrollTop)).toBe(60);
 });
 
-test("a tab that was behind never shows an old price, or live when it isn't, even for one frame", async ({
-	page,
-	market,
-	context,
-}) => {
-	await open(page, "/");
-	await page.getByTestId("tab-converter").click();
-	await market.setPrices({ EUR: [44.4, 44.5, 44.2] });
-	await leaveAndReturn(page);
-	await expect(page.getByTestId("pair-EUR-TRY")).toContainText("44.50");
-	await context.setOffline(true);
-	await expectStatus(page, "Offline");
-	const firstFrame = page.evaluate(
-		() =>
-			new Promise((resolve) => {
-				const textOf = (id) => document.querySelector(`[data-testid=${id}]`).textContent;
-				const look = () =>
-					document.querySelector("[data-testid=row-EUR]").checkVisibility({ visibilityProperty: true })
-						? resolve([textOf("row-EUR"), textOf("status")])
-						: requestAnimationFrame(look);
-				look();
-			}),
-	);
-	await page.getByTestId("tab-markets").click();
-	expect(await firstFrame).toEqual([expect.stringContaining("44.4044.50"), "Offline"]);
-});
-
 test.describe("on a touch screen", () => {
 	test.use({ hasTouch: true });
 

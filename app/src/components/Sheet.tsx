@@ -12,6 +12,7 @@ import {
 } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useInFront } from "../modules/inFront";
 import { useWords } from "../modules/words";
 import { RADII } from "../theme/metrics";
 import { themed, useLook } from "../theme/theme";
@@ -32,12 +33,21 @@ interface Props {
 export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t } = useWords();
+	const inFront = useInFront();
 	const { cramped } = useLook();
 	const { top, bottom } = useSafeAreaInsets();
 	// Until the sheet has been measured it sets no height, and a list in it would mount every row.
 	const maxHeight = useWindowDimensions().height;
 	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+		// A Modal would stay over the next screen, with prices that are no longer kept up.
+		<Modal
+			visible={inFront}
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={title}
+			onRequestClose={onClose}
+		>
 			<KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
 				<GestureHandlerRootView style={[styles.column, CLIPPED]}>
 					<Pressable accessible={false} tabIndex={-1} aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />

@@ -2,8 +2,8 @@ import { startTransition, useEffect, useState } from "react";
 import { type Select, useAppStore } from "./hooks";
 
 /**
- * A part of the state, a moment after it changes, in a render that the next key can interrupt. It is for the lesser
- * figures that follow a key, so that they don't hold its result up. `select` must be memoized if it builds an object.
+ * What was typed, a moment after it changes, in a render that the next key can interrupt. Lesser figures use it so as not
+ * to hold a key's result up. Prices that are drawn never go through it, and `select` builds no object.
  */
 export const useTrailing = <Value>(select: Select<Value>): Value => {
 	const store = useAppStore();

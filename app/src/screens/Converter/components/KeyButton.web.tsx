@@ -15,6 +15,9 @@ const ECHO = 400;
 const isNear = ({ left, right, top, bottom }: DOMRect, { clientX: x, clientY: y }: PointerEvent): boolean =>
 	x >= left - SLIP && x <= right + SLIP && y >= top - SLIP && y <= bottom + SLIP;
 
+const restore = (key: HTMLElement): void => void setTimeout(() => (key.style.opacity = ""), AFTERGLOW);
+const onMouseDone: PointerEventHandler<HTMLElement> = ({ currentTarget }) => restore(currentTarget);
+
 /**
  * It answers as a finger or a pen lifts. Before its click, a browser plays a whole mouse at a button and moves the focus,
  * and it sends no click at all while another finger is down, which loses keys that are typed with two thumbs.
@@ -22,14 +25,16 @@ const isNear = ({ left, right, top, bottom }: DOMRect, { clientX: x, clientY: y 
 export const KeyButton = ({ onPress, style, ...rest }: KeyButtonProps): ReactElement => {
 	const liftedAt = useRef(-Infinity);
 
-	const onPointerDown: PointerEventHandler<HTMLElement> = ({ currentTarget: key, pointerId, pointerType }) => {
+	const onPointerDown: PointerEventHandler<HTMLElement> = ({ currentTarget: key, pointerId, pointerType, button }) => {
+		if (button !== 0) return;
 		const box = key.getBoundingClientRect();
 		// Outside React, which would render the key twice for it.
 		key.style.opacity = String(PRESSED_OPACITY);
 		dropFocus();
+		if (pointerType === "mouse") return;
 		followFinger(pointerId, (end) => {
-			setTimeout(() => (key.style.opacity = ""), AFTERGLOW);
-			if (pointerType === "mouse" || end.type === "pointercancel" || !isNear(box, end)) return;
+			restore(key);
+			if (end.type === "pointercancel" || !isNear(box, end)) return;
 			liftedAt.current = end.timeStamp;
 			onPress();
 		});
@@ -40,7 +45,13 @@ export const KeyButton = ({ onPress, style, ...rest }: KeyButtonProps): ReactEle
 		if (timeStamp - liftedAt.current > ECHO) onPress();
 	};
 
-	const webProps: object = { ref: takeFingers, onPointerDown, onClick };
+	const webProps: object = {
+		ref: takeFingers,
+		onPointerDown,
+		onPointerUp: onMouseDone,
+		onPointerLeave: onMouseDone,
+		onClick,
+	};
 	return <View role="button" style={[styles.key, style]} {...webProps} {...rest} />;
 };
 

@@ -28,7 +28,7 @@ const schema = z.object({
 	/** In multi mode, the one figure that was typed. Every other row follows from it. */
 	typedRow: z.object({ unit: unitSchema, entry: entrySchema }),
 });
-type ConverterState = z.infer<typeof schema>;
+export type ConverterState = z.infer<typeof schema>;
 
 export const converterFormat: StoredFormat<ConverterState> = { key: "converter", schema, migrations: [] };
 

@@ -1,45 +1,47 @@
-import { convert, entryValue, type Exact, exchangeRateOf, reversed, type Side } from "@lira/core";
+import { type Book, convert, entryValue, type Exact, reversed, type Side } from "@lira/core";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { AppState } from "../../../store/createStore";
 import { selectBook } from "../../Markets/modules/selectors";
 import { selectLanguage } from "../../Settings/modules/settings";
-import type { End } from "./converterSlice";
+import type { ConverterState, End } from "./converterSlice";
 import { figureOf, type Shown } from "./figureOf";
 
 export const selectSide = ({ desk, settings }: AppState): Side => desk.side ?? settings.priceBasis;
 
 export const selectFocus = ({ desk, converter }: AppState): End => desk.focus ?? converter.typedEnd;
 
+export const selectConverter = ({ converter }: AppState): ConverterState => converter;
+
 /** The exact amount at each end. */
+export const amountsOf = (
+	book: Book,
+	side: Side,
+	{ pair, typedEnd, entry }: ConverterState,
+): Record<End, Exact | null> => {
+	const typed = entryValue(entry);
+	return typedEnd === "from"
+		? { from: typed, to: convert(book, typed, pair, side) }
+		: { from: convert(book, typed, reversed(pair), side), to: typed };
+};
+
 export const selectAmounts: (state: AppState) => Record<End, Exact | null> = createSelector(
-	[selectBook, selectSide, ({ converter }: AppState) => converter],
-	(book, side, { pair, typedEnd, entry }) => {
-		const typed = entryValue(entry);
-		return typedEnd === "from"
-			? { from: typed, to: convert(book, typed, pair, side) }
-			: { from: convert(book, typed, reversed(pair), side), to: typed };
-	},
+	[selectBook, selectSide, selectConverter],
+	amountsOf,
 );
 
 /** What each end shows. */
 export const selectFigures: (state: AppState) => Record<End, Shown> = createSelector(
-	[selectAmounts, selectLanguage, ({ converter }: AppState) => converter],
+	[selectAmounts, selectLanguage, selectConverter],
 	(amounts, language, { pair, typedEnd, entry }) => {
 		const shownAt = (end: End): Shown => figureOf(end === typedEnd ? entry : null, amounts[end], pair[end], language);
 		return { from: shownAt("from"), to: shownAt("to") };
 	},
 );
 
-/** What an exchange at the quoted buy and sell prices yields. */
-export const selectExchange: (state: AppState) => { amount: Exact | null; unit: string } = createSelector(
-	[selectAmounts, selectBook, ({ converter }: AppState) => converter.pair],
-	({ from }, book, pair) => ({ amount: from && (exchangeRateOf(book, pair)?.times(from) ?? null), unit: pair.to }),
-);
-
 export const selectFocusedUnit = ({ desk, converter: { units, typedRow } }: AppState): string =>
 	[desk.focusedUnit, typedRow.unit].find((unit) => unit !== null && units.includes(unit)) ?? units[0] ?? typedRow.unit;
 
-const selectTypedRow = ({ converter }: AppState): AppState["converter"]["typedRow"] => converter.typedRow;
+const selectTypedRow = ({ converter }: AppState): ConverterState["typedRow"] => converter.typedRow;
 
 interface Row extends Shown {
 	amount: Exact | null;

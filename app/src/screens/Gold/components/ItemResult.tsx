@@ -11,13 +11,13 @@ import { LiveHeadline } from "./LiveHeadline";
 
 interface Props {
 	label: string;
-	/** Null while a field can't be read. */
+	/** What the working is for. It trails the form, and is null while a field can't be read. */
 	item: GoldLot | null;
 	/** The instrument that it is priced by. */
 	code: string;
 }
 
-/** An item's value, with its working. It stands above the fields, where the keyboard can't cover it. */
+/** What the form's item is worth, with its working. It stands above the fields, where the keyboard can't cover it. */
 export const ItemResult = ({ label, item, code }: Props): ReactElement => {
 	const words = useWords();
 	const { t, name } = words;

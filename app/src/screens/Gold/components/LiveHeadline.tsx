@@ -5,7 +5,7 @@ import { LiveFigure } from "../../../components/LiveFigure";
 import { Sealed } from "../../../components/Sealed";
 import type { Select } from "../../../store/hooks";
 import { useLook } from "../../../theme/theme";
-import { figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
+import { CHROME_SCALE, figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
 
 const GAP = 8;
 
@@ -15,10 +15,10 @@ interface Props {
 	unit: string;
 }
 
-/** A headline that follows the keys. It keeps to one line, so that the field under it never moves. */
+/** The calculator's result, which follows the keys. It keeps to one line, so that the field under it never moves. */
 export const LiveHeadline = ({ label, select, unit }: Props): ReactElement => {
 	const { innerWidth, fontScale } = useLook();
-	const room = innerWidth - GAP - textWidth(unit, TEXT_SIZES.small * fontScale);
+	const room = innerWidth - GAP - textWidth(unit, TEXT_SIZES.small * Math.min(fontScale, CHROME_SCALE));
 	return (
 		<View accessible aria-live="polite">
 			<Label size="small" tone="secondary">
@@ -26,7 +26,7 @@ export const LiveHeadline = ({ label, select, unit }: Props): ReactElement => {
 			</Label>
 			<Sealed style={{ height: figureHeight("price", fontScale) }} inside={styles.figures}>
 				<LiveFigure select={select} size="price" room={room} testID="gold-result" />
-				<Label size="small" tone="secondary">
+				<Label size="small" tone="secondary" maxScale={CHROME_SCALE}>
 					{unit}
 				</Label>
 			</Sealed>
