@@ -6,6 +6,7 @@ import { messageOf } from "./errors";
 import { keepPolling, type PollOutcome } from "./feeds/poller";
 import type { Feed } from "./feeds/reply";
 import { Market, type MarketSetup } from "./quotes/market";
+import { pricesForAlarms } from "./quotes/store";
 
 /** One stretch as the leading server: it polls the feeds, fires the alarms and sends the summaries. */
 export class Term {
@@ -49,7 +50,7 @@ export class Term {
 	private async record(feed: Feed, outcome: PollOutcome): Promise<boolean> {
 		const gavePrices = await this.market.record(feed, outcome);
 		this.unheard.delete(feed);
-		const snapshot = this.market.forAlarms();
+		const snapshot = pricesForAlarms(this.setup.board.publication);
 		if (snapshot) {
 			this.firing
 				.add(() => fireAlarms(this.context, snapshot, this.over.signal))

@@ -91,13 +91,23 @@ test("a feed that freezes gives way, and with none current the newest quote is s
 	expect(await server.quote("USD")).toMatchObject({ source: "backup", updatedAt: "2027-01-06T09:16:00Z" });
 });
 
+const BULLETIN_RATE =
+	'<Currency Kod="USD"><Unit>1</Unit><ForexBuying>39.1</ForexBuying><ForexSelling>39.2</ForexSelling></Currency>';
+const yesterdaysBulletin = async () =>
+	Object.assign(await localServer(sending(`<Tarih_Date Tarih="05.01.2027">${BULLETIN_RATE}</Tarih_Date>`)), {
+		config: { format: "bank-xml" },
+	});
+
+const morePolls = (feed, count) => {
+	const polls = feed.requests.length;
+	return expect.poll(() => feed.requests.length, SOON).toBeGreaterThan(polls + count);
+};
+
 test("a failing feed gives way to yesterday's bulletin only once it is frozen, and that fires no alarm", async () => {
 	let now = NOON;
 	const main = await localFeed(PRICES, () => now);
-	const rate =
-		'<Currency Kod="USD"><Unit>1</Unit><ForexBuying>39.1</ForexBuying><ForexSelling>39.2</ForexSelling></Currency>';
-	const bank = await localServer(sending(`<Tarih_Date Tarih="05.01.2027">${rate}</Tarih_Date>`));
-	const server = await runServer({ feeds: [main, { url: bank.url, config: { format: "bank-xml" } }], now: () => now });
+	const bank = await yesterdaysBulletin();
+	const server = await runServer({ feeds: [main, bank], now: () => now });
 	await expect
 		.poll(async () => (await server.get("/health")).feeds.every(({ lastSuccess }) => lastSuccess), SOON)
 		.toBe(true);
@@ -110,20 +120,60 @@ test("a failing feed gives way to yesterday's bulletin only once it is frozen, a
 
 	now += 16 * MINUTE;
 	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 39.2, source: "backup" });
-	const polls = bank.requests.length;
-	await expect.poll(() => bank.requests.length, SOON).toBeGreaterThan(polls);
-	expect(await device.alarms()).toMatchObject([{ state: "active" }]);
+	await morePolls(bank, 0);
+	await device.put(alarmOf({ direction: "below", level: 39.4 }));
+	expect(await device.alarms()).toMatchObject([{ state: "active" }, { state: "active" }]);
 
-	bank.handler = sending(`<Tarih_Date Tarih="06.01.2027">${rate.replace("39.2", "39.3")}</Tarih_Date>`);
+	bank.handler = sending(`<Tarih_Date Tarih="06.01.2027">${BULLETIN_RATE.replace("39.2", "39.3")}</Tarih_Date>`);
 	now += 4 * HOUR;
+	await expect.poll(() => device.alarms(), SOON).toMatchObject([{ state: "triggered" }, { state: "triggered" }]);
+});
+
+test("a live feed further down the list is taken before yesterday's bulletin, and fires alarms", async () => {
+	let now = NOON;
+	const [main, third] = [await localFeed(PRICES, () => now), await localFeed(PRICES, () => now)];
+	const server = await runServer({ feeds: [main, await yesterdaysBulletin(), third], now: () => now });
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "main" });
+	const device = deviceOf(server);
+	await device.put(alarmOf({ level: 40.5 }));
+	main.handler = sending("");
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "third" });
+	now += 16 * MINUTE;
+	third.prices = BACKUP_PRICES;
 	await expect.poll(() => device.alarms(), SOON).toMatchObject([{ state: "triggered" }]);
+	expect(await server.quote("USD")).toMatchObject({ sell: 41, source: "third" });
+});
+
+test("a preferred feed that turns up late is held to the prices that a backup has been serving", async () => {
+	let now = NOON;
+	const [main, backup] = [await localFeed(PRICES, () => now), await localFeed(PRICES, () => now)];
+	main.handler = sending("");
+	const server = await runServer({ feeds: [main, backup], now: () => now });
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "backup" });
+	const device = deviceOf(server);
+	await device.put(alarmOf({ level: 60 }));
+	await device.put(alarmOf({ code: "BTC", direction: "below", level: 3_000_000 }));
+
+	now += 6 * MINUTE;
+	const wrongCoin = { ...PRICES, BTC: [100_000, 100_000] };
+	const replies = [{ ...wrongCoin, USD: [79.9, 80] }];
+	main.handler = sending(() => snapshotOf(replies.shift() ?? wrongCoin, now));
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 40, source: "main" });
+	await morePolls(main, 1);
+	expect(await server.quote("BTC")).toMatchObject({ sell: 4_000_000, source: "backup" });
+	expect(await device.alarms()).toMatchObject([{ state: "active" }, { state: "active" }]);
 });
 
 test("a backup's wrong first price for a coin neither holds the right one out nor stands in for it", async () => {
-	const [main, backup] = [await localFeed(), await localFeed({ ...BACKUP_PRICES, BTC: [100_000, 100_000] })];
+	let hoursOn = 0;
+	const now = () => Date.now() + hoursOn * HOUR;
+	const [main, backup] = [
+		await localFeed(PRICES, now),
+		await localFeed({ ...BACKUP_PRICES, BTC: [100_000, 100_000] }, now),
+	];
 	const feedsNow = async () => (await server.get("/health")).feeds;
 	await main.close();
-	const server = await runServer({ feeds: [main, backup] });
+	const server = await runServer({ feeds: [main, backup], now });
 	await expect.poll(() => server.quote("GBP"), SOON).toMatchObject({ source: "backup" });
 	await main.reopen();
 	await expect.poll(() => server.quote("BTC"), SOON).toMatchObject({ sell: 4_000_000, source: "main" });
@@ -131,10 +181,18 @@ test("a backup's wrong first price for a coin neither holds the right one out no
 
 	await main.close();
 	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "backup" });
+	hoursOn = 2;
+	await morePolls(backup, 1);
 	expect(await server.quote("BTC")).toMatchObject({ sell: 4_000_000 });
 
 	backup.prices = { ...BACKUP_PRICES, BTC: [4_100_000, 4_100_000] };
 	await expect.poll(() => server.quote("BTC"), SOON).toMatchObject({ sell: 4_100_000, source: "backup" });
+});
+
+test("a coin that is quoted by the thousand is served once it is scaled, with its dollar price worked out", async () => {
+	const { url } = await localFeed({ ...PRICES, PEPE: [0.272, 0.272, null, { usdPrice: 0.0068 }] });
+	const server = await runServer({ feeds: [{ url, config: { scale: { PEPE: 0.001 } } }] });
+	await expect.poll(() => server.quote("PEPE"), SOON).toMatchObject({ sell: 0.000272, usdPrice: 0.0000068 });
 });
 
 test("Retry-After is honoured", async () => {

@@ -72,6 +72,23 @@ describe("a bad quote is withheld, and costs no other", () => {
 		expect([served.SOL.sell, served.PEPE.sell]).toEqual([7200, 0.000272]);
 	});
 
+	test("a feed that prices every coin in dollars doesn't pass for lira, and is advised no scale by a dollar price", () => {
+		const rows = Object.entries({ USDT: 1, USDC: 1, BTC: 100_000 }).map(([code, sell]) => ({
+			code,
+			sell,
+			usdPrice: sell,
+		}));
+		const { withheld } = applyPoll(rows, { state: NEW_FEED_STATE, trust: [], elsewhere: () => undefined, now: NOON });
+		expect(withheld.map(({ code }) => code)).toEqual(["USDT", "USDC", "BTC"]);
+		const [cut] = applyPoll([{ code: "BTC", sell: 4_800_000, usdPrice: 100 }], {
+			state: NEW_FEED_STATE,
+			trust: [],
+			elsewhere: () => undefined,
+			now: NOON,
+		}).withheld;
+		expect(cut).toEqual({ code: "BTC", reason: expect.stringContaining("its own dollar price") });
+	});
+
 	test("years of inflation don't outdate the first poll's check", () => {
 		expect(scenario()({ USD: [799, 800], EUR: [879, 880], GBP: [1020, 1024], GRA: [66000, 66200] }).reasons).toEqual(
 			{},

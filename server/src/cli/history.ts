@@ -55,14 +55,19 @@ historyCommand
 			Object.keys(DECIMAL_MARKS),
 		),
 	)
+	.option(
+		"--force",
+		"import a file that is over 5 times off, and remove the stored closes in its span that are as far off",
+	)
 	.addHelpText("after", "\nAfter an import the database holds real prices, and the server needs FEEDS to start on it.")
-	.action(async (file: string, { code, ...options }: ReadOptions & { code: string }) => {
+	.action(async (file: string, { code, force, ...options }: ReadOptions & { code: string; force?: boolean }) => {
 		const today = istanbulDate(Date.now());
 		const closes = await readClosesFrom(file, today, options);
 		const { db, close } = await openDatabase(readSettings(process.env));
-		await importCloses(db, code, closes, today).finally(close);
+		const removed = await importCloses(db, code, closes, today, force).finally(close);
 		const [first, last] = [closes[0], closes.at(-1)];
 		console.log(
 			`Imported ${closes.length} closes for ${code}, from ${first?.date} (${first?.close}) to ${last?.date} (${last?.close}).`,
 		);
+		if (removed > 0) console.log(`Stored closes that were over 5 times off, and are removed or replaced: ${removed}.`);
 	});

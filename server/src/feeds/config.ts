@@ -40,6 +40,8 @@ const applyScale = (row: FeedRow, factor: number | undefined): FeedRow => {
 		buy: row.buy && times(row.buy),
 		sell: times(row.sell),
 		prevClose: row.prevClose && times(row.prevClose),
+		// It may or may not need the same factor, so it is worked out from the lira price.
+		usdPrice: undefined,
 	};
 };
 

@@ -6,6 +6,7 @@ import { deleteAlarm, listAlarms, putAlarm, saveDevice } from "../alarms/store";
 import type { Context } from "../context";
 import { Refusal } from "../errors";
 import type { Board } from "../quotes/board";
+import { pricesForAlarms } from "../quotes/store";
 import { isPrice } from "../quotes/rules";
 import type { Api } from "./api";
 import { problems } from "./problems";
@@ -93,7 +94,7 @@ export const addDeviceRoutes = (api: Api, context: Context, board: Board): void 
 					context,
 					ownerIn(request),
 					{ ...fields, id, createdAt, triggeredAt },
-					board.publication.snapshot,
+					pricesForAlarms(board.publication),
 				);
 			},
 		);

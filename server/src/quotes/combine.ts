@@ -58,18 +58,20 @@ export const isStepBack = (states: FeedStates, quote: Quote): boolean =>
 
 const chooseQuote = (states: FeedStates, code: string, now: number, sample: boolean): Quote | undefined => {
 	const candidates: Quote[] = [];
+	let standIn: Quote | undefined;
 	for (const [name, { quotes, delivered }] of states) {
 		const good = quotes[code];
 		if (!good) continue;
 		const quote = toQuote(good, name);
-		// One failed poll must not swap a price from a minute ago for yesterday's bulletin.
-		const isOutdone = candidates.some(
-			(kept) => !isFrozen(kept, now, sample) && isWellBefore(quote, Date.parse(kept.updatedAt)),
-		);
-		if (delivered.includes(code) && !isFrozen(quote, now, sample) && !isOutdone) return quote;
+		if (delivered.includes(code) && !isFrozen(quote, now, sample)) {
+			const newer = candidates.filter((kept) => isWellBefore(quote, Date.parse(kept.updatedAt)));
+			if (newer.length === 0) return quote;
+			// One failed poll must not swap a price from a minute ago for yesterday's bulletin.
+			if (newer.every((kept) => isFrozen(kept, now, sample))) standIn ??= quote;
+		}
 		candidates.push(quote);
 	}
-	return newest(candidates, ({ updatedAt }) => Date.parse(updatedAt));
+	return standIn ?? newest(candidates, ({ updatedAt }) => Date.parse(updatedAt));
 };
 
 /** The feed's own dollar price where it is usable, and otherwise the lira price over USD/TRY. */

@@ -1,4 +1,4 @@
-import type { QuoteSnapshot } from "@lira/core";
+import { MINUTE } from "@lira/core";
 import PQueue from "p-queue";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
@@ -13,6 +13,9 @@ import { requireKind } from "./marketKind";
 import { loadFeedStates, type Publication, saveFeedState, savePublication } from "./store";
 import { applyPoll } from "./validate";
 
+/** How long after the start a feed may take to give its first reply, without being held to a lesser feed's prices. */
+const RACE = 5 * MINUTE;
+
 export interface MarketSetup {
 	feeds: readonly Feed[];
 	sample: boolean;
@@ -24,6 +27,7 @@ export class Market {
 	private readonly queue = new PQueue({ concurrency: 1 });
 	private readonly reported = new Set<string>();
 	private readonly statesAtStart: FeedStates;
+	private readonly startedAt: number;
 
 	private constructor(
 		private readonly context: Context,
@@ -31,6 +35,7 @@ export class Market {
 		private readonly states: Map<string, FeedState>,
 	) {
 		this.statesAtStart = new Map(states);
+		this.startedAt = context.now();
 	}
 
 	static async load(context: Context, setup: MarketSetup): Promise<Market> {
@@ -49,32 +54,28 @@ export class Market {
 			const now = this.context.now();
 			const before = this.states.get(feed.name) ?? NEW_FEED_STATE;
 			const ahead = feedsAhead(this.states, feed.name);
-			// A lesser feed that merely answered first is no measure for a feed's first reply.
-			const known = before.lastSuccess === null ? new Map([...this.statesAtStart, ...ahead]) : this.states;
+			const settled = now - this.startedAt < RACE ? new Map([...this.statesAtStart, ...ahead]) : this.states;
 			const state = applyPoll(outcome, {
 				state: before,
 				trust: feed.trust,
-				elsewhere: (code) => newestGoodQuote(known, code),
+				elsewhere: (code) => newestGoodQuote(this.states, code),
+				settled: (code) => newestGoodQuote(settled, code),
 				preferred: (code) => newestGoodQuote(ahead, code),
 				now,
 			});
 			this.states.set(feed.name, state);
 			this.report(feed.name, before, state);
 
+			const snapshot = combineFeeds(this.states, now, sample) ?? board.publication.snapshot;
 			const publication = {
-				snapshot: combineFeeds(this.states, now, sample) ?? board.publication.snapshot,
+				snapshot,
+				steppedBack: snapshot?.quotes.filter((quote) => isStepBack(this.states, quote)).map(({ code }) => code),
 				feeds: [...this.states].map(([name, each]) => feedHealthOf(name, each)),
 			};
 			await this.store(feed.name, state, publication);
 			await board.publish(publication);
 			return state.delivered.length > 0;
 		});
-	}
-
-	/** The prices that may fire alarms. Falling back to an older price is no move of the market. */
-	forAlarms(): QuoteSnapshot | null {
-		const { snapshot } = this.setup.board.publication;
-		return snapshot && { ...snapshot, quotes: snapshot.quotes.filter((quote) => !isStepBack(this.states, quote)) };
 	}
 
 	/** A database that is full or away must not stop good prices from being served. */

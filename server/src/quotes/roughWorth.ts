@@ -2,7 +2,7 @@ import { GRAMS_PER_OUNCE, instrumentOf } from "@lira/core";
 
 // Round figures for 2026. They only have to be within five times of the truth, and are never served as real prices.
 
-/** The days on which prices stood within five times of these figures. */
+/** The days on which prices, in today's units, stood within five times of these figures. */
 export const ROUGH_PERIOD = { from: "2024-07-01", to: "2026-12-31" };
 export const ROUGH_LIRA_PER_DOLLAR = 48;
 export const ROUGH_GOLD_OUNCE = 4150;

@@ -77,6 +77,8 @@ export const roughPrice = (code: string, liraPerDollar: number): number | undefi
 export const impliedDollarRate = (rows: readonly FeedRow[]): number => {
 	const votes = rows
 		.filter(({ code, sell }) => isInstrument(code) && isPrice(sell) && instrumentOf(code).quoteUnit === "TRY")
+		// In a feed that prices its coins in dollars, the pegged ones would agree on a rate of 1.
+		.filter(({ code }) => categoryOf(code) !== "crypto")
 		.map(({ code, sell }) => sell / (roughDollars(code) ?? NaN))
 		.filter(Number.isFinite);
 	const ties = votes.length % 2 === 0 ? [ROUGH_LIRA_PER_DOLLAR] : [ROUGH_LIRA_PER_DOLLAR, ROUGH_LIRA_PER_DOLLAR];

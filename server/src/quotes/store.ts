@@ -5,8 +5,14 @@ import type { FeedState } from "./feedState";
 /** What a poll leaves for every server to answer from. */
 export interface Publication {
 	snapshot: QuoteSnapshot | null;
+	/** The codes whose quote stands in for a preferred feed's, and is older than that. */
+	steppedBack?: string[];
 	feeds: FeedHealth[];
 }
+
+/** The prices that may fire alarms. Falling back to an older price is no move of the market. */
+export const pricesForAlarms = ({ snapshot, steppedBack = [] }: Publication): QuoteSnapshot | null =>
+	snapshot && { ...snapshot, quotes: snapshot.quotes.filter(({ code }) => !steppedBack.includes(code)) };
 
 export const loadFeedStates = async (db: Database): Promise<Map<string, FeedState>> => {
 	const rows = await db.selectFrom("feed_states").selectAll().execute();

@@ -21,6 +21,8 @@ export interface PollInput {
 	trust: readonly string[];
 	/** The newest good quote from any feed, for an instrument that this feed hasn't given yet. */
 	elsewhere: (code: string) => GoodQuote | undefined;
+	/** The same, but for a lesser feed that merely won the race at the start. It may hold a price up, but not out. */
+	settled?: (code: string) => GoodQuote | undefined;
 	/** The newest good quote from the feeds that are preferred to this one. */
 	preferred?: (code: string) => GoodQuote | undefined;
 	now: number;
@@ -32,7 +34,8 @@ interface Verdicts {
 	unconfirmed: FeedState["unconfirmed"];
 }
 
-const judgeRows = (reply: readonly FeedRow[], { state, trust, elsewhere, preferred, now }: PollInput): Verdicts => {
+const judgeRows = (reply: readonly FeedRow[], input: PollInput): Verdicts => {
+	const { state, trust, elsewhere, settled = elsewhere, preferred, now } = input;
 	const rows = new Map(reply.map((row) => [row.code, row]));
 	const accepted = new Map<string, GoodQuote>();
 	const withheld: Withheld[] = [];
@@ -40,20 +43,27 @@ const judgeRows = (reply: readonly FeedRow[], { state, trust, elsewhere, preferr
 	const lastGood = (code: string): GoodQuote | undefined => state.quotes[code] ?? elsewhere(code);
 	const dollarRate = lastGood("USD")?.sell ?? impliedDollarRate([...rows.values()]);
 
-	const checkLevel = (
-		{ code, buy, sell, usdPrice }: FeedRow & Prices,
-		last: GoodQuote | undefined,
-	): Objection | undefined => {
-		// A feed's own first price for a coin may be wrong, so a preferred feed that is still heard from counts for more.
-		const other = preferred?.(code);
-		const measure = other && now - other.seenAt < HOUR ? other : last;
-		const yardsticks: [number | undefined, string][] = [
-			[measure?.sell, "its last good price"],
-			[roughPrice(code, dollarRate), "its rough worth"],
-			[isPrice(usdPrice) ? usdPrice * dollarRate : undefined, "the worth of its own dollar price"],
-		];
-		const [reference, what = ""] = yardsticks.find(([price]) => price) ?? [];
-		const tooFar = reference && !trust.includes(code) && checkMagnitude(sell, reference, what);
+	// A feed's own first price for a coin may be wrong, so a preferred feed counts for more unless it is long unheard.
+	const measureFor = (code: string): GoodQuote | undefined => {
+		const [own, other] = [state.quotes[code], preferred?.(code)];
+		if (!own) return other && now - other.seenAt < HOUR ? other : settled(code);
+		return other && (now - other.seenAt < HOUR || other.seenAt >= own.seenAt) ? other : own;
+	};
+
+	const checkSize = ({ code, sell, usdPrice }: FeedRow): Objection | undefined => {
+		const measure = measureFor(code);
+		if (measure) return checkMagnitude(sell, measure.sell, "its last good price");
+		const rough = roughPrice(code, dollarRate);
+		if (rough) return checkMagnitude(sell, rough, "its rough worth");
+		const objection =
+			isPrice(usdPrice) && checkMagnitude(sell, usdPrice * dollarRate, "the worth of its own dollar price");
+		// Either of the two prices may be the wrong one, so no scale is advised.
+		return objection ? { reason: objection.reason } : undefined;
+	};
+
+	const checkLevel = (row: FeedRow & Prices, last: GoodQuote | undefined): Objection | undefined => {
+		const { code, buy, sell } = row;
+		const tooFar = !trust.includes(code) && checkSize(row);
 		if (tooFar) return tooFar;
 		const prices = { buy, sell };
 		const waiting = state.unconfirmed[code];

@@ -8,8 +8,13 @@ import { dropDailyPoint, loadPoints, type Point, savePoints } from "../store";
 import type { DailyClose } from "./readCloses";
 
 const NEARBY = 31 * DAY;
+const ADVICE = "Check --code, and the file's unit. If the file is right, add --force.";
 
-const ADVICE = "Check --code, and the file's unit.";
+interface Conflict {
+	stored: Point;
+	/** The file's last close by then. */
+	given: Point;
+}
 
 /** Catches a file that is for another instrument, or in another unit, with no stored price to go by. */
 const refuseUnlikely = (code: string, closes: readonly DailyClose[]): void => {
@@ -19,30 +24,39 @@ const refuseUnlikely = (code: string, closes: readonly DailyClose[]): void => {
 	if (objection) throw new OperatorError(`On ${known.date}, the file's ${objection.reason}. ${ADVICE}`);
 };
 
-/** The same, by the stored prices. */
-const refuseMismatch = async (db: Database, code: string, last: Point): Promise<void> => {
-	// Only a later price is held against it, so that a wrong import can be mended by importing the right file.
-	const next = (await loadPoints(db, code, DAY, last.ts + 1))[0];
-	if (!next || next.ts - last.ts > NEARBY || isPlausibleBeside(last.close, next.close)) return;
+/** The stored closes that are too far off the file's: those in its span, and the first one after it. */
+const findConflicts = async (db: Database, code: string, points: readonly Point[]): Promise<Conflict[]> => {
+	const conflicts: Conflict[] = [];
+	let at = 0;
+	for (const stored of await loadPoints(db, code, DAY, istanbulStartOf(istanbulDate(points[0]?.ts ?? 0)))) {
+		while ((points[at + 1]?.ts ?? Infinity) <= stored.ts) at++;
+		const given = points[at];
+		if (!given) break;
+		if (stored.ts - given.ts <= NEARBY && !isPlausibleBeside(stored.close, given.close))
+			conflicts.push({ stored, given });
+		if (at === points.length - 1 && stored.ts > given.ts) break;
+	}
+	return conflicts;
+};
+
+const refuseConflict = (code: string, { stored, given }: Conflict): never => {
 	throw new OperatorError(
-		`The file ends at ${last.close}, but ${code} stood at ${next.close} on ${istanbulDate(next.ts)}. ${ADVICE}`,
+		`The file has ${given.close} on ${istanbulDate(given.ts)}, but ${code} stood at ${stored.close} on ${istanbulDate(stored.ts)}. ` +
+			`${ADVICE} That removes the stored closes in its span that are over 5 times off.`,
 	);
 };
 
-/** An earlier import of the wrong file leaves its closes on the days that this file skips. */
-const dropStrays = async (db: Database, code: string, points: readonly Point[]): Promise<void> => {
-	const imported = new Set(points.map(({ ts }) => ts));
-	const [from, to] = [points[0]?.ts ?? 0, points.at(-1)?.ts ?? 0];
-	let previous: Point | undefined;
-	for (const point of await loadPoints(db, code, DAY, from)) {
-		if (imported.has(point.ts)) previous = point;
-		else if (previous && point.ts < to && !isPlausibleBeside(point.close, previous.close))
-			await dropDailyPoint(db, code, point.ts);
-	}
-};
-
-/** All or nothing. A day that is stored already gets the file's close. */
-export const importCloses = (db: Database, code: string, closes: readonly DailyClose[], today: string): Promise<void> =>
+/**
+ * All or nothing. A day that is stored already gets the file's close. Returns how many stored closes it removed, which
+ * it does only by `force`.
+ */
+export const importCloses = (
+	db: Database,
+	code: string,
+	closes: readonly DailyClose[],
+	today: string,
+	force: boolean = false,
+): Promise<number> =>
 	db.transaction().execute(async (inside) => {
 		// Today has not closed, so its row is dated first thing, and gives way to any live price.
 		const points = closes.map(({ date, close }) => ({
@@ -51,9 +65,13 @@ export const importCloses = (db: Database, code: string, closes: readonly DailyC
 			ts: istanbulStartOf(date) + (date === today ? 0 : DAY - SECOND),
 		}));
 		await becomeReal(inside);
-		const last = points.at(-1);
-		if (last) await refuseMismatch(inside, code, last);
-		refuseUnlikely(code, closes);
+		const conflicts = await findConflicts(inside, code, points);
+		if (!force) {
+			if (conflicts[0]) refuseConflict(code, conflicts[0]);
+			refuseUnlikely(code, closes);
+		}
+		const inSpan = conflicts.filter(({ stored }) => stored.ts <= (points.at(-1)?.ts ?? 0));
+		for (const { stored } of inSpan) await dropDailyPoint(inside, code, stored.ts);
 		await savePoints(inside, DAY, points);
-		await dropStrays(inside, code, points);
+		return inSpan.length;
 	});
