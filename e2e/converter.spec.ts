@@ -40,15 +40,26 @@ test("an offer is held against the market in money and in %, whichever way the m
 	};
 	await open(page, "/app/converter?from=USD&to=TRY&amount=1000");
 	await page.getByTestId("converter-compare").click();
-	await expectOffer("39,5", ["39,500.00 TRY", "less than the market", "500.00 TRY", "1.25%"]);
-	await expectOffer("41", ["41,000.00 TRY", "more than the market", "1,000.00 TRY", "2.50%"]);
+	await expectOffer("39,5", ["39,500.00 TRY", "less than the market", "450.00 TRY", "1.13%"]);
+	// Between the buy and the sell price, which is more than the market pays a seller.
+	await expectOffer("39.97", ["39,970.00 TRY", "more than the market", "20.00 TRY", "0.05%"]);
+	await expectOffer("41", ["41,000.00 TRY", "more than the market", "1,050.00 TRY", "2.63%"]);
+	await page.getByTestId("sheet-close").click();
+	await page.getByTestId("preset-100").click();
+	await page.getByTestId("converter-compare").click();
+	await expect(page.getByTestId("offer-yield")).toContainText("4,100.00 TRY");
+	await page.getByTestId("offer-rate").fill("0.025");
+	await expect(page.getByTestId("offer-verdict")).toContainText("over 5 times off the market");
+	await expect(page.getByTestId("offer-gap")).toBeHidden();
 	await page.getByTestId("offer-rate").fill("0");
 	await expect(page.getByText("The amount must be more than 0.")).toBeVisible();
 	await expect(page.getByTestId("offer-verdict")).toBeHidden();
 
 	await page.getByTestId("sheet-close").click();
 	await page.getByTestId("converter-swap").click();
+	await page.getByTestId("preset-1000").click();
 	await page.getByTestId("converter-compare").click();
+	await expect(page.getByTestId("offer-rate")).toHaveValue("");
 	await expectOffer("50", ["20.00 USD", "less than the market", "5.00 USD", "20.00%"]);
 });
 
@@ -97,6 +108,46 @@ test("the pair, the amount and the mode come back after a restart", async ({ pag
 	await page.goto("/app/converter?from=gra&to=tl&amount=2,5");
 	await expectAmounts(page, "2.5", "8,275.00");
 	await expect(page.getByTestId("link-ignored")).toBeHidden();
+});
+
+test("a digit begins a new amount after a restart, a pair or a tap on the figure, but finishes an open calculation", async ({
+	page,
+}) => {
+	await open(page, "/app/converter");
+	await tapKeys(page, "250");
+	await expectSaved(page, "converter", { entry: { typed: "250" } });
+	await page.reload();
+	await tapKeys(page, "100");
+	await expectAmounts(page, "100", "4,000.00");
+	await page.getByTestId("pair-EUR-TRY").click();
+	await tapKeys(page, "20");
+	await expectAmounts(page, "20", "880.00");
+	await page.getByTestId("converter-amount").click();
+	await tapKeys(page, "3*");
+	await page.getByTestId("pair-USD-TRY").click();
+	await tapKeys(page, "2+");
+	await page.getByTestId("preset-500").click();
+	await expectAmounts(page, "506", "20,240.00");
+});
+
+test("a link replaces an open calculation, and one unit at both ends stays the amount's", async ({ page }) => {
+	await open(page, "/app/converter");
+	await tapKeys(page, "7+");
+	await expectSaved(page, "converter", { entry: { typed: "7+" } });
+	await open(page, "/app/converter?from=USD&to=usd&amount=5");
+	await expectAmounts(page, "5", "200.00");
+	await expect(page.getByTestId("link-ignored")).toContainText("USD as both units");
+});
+
+test("on a small phone, a pair or a preset brings the result back into sight", async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await open(page, "/app/converter");
+	for (const chip of ["preset-500", "pair-EUR-TRY"]) {
+		await page.getByTestId("converter-page").evaluate((element) => (element.scrollTop = 1000));
+		await expect(page.getByTestId("converter-result")).not.toBeInViewport();
+		await page.getByTestId(chip).click({ delay: 100 });
+		await expect(page.getByTestId("converter-result")).toBeInViewport({ ratio: 1 });
+	}
 });
 
 test("a link with an unknown code or a bad amount says what it ignored, and keeps the rest", async ({ page }) => {

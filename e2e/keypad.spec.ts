@@ -44,6 +44,19 @@ test("the physical keyboard types, with grouping, and leaves a sheet's field alo
 	await expectAmounts(page, "42", "1,680.00");
 });
 
+test("the physical keyboard's thousands marks are read as a paste's are, with the other reading at hand", async ({
+	page,
+}) => {
+	await open(page, "/app/converter");
+	await page.keyboard.type("1,250.50");
+	await expectAmounts(page, "1,250.50", "50,020.00");
+	await page.keyboard.press("Escape");
+	await page.keyboard.type("5+50,000");
+	await expectAmounts(page, "50,005", "2,000,200.00");
+	await page.getByRole("button", { name: "I meant 50", exact: true }).click();
+	await expectAmounts(page, "55", "2,200.00");
+});
+
 test("a key past 12 digits or 8 decimals is ignored, with a hint", async ({ page }) => {
 	await open(page, "/app/converter");
 	await page.keyboard.type("1234567890123");

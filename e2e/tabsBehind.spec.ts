@@ -65,5 +65,5 @@ test("a sheet goes behind with its screen, and comes back with what was typed an
 	await expect(page.getByTestId("row-USD")).toContainText("43.9044.00");
 	await page.getByTestId("tab-converter").click();
 	await expect(page.getByTestId("offer-rate")).toHaveValue("39");
-	await expect(page.getByTestId("sheet")).toContainText("44.00");
+	await expect(page.getByTestId("offer-market")).toContainText("43.90");
 });

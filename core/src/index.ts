@@ -49,6 +49,7 @@ export {
 	reversed,
 } from "./converter/convert";
 export {
+	awaitsOperand,
 	DIGIT_KEYS,
 	EMPTY_ENTRY,
 	type Entry,
@@ -63,8 +64,11 @@ export {
 	KEYS,
 	OPERATOR_SIGNS,
 	pressKey,
+	withAmount,
+	withoutOperand,
 	writeEntry,
 } from "./converter/keypad";
+export { typeCharacter, type Typing, typingOf } from "./converter/keyboard";
 export { boardPair, judgeOffer, type OfferVerdict, type Stance, yieldAtOffer } from "./converter/offer";
 export {
 	AD_BREAK,
@@ -132,6 +136,7 @@ export {
 export {
 	type AmountProblem,
 	asTyped,
+	type DecimalReading,
 	type FieldRule,
 	limitProblem,
 	MAX_AMOUNT_LENGTH,

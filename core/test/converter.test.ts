@@ -18,7 +18,12 @@ import {
 	pairChange,
 	presetsFor,
 	pressKey,
+	readAmount,
 	toBook,
+	typeCharacter,
+	typingOf,
+	withAmount,
+	writeDecimal,
 	writeEntry,
 	yieldAtOffer,
 } from "../src";
@@ -102,6 +107,10 @@ describe("an offer", () => {
 		const verdict = judgeOffer(Exact.of(3900), Exact.of(4000), "getting");
 		expect([verdict.outcome, verdict.gap.round(2), verdict.gapPercent.round(2)]).toEqual(["worse", "100", "2.5"]);
 		expect(judgeOffer(Exact.of(3900), Exact.of(4000), "paying").outcome).toBe("better");
+		const outcomes = [799, 800, 20_000, 20_001].map(
+			(offer) => judgeOffer(Exact.of(offer), Exact.of(4000), "getting").outcome,
+		);
+		expect(outcomes).toEqual(["unlikely", "worse", "better", "unlikely"]);
 		expect(judgeOffer(Exact.of(1), Exact.ZERO, "paying")).toBeNull();
 	});
 });
@@ -166,6 +175,54 @@ describe("the keypad", () => {
 					expect(shown).toMatch(/^[\d.,+−×÷— ]+$/);
 					expect(entrySchema.safeParse(entry).success).toBe(true);
 				}
+			}),
+		);
+	});
+});
+
+test("a whole amount completes an open calculation, and otherwise replaces the entry", () => {
+	const valueAfter = (keys) => entryValue(withAmount(typed(keys), 500)).toString();
+	expect(["3×", "2+3=+", "3", "2+3"].map(valueAfter)).toEqual(["1500", "505", "500", "500"]);
+});
+
+describe("a keyboard", () => {
+	const keyIn = (text, language, start = EMPTY_ENTRY) =>
+		[...text].reduce(
+			(typing, character) => {
+				const next = typeCharacter(typing, character, language);
+				return typeof next === "string" ? typing : next;
+			},
+			typingOf(start, language),
+		).entry;
+
+	test.each([
+		["50.000", "tr", "50000"],
+		["50.000", "en", "50.000"],
+		["1.250,50", "en", "1250.50"],
+		["1.000.0", "tr", "10000"],
+		["1.0005", "tr", "1.0005"],
+		["1.2.3", "tr", "1.23"],
+		[",5", "en", "0.5"],
+	])("%j in %s types %s", (text, language, digits) => {
+		expect(keyIn(text, language)).toEqual({ carried: null, typed: digits });
+	});
+
+	test("goes on from the keys on screen, and changes the last number alone", () => {
+		expect(keyIn("0", "tr", typed("2+1.25")).typed).toBe("2+1.250");
+		expect(keyIn(".000", "tr", typed("2=×5"))).toEqual({ carried: "2", typed: "*5000" });
+	});
+
+	test("types what the reader reads, and never leaves a bad entry", () => {
+		const languages = fc.constantFrom("tr", "en");
+		const written = fc.tuple(decimals(), languages).map(([value, language]) => writeDecimal(value, language));
+		const mashed = fc.string({ unit: fc.constantFrom(..."0159.,"), maxLength: 11 });
+		fc.assert(
+			fc.property(fc.oneof(written, mashed), languages, (text, language) => {
+				const entry = entrySchema.parse(keyIn(text, language));
+				const { value } = readAmount(text, language);
+				// The keypad counts a decimal's trailing zeros against its limit, and the reader doesn't.
+				fc.pre(value !== undefined && !/[.,]\d{9}/.test(text));
+				expect(entryValue(entry).toString()).toBe(value);
 			}),
 		);
 	});

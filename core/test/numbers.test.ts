@@ -89,6 +89,13 @@ describe("reading an amount", () => {
 		["5 USDT", "5"],
 		["3 AYAR22", "3"],
 		["10 gr.", "10"],
+		["50 bin", "50000"],
+		["1,5 MİLYON TL", "1500000"],
+		["$2.25 billion", "2250000000"],
+		["1.250.000,-", "1250000"],
+		["250.-TL", "250"],
+		["2 çeyrek", "2"],
+		["1250,5\r\n", "1250.5"],
 		["007", "7"],
 		["+5", "5"],
 		["999999999999.99999999", "999999999999.99999999"],
@@ -99,6 +106,7 @@ describe("reading an amount", () => {
 
 	test("where both readings are possible the language decides, and the other is offered", () => {
 		expect(readAmount("50.000", "tr")).toEqual({ value: "50000", other: "50" });
+		expect(readAmount("1.250 bin", "tr")).toEqual({ value: "1250000", other: "1250" });
 		expect(readAmount("50.000", "en")).toEqual({ value: "50", other: "50000" });
 		expect(readAmount("50,000", "tr")).toEqual({ value: "50", other: "50000" });
 		expect(readAmount("50,000", "en")).toEqual({ value: "50000", other: "50" });
@@ -112,6 +120,13 @@ describe("reading an amount", () => {
 		["1e5", "notANumber"],
 		["TL", "notANumber"],
 		["5-3", "notANumber"],
+		["bin", "notANumber"],
+		["2 bin 500", "notANumber"],
+		["100\n200\n", "several"],
+		["100\t200", "several"],
+		["12 50", "several"],
+		["1 2500", "several"],
+		["1000 milyar", "tooManyDigits"],
 		["-5", "negative"],
 		["₺−5", "negative"],
 		["  ", "empty"],

@@ -26,8 +26,16 @@ export const OfferVerdictCard = ({
 	children,
 }: Props): ReactElement => {
 	const { t, money, language } = useWords();
+	const { colors } = useLook();
+	if (outcome === "unlikely")
+		return (
+			<Label size="small" bold tone="warning" aria-live="polite" testID="offer-verdict">
+				{t("offer.unlikely")}
+			</Label>
+		);
+
 	const sign = SIGNS[outcome];
-	const box = { padding: 12, borderRadius: RADII.row, backgroundColor: useLook().colors[trendTint(sign)] };
+	const box = { padding: 12, borderRadius: RADII.row, backgroundColor: colors[trendTint(sign)] };
 	return (
 		<>
 			<View style={box}>

@@ -66,12 +66,27 @@ const shownCarried = (carried: string, unit: string): string => {
 	return value.compare(rounded) === 0 ? rounded : roundAmount(value, unit);
 };
 
+export const lastOperand = ({ typed }: Entry): string => partsOf(typed).at(-1) ?? "";
+
+/** Whether it ends in an operator. */
+export const awaitsOperand = (entry: Entry): boolean => entry.typed !== "" && lastOperand(entry) === "";
+
+export const withoutOperand = (entry: Entry): Entry => ({ ...entry, typed: entry.typed.replace(/[\d.]+$/, "") });
+
+/** Puts digits, with at most one point, in place of the last number. */
+export const withOperand = (entry: Entry, digits: string): Entry | KeyRefusal => {
+	const { carried, typed } = entry.typed === "" ? EMPTY_ENTRY : withoutOperand(entry);
+	const operand = `0${digits}`.replace(/^0+(?=\d)/, "");
+	return limitProblem(operand) ?? { carried, typed: typed + operand };
+};
+
+/** A whole amount completes an open calculation. Otherwise it replaces the entry, and the next digit replaces it. */
+export const withAmount = (entry: Entry | null, value: string | number): Entry =>
+	entry && awaitsOperand(entry) ? { ...entry, typed: entry.typed + String(value) } : entryOf(value);
+
 const typeInto = (entry: Entry, character: string): Entry | KeyRefusal => {
-	const { carried, typed } = entry.typed === "" ? EMPTY_ENTRY : entry;
-	const operand = partsOf(typed).at(-1) ?? "";
-	if (character === "." && operand.includes(".")) return entry;
-	const longer = character === "." ? `${operand || "0"}.` : (operand === "0" ? "" : operand) + character;
-	return limitProblem(longer) ?? { carried, typed: typed.slice(0, typed.length - operand.length) + longer };
+	const operand = lastOperand(entry);
+	return character === "." && operand.includes(".") ? entry : withOperand(entry, operand + character);
 };
 
 const addOperator = ({ carried, typed }: Entry, operator: string): Entry | KeyRefusal => {

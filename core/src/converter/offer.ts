@@ -2,6 +2,8 @@ import { Exact, percentChange } from "../numbers/exact";
 import type { Book } from "../prices/book";
 import { type Pair, rateOf, reversed } from "./convert";
 
+const MAX_TIMES_OFF = 5;
+
 /** Whether the user is to get the figure or to pay it. */
 export type Stance = "getting" | "paying";
 
@@ -9,17 +11,20 @@ export interface OfferVerdict {
 	/** The distance from the market, never negative. */
 	gap: Exact;
 	gapPercent: Exact;
-	outcome: "better" | "worse" | "same";
+	/** An unlikely offer is so far off that it was probably typed in another unit, or the other way round. */
+	outcome: "better" | "worse" | "same" | "unlikely";
 }
 
 /** Holds an offered figure against the market's. Null where the market's is zero. */
 export const judgeOffer = (offered: Exact, market: Exact, stance: Stance): OfferVerdict | null => {
 	if (market.sign === 0) return null;
 	const advantage = offered.compare(market) * (stance === "getting" ? 1 : -1);
+	const isUnlikely =
+		offered.compare(market.times(MAX_TIMES_OFF)) > 0 || market.compare(offered.times(MAX_TIMES_OFF)) > 0;
 	return {
 		gap: offered.minus(market).abs(),
 		gapPercent: percentChange(offered, market).abs(),
-		outcome: advantage === 0 ? "same" : advantage > 0 ? "better" : "worse",
+		outcome: isUnlikely ? "unlikely" : advantage === 0 ? "same" : advantage > 0 ? "better" : "worse",
 	};
 };
 

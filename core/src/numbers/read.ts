@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { UNIT_CODES } from "../instruments/catalog";
+import { foldText } from "../instruments/search";
 import { type Language, LANGUAGES } from "../language";
 import { Exact } from "./exact";
 import { MARKS, writeDecimal } from "./format";
@@ -14,7 +15,8 @@ export interface DecimalReading {
 	other?: string;
 }
 
-export type AmountProblem = "empty" | "notANumber" | "negative" | "marks" | "tooManyDigits" | "tooManyDecimals";
+export type AmountProblem =
+	"empty" | "notANumber" | "negative" | "several" | "marks" | "tooManyDigits" | "tooManyDecimals";
 export type AmountReading = (DecimalReading & { problem?: undefined }) | { problem: AmountProblem };
 
 /** A field's text with the language it was typed in, so that a change of language cannot change its value. */
@@ -26,7 +28,7 @@ export interface TypedAmount {
 const plain = (whole: string, fraction: string = ""): string =>
 	Exact.of(`0${whole.replace(/[.,]/g, "")}.${fraction}0`).toString();
 
-const isGrouped = (text: string): boolean => /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.test(text);
+export const isGrouped = (text: string): boolean => /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.test(text);
 
 /** Reads digits with either mark as the decimal mark. The language decides only where both readings are possible. */
 export const readDecimal = (text: string, language: Language): DecimalReading | null => {
@@ -46,9 +48,34 @@ export const readDecimal = (text: string, language: Language): DecimalReading | 
 		: { value: plain(text), other: asDecimal };
 };
 
-const UNIT_WORDS = ["TL", "lira", "dolar", "dollars?", "euros?", "avro", "grams?", "gr", "g", "adet", ...UNIT_CODES];
+const UNIT_WORDS = [
+	"TL",
+	"lira",
+	"dolar",
+	"dollars?",
+	"euros?",
+	"avro",
+	"sterlin",
+	"grams?",
+	"gr",
+	"g",
+	"adet",
+	...UNIT_CODES,
+];
 const UNIT = `(?:US\\$|[₺$€£¥₿₽₹]|${UNIT_WORDS.join("|")})`;
-const WITHOUT_UNITS = new RegExp(`^${UNIT}?(.*?)(?:${UNIT}\\.?)?$`, "i");
+const MULTIPLES: Record<string, number> = {
+	bin: 1e3,
+	milyon: 1e6,
+	milyar: 1e9,
+	thousand: 1e3,
+	million: 1e6,
+	billion: 1e9,
+};
+// A price tag closes a whole amount with ",-".
+const ENDING = `(?:(${Object.keys(MULTIPLES).join("|")})|[.,][-–])?`;
+const PARTS = new RegExp(`^${UNIT}?(.*?)${ENDING}(?:${UNIT}\\.?)?$`, "i");
+// Cells of a spreadsheet, or a space that can't be grouping thousands.
+const SEVERAL = /\d\s*[\t\r\n]\s*\d|\d\s+(?=\d)(?!\d{3}(?!\d))/;
 // Spaces of every width, the apostrophes that Swiss figures group with, and the direction marks that copied text carries.
 const FILLER = /[\s'’\u200b-\u200f\u202a-\u202e]/g;
 
@@ -62,17 +89,23 @@ export const limitProblem = (value: string): "tooManyDigits" | "tooManyDecimals"
 /** The one reader of typed and pasted amounts. */
 export const readAmount = (text: string, language: Language): AmountReading => {
 	if (text.length > MAX_AMOUNT_LENGTH) return { problem: "tooManyDigits" };
-	const compact = text.replace(FILLER, "");
+	const compact = foldText(text).replace(FILLER, "");
 	if (compact === "") return { problem: "empty" };
 	if (/^\D*[-−–][^a-z]*\d/i.test(compact)) return { problem: "negative" };
 
-	const figure = WITHOUT_UNITS.exec(compact.replace(/^\+/, ""))?.[1] ?? "";
+	const [, figure = "", multiple = ""] = PARTS.exec(compact.replace(/^\+/, "")) ?? [];
 	// A lone mark is the first key of ",5".
 	if (/^[.,]$/.test(compact)) return { problem: "empty" };
 	if (!/^[\d.,]+$/.test(figure)) return { problem: "notANumber" };
+	if (SEVERAL.test(text)) return { problem: "several" };
 
-	const reading = readDecimal(figure, language);
-	if (!reading) return { problem: "marks" };
+	const written = readDecimal(figure, language);
+	if (!written) return { problem: "marks" };
+	const times = (value: string): string =>
+		Exact.of(value)
+			.times(MULTIPLES[multiple] ?? 1)
+			.toString();
+	const reading = { value: times(written.value), ...(written.other && { other: times(written.other) }) };
 	const problem = limitProblem(reading.value);
 	return problem ? { problem } : reading;
 };

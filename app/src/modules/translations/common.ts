@@ -28,6 +28,7 @@ const en = {
 		empty: "Enter an amount.",
 		notANumber: "That isn't a number. Use digits, such as 1,250.50.",
 		negative: "The amount can't be negative.",
+		several: "That is more than one number.",
 		marks: "The points and commas don't make a number. Write it like 1,250.50.",
 		tooManyDigits: "Up to 12 digits before the decimal mark.",
 		tooManyDecimals: "Up to 8 digits after the decimal mark.",
@@ -42,6 +43,7 @@ const en = {
 		market: "Market",
 		gap: "Difference",
 		gapPercent: "Difference in %",
+		unlikely: "That is over 5 times off the market. Check the figure and its unit.",
 		getting: {
 			worse: "You would get less than the market.",
 			better: "You would get more than the market.",
@@ -85,6 +87,7 @@ const tr: typeof en = {
 		empty: "Bir tutar girin.",
 		notANumber: "Bu bir sayı değil. Rakam kullanın, örneğin 1.250,50.",
 		negative: "Tutar eksi olamaz.",
+		several: "Burada birden çok sayı var.",
 		marks: "Nokta ve virgüller bir sayı oluşturmuyor. 1.250,50 gibi yazın.",
 		tooManyDigits: "Virgülden önce en çok 12 basamak olabilir.",
 		tooManyDecimals: "Virgülden sonra en çok 8 basamak olabilir.",
@@ -99,6 +102,7 @@ const tr: typeof en = {
 		market: "Piyasa",
 		gap: "Fark",
 		gapPercent: "Yüzde fark",
+		unlikely: "Piyasayla arasında 5 kattan fazla fark var. Rakamı ve birimini kontrol edin.",
 		getting: {
 			worse: "Piyasaya göre daha az alırsınız.",
 			better: "Piyasaya göre daha fazla alırsınız.",

@@ -10,9 +10,9 @@ import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { CHROME_SCALE } from "../../theme/type";
 import { MultiMode } from "./components/MultiMode";
 import { QuickMode } from "./components/QuickMode";
-import { linkOpened } from "./modules/actions";
 import { modeChosen, MODES } from "./modules/converterSlice";
 import { deskChanged } from "./modules/deskSlice";
+import { linkOpened } from "./modules/linkOpened";
 import { selectSide } from "./modules/selectors";
 
 export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"Converter">): ReactElement => {

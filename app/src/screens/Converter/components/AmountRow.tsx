@@ -43,7 +43,7 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 		<View style={[styles.row, stacked && styles.stacked]}>
 			<Tap
 				accessibilityHint={t("converter.typeHere")}
-				onPress={() => dispatch(deskChanged({ focus: end }))}
+				onPress={() => dispatch(deskChanged({ focus: end, afresh: true }))}
 				style={stacked ? styles.wide : styles.figureSide}
 			>
 				<Sealed style={styles.figure}>

@@ -13,6 +13,7 @@ export const IgnoredNotice = (): ReactElement | null => {
 	if (!ignored) return null;
 
 	const parts = ignored.codes.map((text) => t("converter.linkCode", { text }));
+	if (ignored.repeated) parts.push(t("converter.linkRepeated", { unit: ignored.repeated }));
 	if (ignored.amount !== null) parts.push(t("converter.linkAmount", { text: ignored.amount }));
 	return (
 		<WarningCard

@@ -42,7 +42,7 @@ export const MultiMode = (): ReactElement => {
 		dispatch(keyPressed(key));
 		reveal();
 	};
-	usePhysicalKeys(useInFront(), press);
+	usePhysicalKeys(useInFront(), reveal);
 
 	return (
 		<>

@@ -1,4 +1,13 @@
-import { boardPair, formatRate, judgeOffer, NO_AMOUNT, rateOf, readField, yieldAtOffer } from "@lira/core";
+import {
+	boardPair,
+	Exact,
+	exchangeRateOf,
+	formatRate,
+	judgeOffer,
+	NO_AMOUNT,
+	readField,
+	yieldAtOffer,
+} from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { AmountField } from "../../../components/AmountField";
 import { Card } from "../../../components/Card";
@@ -9,25 +18,32 @@ import { QuoteAge } from "../../../components/QuoteAge";
 import { Scroller } from "../../../components/Scroller";
 import { Sheet } from "../../../components/Sheet";
 import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { selectBook } from "../../Markets/modules/selectors";
-import { selectAmounts, selectSide } from "../modules/selectors";
+import { deskChanged } from "../modules/deskSlice";
+import { selectAmounts } from "../modules/selectors";
 
 interface Props {
 	onClose: () => void;
 }
 
-/** Holds a bank's or an exchange office's rate against the converter's result. */
+/** Holds a bank's or an exchange office's rate against the same exchange at the market's buy and sell prices. */
 export const OfferSheet = ({ onClose }: Props): ReactElement => {
 	const { t, money, language } = useWords();
+	const dispatch = useAppDispatch();
 	const book = useAppSelector(selectBook);
-	const side = useAppSelector(selectSide);
 	const pair = useAppSelector(({ converter }) => converter.pair);
-	const { from, to: market } = useAppSelector(selectAmounts);
+	const { from } = useAppSelector(selectAmounts);
+	const kept = useAppSelector(({ desk: { offer } }) =>
+		offer?.pair.from === pair.from && offer.pair.to === pair.to ? offer : null,
+	);
 	// Fixed while the sheet is open, so that a refresh can't turn the question round.
-	const [board] = useState(() => boardPair(book, pair));
-	const [offer, setOffer] = useState(NO_AMOUNT);
+	const [board] = useState(() => kept?.board ?? boardPair(book, pair));
+	const offer = kept?.rate ?? NO_AMOUNT;
 
+	const marketRate = exchangeRateOf(book, pair);
+	const market = from && marketRate && from.times(marketRate);
+	const boardRate = marketRate && (board.from === pair.from ? marketRate : Exact.of(1).over(marketRate));
 	const rate = readField(offer, "positive").value;
 	const offered = from && rate !== undefined ? yieldAtOffer(from, pair, board, rate) : null;
 	const verdict = offered && market && judgeOffer(offered, market, "getting");
@@ -39,14 +55,14 @@ export const OfferSheet = ({ onClose }: Props): ReactElement => {
 					<AmountField
 						label={t("converter.offerRate", { ...board })}
 						amount={offer}
-						onChange={setOffer}
+						onChange={(typed) => dispatch(deskChanged({ offer: { pair, board, rate: typed } }))}
 						unit={board.to}
-						placeholder={formatRate(rateOf(book, board, side), language)}
+						placeholder={formatRate(boardRate, language)}
 						testID="offer-rate"
 					/>
 					<Line label={t("converter.youGive")} value={money(from, pair.from)} />
 					<Line label={t("converter.youGet")} value={money(offered, pair.to)} size="title" testID="offer-yield" />
-					<Line label={t(`converter.marketAt.${side}`)} value={money(market, pair.to)} testID="offer-market" />
+					<Line label={t("converter.market")} value={money(market, pair.to)} testID="offer-market" />
 					{verdict && <OfferVerdictCard verdict={verdict} stance="getting" unit={pair.to} />}
 					{!from?.sign && (
 						<Label size="small" tone="warning">

@@ -18,9 +18,10 @@ interface Props {
 	pair: Pair;
 	current: boolean;
 	strip: RefObject<StripHandle | null>;
+	onChosen: () => void;
 }
 
-export const PairChip = ({ pair, current, strip }: Props): ReactElement => {
+export const PairChip = ({ pair, current, strip, onChosen }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t, language, ago } = useWords();
 	const dispatch = useAppDispatch();
@@ -44,7 +45,10 @@ export const PairChip = ({ pair, current, strip }: Props): ReactElement => {
 			role="radio"
 			aria-checked={current}
 			testID={`pair-${pair.from}-${pair.to}`}
-			onPress={() => dispatch(pairChosen(pair))}
+			onPress={() => {
+				dispatch(pairChosen(pair));
+				onChosen();
+			}}
 			style={[styles.chip, current && styles.current]}
 		>
 			<View style={styles.head}>

@@ -8,7 +8,11 @@ import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { chipMoved, isPopular, unpinned } from "../modules/converterSlice";
 import { PairChip } from "./PairChip";
 
-export const PairStrip = (): ReactElement => {
+interface Props {
+	onChosen: () => void;
+}
+
+export const PairStrip = ({ onChosen }: Props): ReactElement => {
 	const { t } = useWords();
 	const dispatch = useAppDispatch();
 	const chips = useAppSelector(({ converter }) => converter.chips);
@@ -32,7 +36,13 @@ export const PairStrip = (): ReactElement => {
 				}
 			>
 				{chips.map((chip) => (
-					<PairChip key={`${chip.from}-${chip.to}`} pair={chip} strip={strip} current={isSamePair(chip, pair)} />
+					<PairChip
+						key={`${chip.from}-${chip.to}`}
+						pair={chip}
+						strip={strip}
+						current={isSamePair(chip, pair)}
+						onChosen={onChosen}
+					/>
 				))}
 			</Strip>
 			{arranging && (

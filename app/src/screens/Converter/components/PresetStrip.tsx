@@ -8,7 +8,11 @@ import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { amountSet } from "../modules/actions";
 import { selectFocus } from "../modules/selectors";
 
-export const PresetStrip = (): ReactElement => {
+interface Props {
+	onChosen: () => void;
+}
+
+export const PresetStrip = ({ onChosen }: Props): ReactElement => {
 	const { t, language } = useWords();
 	const dispatch = useAppDispatch();
 	const unit = useAppSelector((state) => state.converter.pair[selectFocus(state)]);
@@ -19,7 +23,10 @@ export const PresetStrip = (): ReactElement => {
 					key={preset}
 					title={writeDecimal(String(preset), language)}
 					testID={`preset-${preset}`}
-					onPress={() => dispatch(amountSet(preset))}
+					onPress={() => {
+						dispatch(amountSet(preset));
+						onChosen();
+					}}
 					style={styles.chip}
 				/>
 			))}

@@ -34,7 +34,7 @@ export const QuickMode = (): ReactElement => {
 		reveal();
 	};
 	const close = (): void => setSheet(null);
-	usePhysicalKeys(useInFront(), press);
+	usePhysicalKeys(useInFront(), reveal);
 
 	return (
 		<>
@@ -55,8 +55,8 @@ export const QuickMode = (): ReactElement => {
 					onCompare={() => setSheet("offer")}
 					onAmountsLayout={(event) => measure("amounts", event)}
 				/>
-				<PairStrip />
-				<PresetStrip />
+				<PairStrip onChosen={reveal} />
+				<PresetStrip onChosen={reveal} />
 				<Disclaimer />
 			</Scroller>
 			<Keypad onPress={press} />

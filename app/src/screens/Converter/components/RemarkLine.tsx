@@ -7,7 +7,7 @@ import { Spoken } from "../../../components/Spoken";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { CHROME_SCALE } from "../../../theme/type";
-import { amountSet } from "../modules/actions";
+import { readingChosen } from "../modules/actions";
 import type { Remark } from "../modules/deskSlice";
 
 const wordsFor = (remark: Remark | null, t: TFunction): string => {
@@ -26,7 +26,7 @@ export const RemarkLine = (): ReactElement => {
 		<View>
 			<Spoken text={text} />
 			{remark?.kind === "twoReadings" && (
-				<OtherReading value={remark.value} other={remark.other} onChoose={(other) => dispatch(amountSet(other))} />
+				<OtherReading value={remark.value} other={remark.other} onChoose={(other) => dispatch(readingChosen(other))} />
 			)}
 			{text !== "" && (
 				<Label

@@ -49,7 +49,7 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit }: Props
 	return (
 		<Tap
 			testID={`unit-${unit}`}
-			onPress={() => dispatch(deskChanged({ focusedUnit: unit }))}
+			onPress={() => dispatch(deskChanged({ focusedUnit: unit, afresh: true }))}
 			style={[styles.row, focused && styles.focused]}
 		>
 			<Mark code={unit} />

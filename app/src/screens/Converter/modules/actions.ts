@@ -1,29 +1,32 @@
 import {
+	awaitsOperand,
+	type DecimalReading,
+	DIGIT_KEYS,
+	EMPTY_ENTRY,
 	type Entry,
 	entryFromResult,
-	entryOf,
 	type Exact,
-	foldText,
 	formatAmount,
-	isUnit,
 	type Key,
+	type KeyRefusal,
 	pressKey,
 	readAmount,
+	readDecimal,
+	typeCharacter,
+	type Typing,
+	typingOf,
+	withAmount,
+	withoutOperand,
 } from "@lira/core";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
-import type { ConverterLink } from "../../../routes/params";
 import type { AppState } from "../../../store/createStore";
 import type { Thunk } from "../../../store/hooks";
 import { selectLanguage } from "../../Settings/modules/settings";
-import { type End, entered, modeChosen, otherEnd, rowTyped, unitChosen } from "./converterSlice";
+import { type End, entered, otherEnd, rowTyped } from "./converterSlice";
 import { deskChanged } from "./deskSlice";
 import { selectAmounts, selectFocus, selectFocusedUnit, selectRow } from "./selectors";
-
-const MAX_QUOTED_LENGTH = 24;
-
-const shortened = (text: string): string =>
-	text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+import { shortened } from "./shortened";
 
 /** One of the figures on screen. */
 interface Slot {
@@ -56,19 +59,61 @@ const focusedSlot = (state: AppState): Slot => {
 	};
 };
 
+/** The entry that a key meets. */
+const entryFor = (state: AppState, key: Key): Entry => {
+	const { unit, amount, entry } = focusedSlot(state);
+	if (!entry) return entryFromResult(amount, key, unit);
+	const beginsAmount = key === "point" || DIGIT_KEYS.some((digit) => digit === key);
+	return state.desk.afresh && beginsAmount && !awaitsOperand(entry) ? EMPTY_ENTRY : entry;
+};
+
+const refused = (problem: KeyRefusal): UnknownAction => deskChanged({ remark: { kind: "keyRefused", problem } });
+
 export const keyPressed =
 	(key: Key): Thunk =>
 	(dispatch, getState) => {
-		const { unit, amount, entry, enter } = focusedSlot(getState());
-		const next = pressKey(entry ?? entryFromResult(amount, key, unit), key, unit);
-		dispatch(typeof next === "string" ? deskChanged({ remark: { kind: "keyRefused", problem: next } }) : enter(next));
+		const { unit, enter } = focusedSlot(getState());
+		const next = pressKey(entryFor(getState(), key), key, unit);
+		dispatch(typeof next === "string" ? refused(next) : enter(next));
 	};
 
-/** Puts a whole amount in, which the next digit replaces. */
+const offerOtherReading =
+	({ value, other }: DecimalReading): Thunk =>
+	(dispatch) => {
+		if (other !== undefined) dispatch(deskChanged({ remark: { kind: "twoReadings", value, other } }));
+	};
+
+/** A keyboard's digit or mark. `last` is what this returned before, and counts unless the entry has changed since. */
+export const characterTyped =
+	(character: string, last: Typing | null): Thunk<Typing> =>
+	(dispatch, getState) => {
+		const language = selectLanguage(getState());
+		const entry = entryFor(getState(), "0");
+		const before = last?.entry === entry ? last : typingOf(entry, language);
+		const next = typeCharacter(before, character, language);
+		if (typeof next === "string") {
+			dispatch(refused(next));
+			return before;
+		}
+		dispatch(focusedSlot(getState()).enter(next.entry));
+		const reading = readDecimal(next.text, language);
+		if (reading) dispatch(offerOtherReading(reading));
+		return next;
+	};
+
 export const amountSet =
 	(value: string | number): Thunk =>
 	(dispatch, getState) => {
-		dispatch(focusedSlot(getState()).enter(entryOf(value)));
+		const { entry, enter } = focusedSlot(getState());
+		dispatch(enter(withAmount(entry, value)));
+	};
+
+/** Replaces the number that was read the other way, which may be the last of a calculation. */
+export const readingChosen =
+	(value: string): Thunk =>
+	(dispatch, getState) => {
+		const { entry, enter } = focusedSlot(getState());
+		dispatch(enter(withAmount(entry && withoutOperand(entry), value)));
 	};
 
 export const textPasted =
@@ -87,9 +132,8 @@ export const textPasted =
 			);
 			return;
 		}
-		const { value, other } = reading;
-		dispatch(amountSet(value));
-		if (other !== undefined) dispatch(deskChanged({ remark: { kind: "twoReadings", value, other } }));
+		dispatch(amountSet(reading.value));
+		dispatch(offerOtherReading(reading));
 	};
 
 export const pasteFromClipboard = (): Thunk<Promise<void>> => async (dispatch) => {
@@ -105,24 +149,3 @@ export const copyResult = (): Thunk<Promise<void>> => async (dispatch, getState)
 	const isCopied = amount !== null && (await setStringAsync(text).catch(() => false));
 	dispatch(deskChanged({ remark: isCopied ? { kind: "copied", text } : { kind: "notCopied" } }));
 };
-
-/** Takes what it can from a link, and notes the rest. */
-export const linkOpened =
-	(link: ConverterLink): Thunk =>
-	(dispatch, getState) => {
-		const codes: string[] = [];
-		for (const end of ["from", "to"] satisfies End[]) {
-			if (!link[end]) continue;
-			const given = String(link[end]).trim();
-			const unit = foldText(given).toUpperCase().replace(/^TL$/, "TRY");
-			if (isUnit(unit)) dispatch(unitChosen({ end, unit }));
-			else codes.push(shortened(given));
-		}
-
-		const text = link.amount ? String(link.amount) : null;
-		const isRead = text !== null && !readAmount(text, selectLanguage(getState())).problem;
-		const amount = text === null || isRead ? null : shortened(text);
-		dispatch(modeChosen("quick"));
-		dispatch(deskChanged({ focus: "from", ignored: codes.length > 0 || amount !== null ? { codes, amount } : null }));
-		if (isRead) dispatch(textPasted(text));
-	};

@@ -1,4 +1,4 @@
-import type { AmountProblem, KeyRefusal, Side } from "@lira/core";
+import type { AmountProblem, KeyRefusal, Pair, Side, TypedAmount } from "@lira/core";
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import { settingsChanged } from "../../Settings/modules/settingsSlice";
 import {
@@ -24,6 +24,8 @@ export type Remark =
 
 export interface Ignored {
 	codes: string[];
+	/** A unit that was given for both ends. */
+	repeated: string | null;
 	amount: string | null;
 }
 
@@ -35,12 +37,24 @@ interface DeskState {
 	focus: End | null;
 	/** The same for multi mode's rows. */
 	focusedUnit: string | null;
+	/** Whether a digit begins a new amount, as it does after a restart, or a tap on a figure or a pair. */
+	afresh: boolean;
 	remark: Remark | null;
+	/** The rate last offered for a pair, as `board` is written. */
+	offer: { pair: Pair; board: Pair; rate: TypedAmount } | null;
 	/** What a link held that could not be used. */
 	ignored: Ignored | null;
 }
 
-const initialState: DeskState = { side: null, focus: null, focusedUnit: null, remark: null, ignored: null };
+const initialState: DeskState = {
+	side: null,
+	focus: null,
+	focusedUnit: null,
+	afresh: true,
+	remark: null,
+	offer: null,
+	ignored: null,
+};
 
 export const deskSlice = createSlice({
 	name: "desk",
@@ -53,6 +67,12 @@ export const deskSlice = createSlice({
 			})
 			.addCase(unitAdded, (state, { payload }) => {
 				state.focusedUnit = payload;
+			})
+			.addCase(pairChosen, (state) => {
+				state.afresh = true;
+			})
+			.addMatcher(isAnyOf(entered, rowTyped), (state) => {
+				state.afresh = false;
 			})
 			.addMatcher(
 				isAnyOf(entered, rowTyped, modeChosen, pairChosen, swapped, unitChosen, pinned, unpinned),

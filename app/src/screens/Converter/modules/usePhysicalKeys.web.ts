@@ -1,14 +1,11 @@
-import { DIGIT_KEYS, type Key } from "@lira/core";
-import { useEffect } from "react";
+import type { Key, Typing } from "@lira/core";
+import { useEffect, useRef } from "react";
 import { useAppDispatch } from "../../../store/hooks";
-import { copyResult, textPasted } from "./actions";
+import { characterTyped, copyResult, keyPressed, textPasted } from "./actions";
 import { dropFocus } from "./dropFocus";
 
-const KEYS = new Map<string, Key>([
-	...DIGIT_KEYS.map((digit): [string, Key] => [digit, digit]),
-	...Object.entries<Key>({
-		".": "point",
-		",": "point",
+const KEYS = new Map(
+	Object.entries<Key>({
 		"+": "plus",
 		"-": "minus",
 		"*": "times",
@@ -22,15 +19,16 @@ const KEYS = new Map<string, Key>([
 		c: "clear",
 		C: "clear",
 	}),
-]);
+);
 
 /** A field or a sheet has the keyboard. */
 const isTaken = ({ target }: Event): boolean =>
 	target instanceof HTMLInputElement || document.querySelector("[aria-modal=true]") !== null;
 
 /** Lets a computer's keyboard work the keypad, with paste and copy. */
-export const usePhysicalKeys = (listening: boolean, press: (key: Key) => void): void => {
+export const usePhysicalKeys = (listening: boolean, afterKey: () => void): void => {
 	const dispatch = useAppDispatch();
+	const typing = useRef<Typing>(null);
 
 	useEffect(() => {
 		if (!listening) return undefined;
@@ -39,12 +37,14 @@ export const usePhysicalKeys = (listening: boolean, press: (key: Key) => void): 
 
 		const onKey = (event: KeyboardEvent): void => {
 			const key = KEYS.get(event.key);
-			if (!key || isTaken(event) || event.ctrlKey || event.metaKey) return;
+			if ((!key && !/^[\d.,]$/.test(event.key)) || isTaken(event) || event.ctrlKey || event.metaKey) return;
 			// Enter belongs to a button that the user has moved to.
 			if (event.key === "Enter" && document.activeElement?.hasAttribute("role")) return;
 			dropFocus();
 			event.preventDefault();
-			press(key);
+			if (key) dispatch(keyPressed(key));
+			else typing.current = dispatch(characterTyped(event.key, typing.current));
+			afterKey();
 		};
 
 		window.addEventListener("keydown", onKey, { signal });
@@ -57,5 +57,5 @@ export const usePhysicalKeys = (listening: boolean, press: (key: Key) => void): 
 			signal,
 		});
 		return () => stop.abort();
-	}, [dispatch, listening, press]);
+	}, [afterKey, dispatch, listening]);
 };
