@@ -39,6 +39,7 @@ export {
 } from "./assets/portfolio";
 export {
 	convert,
+	exchange,
 	exchangeRateOf,
 	isSamePair,
 	type Pair,
@@ -50,7 +51,6 @@ export {
 } from "./converter/convert";
 export {
 	awaitsOperand,
-	DIGIT_KEYS,
 	EMPTY_ENTRY,
 	type Entry,
 	entryFigure,
@@ -59,6 +59,7 @@ export {
 	entrySchema,
 	entryValue,
 	isCalculation,
+	isFigureKey,
 	type Key,
 	type KeyRefusal,
 	KEYS,

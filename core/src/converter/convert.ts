@@ -35,6 +35,9 @@ export const convert = (book: Book, amount: Exact | null, pair: Pair, side: Side
 export const exchangeRateOf = (book: Book, { from, to }: Pair): Exact | null =>
 	from === to ? rateOf(book, { from, to }, "sell") : ratio(liraPrice(book, from, "buy"), liraPrice(book, to, "sell"));
 
+export const exchange = (book: Book, amount: Exact | null, pair: Pair): Exact | null =>
+	amount && (exchangeRateOf(book, pair)?.times(amount) ?? null);
+
 export const pairChange = (book: Book, pair: Pair): Exact | null => {
 	const now = rateOf(book, pair, "sell");
 	const before = rateOf(book, pair, "prevClose");

@@ -4,10 +4,13 @@ import { Exact } from "../numbers/exact";
 import { MINUS, roundAmount, writeDecimal } from "../numbers/format";
 import { limitProblem, MAX_DECIMALS } from "../numbers/read";
 
-export const DIGIT_KEYS = ["0", "1", "2", "3", "4", "5", "6", "7", "8", "9"] as const;
+const DIGIT_KEYS = ["0", "1", "2", "3", "4", "5", "6", "7", "8", "9"] as const;
 export const KEYS = [...DIGIT_KEYS, "point", "plus", "minus", "times", "divide", "clear", "back", "equals"] as const;
 export type Key = (typeof KEYS)[number];
 export type KeyRefusal = "tooManyDigits" | "tooManyDecimals" | "tooLong";
+
+/** Whether a key writes a number: a digit, or the decimal mark. */
+export const isFigureKey = (key: Key): boolean => key === "point" || DIGIT_KEYS.some((digit) => digit === key);
 
 export const MAX_OPERANDS = 30;
 /** Bounds the exact fraction that a long chain of `=` builds up. */

@@ -1,4 +1,4 @@
-import { exchangeRateOf } from "@lira/core";
+import { exchange } from "@lira/core";
 import type { ReactElement } from "react";
 import { Line } from "../../../components/Line";
 import { useWords } from "../../../modules/words";
@@ -13,6 +13,6 @@ export const ExchangeLine = (): ReactElement => {
 	const book = useAppSelector(selectBook);
 	const converter = useTrailing(selectConverter);
 	const { from } = amountsOf(book, useAppSelector(selectSide), converter);
-	const value = money(from && (exchangeRateOf(book, converter.pair)?.times(from) ?? null), converter.pair.to);
+	const value = money(exchange(book, from, converter.pair), converter.pair.to);
 	return <Line size="caption" label={t("converter.exchange")} value={value} testID="converter-exchange" />;
 };

@@ -2,9 +2,13 @@ import type { Key } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useInFront } from "../../../modules/inFront";
 import { useWords } from "../../../modules/words";
+import { useAppDispatch } from "../../../store/hooks";
 import { GUTTER, TARGET } from "../../../theme/metrics";
 import { useLook } from "../../../theme/theme";
+import { keyPressed } from "../modules/actions";
+import { usePhysicalKeys } from "../modules/usePhysicalKeys";
 import { KeypadKey } from "./KeypadKey";
 
 const ROWS: Key[][] = [
@@ -20,10 +24,18 @@ const TALLEST_KEY = 72;
 const REST_OF_SCREEN = 596;
 
 interface Props {
-	onPress: (key: Key) => void;
+	afterKey: () => void;
 }
 
-export const Keypad = ({ onPress }: Props): ReactElement => {
+/** The keys on screen, and a computer's keyboard with them. */
+export const Keypad = ({ afterKey }: Props): ReactElement => {
+	const dispatch = useAppDispatch();
+	usePhysicalKeys(useInFront(), afterKey);
+	const onPress = (key: Key): void => {
+		dispatch(keyPressed(key));
+		afterKey();
+	};
+
 	const { top, bottom } = useSafeAreaInsets();
 	// Its height comes from the window alone, so that no key moves under a finger when a figure or a remark takes a line.
 	const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN * useLook().fontScale;

@@ -1,4 +1,4 @@
-import { type Key, MARKS, OPERATOR_SIGNS } from "@lira/core";
+import { isFigureKey, type Key, MARKS, OPERATOR_SIGNS } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
@@ -31,7 +31,7 @@ interface Props {
 export const KeypadKey = ({ name, span = 1, onPress }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t, language } = useWords();
-	const isFigure = isDigit(name) || name === "point";
+	const isFigure = isFigureKey(name);
 	return (
 		<KeyButton
 			testID={`key-${name}`}

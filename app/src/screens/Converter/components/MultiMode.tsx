@@ -1,4 +1,4 @@
-import { type Key, UNITS } from "@lira/core";
+import { UNITS } from "@lira/core";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,15 +9,12 @@ import { LinkButton } from "../../../components/LinkButton";
 import { Notices } from "../../../components/Notices";
 import { PickerSheet } from "../../../components/PickerSheet";
 import { QuoteAge } from "../../../components/QuoteAge";
-import { useInFront } from "../../../modules/inFront";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { GUTTER } from "../../../theme/metrics";
 import { useLook } from "../../../theme/theme";
-import { keyPressed } from "../modules/actions";
 import { MIN_UNITS, unitAdded, unitMoved, unitRemoved } from "../modules/converterSlice";
 import { selectFocusedUnit, selectSide } from "../modules/selectors";
-import { usePhysicalKeys } from "../modules/usePhysicalKeys";
 import { useRowInSight } from "../modules/useRowInSight";
 import { ClipboardButtons } from "./ClipboardButtons";
 import { Keypad } from "./Keypad";
@@ -37,12 +34,6 @@ export const MultiMode = (): ReactElement => {
 
 	const focusedUnit = useAppSelector(selectFocusedUnit);
 	const { attach, onHeaderLayout, onScroll, onRowsLayout, reveal } = useRowInSight(units.indexOf(focusedUnit));
-
-	const press = (key: Key): void => {
-		dispatch(keyPressed(key));
-		reveal();
-	};
-	usePhysicalKeys(useInFront(), reveal);
 
 	return (
 		<>
@@ -88,7 +79,7 @@ export const MultiMode = (): ReactElement => {
 					<ClipboardButtons />
 				</View>
 			</View>
-			<Keypad onPress={press} />
+			<Keypad afterKey={reveal} />
 			{sheet === "add" && (
 				<PickerSheet
 					title={t("converter.addUnit")}

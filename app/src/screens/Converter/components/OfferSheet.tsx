@@ -1,6 +1,7 @@
 import {
 	boardPair,
 	Exact,
+	exchange,
 	exchangeRateOf,
 	formatRate,
 	judgeOffer,
@@ -42,7 +43,7 @@ export const OfferSheet = ({ onClose }: Props): ReactElement => {
 	const offer = kept?.rate ?? NO_AMOUNT;
 
 	const marketRate = exchangeRateOf(book, pair);
-	const market = from && marketRate && from.times(marketRate);
+	const market = exchange(book, from, pair);
 	const boardRate = marketRate && (board.from === pair.from ? marketRate : Exact.of(1).over(marketRate));
 	const rate = readField(offer, "positive").value;
 	const offered = from && rate !== undefined ? yieldAtOffer(from, pair, board, rate) : null;

@@ -1,18 +1,15 @@
-import { type Key, UNITS } from "@lira/core";
+import { UNITS } from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Disclaimer } from "../../../components/Disclaimer";
 import { Notices } from "../../../components/Notices";
 import { PickerSheet } from "../../../components/PickerSheet";
 import { Scroller } from "../../../components/Scroller";
-import { useInFront } from "../../../modules/inFront";
 import { useWords } from "../../../modules/words";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { keyPressed } from "../modules/actions";
 import { type End, unitChosen } from "../modules/converterSlice";
 import { selectFocus, selectSide } from "../modules/selectors";
 import { useKeepInSight } from "../modules/useKeepInSight";
-import { usePhysicalKeys } from "../modules/usePhysicalKeys";
 import { ConverterCard } from "./ConverterCard";
 import { IgnoredNotice } from "./IgnoredNotice";
 import { Keypad } from "./Keypad";
@@ -29,12 +26,7 @@ export const QuickMode = (): ReactElement => {
 	const [sheet, setSheet] = useState<End | "offer" | null>(null);
 	const { attach, measure, onScroll, reveal } = useKeepInSight(useAppSelector(selectFocus));
 
-	const press = (key: Key): void => {
-		dispatch(keyPressed(key));
-		reveal();
-	};
 	const close = (): void => setSheet(null);
-	usePhysicalKeys(useInFront(), reveal);
 
 	return (
 		<>
@@ -59,7 +51,7 @@ export const QuickMode = (): ReactElement => {
 				<PresetStrip onChosen={reveal} />
 				<Disclaimer />
 			</Scroller>
-			<Keypad onPress={press} />
+			<Keypad afterKey={reveal} />
 			{sheet === "offer" && <OfferSheet onClose={close} />}
 			{(sheet === "from" || sheet === "to") && (
 				<PickerSheet

@@ -1,12 +1,12 @@
 import {
 	awaitsOperand,
 	type DecimalReading,
-	DIGIT_KEYS,
 	EMPTY_ENTRY,
 	type Entry,
 	entryFromResult,
 	type Exact,
 	formatAmount,
+	isFigureKey,
 	type Key,
 	type KeyRefusal,
 	pressKey,
@@ -63,8 +63,7 @@ const focusedSlot = (state: AppState): Slot => {
 const entryFor = (state: AppState, key: Key): Entry => {
 	const { unit, amount, entry } = focusedSlot(state);
 	if (!entry) return entryFromResult(amount, key, unit);
-	const beginsAmount = key === "point" || DIGIT_KEYS.some((digit) => digit === key);
-	return state.desk.afresh && beginsAmount && !awaitsOperand(entry) ? EMPTY_ENTRY : entry;
+	return state.desk.afresh && isFigureKey(key) && !awaitsOperand(entry) ? EMPTY_ENTRY : entry;
 };
 
 const refused = (problem: KeyRefusal): UnknownAction => deskChanged({ remark: { kind: "keyRefused", problem } });
