@@ -36,7 +36,7 @@ export default defineConfig(
 		},
 	},
 	{
-		files: ["{core,server,app}/src/**/*.{ts,tsx}", "{scripts,bench}/**/*.ts"],
+		files: ["{core,server,app}/src/**/*.{ts,tsx}", "{scripts,bench,app/plugins}/**/*.ts"],
 		extends: [typescript.configs.recommended],
 		rules: {
 			"@typescript-eslint/no-non-null-assertion": "error",

@@ -10,7 +10,7 @@ export default defineConfig({
 				test: {
 					...timeouts,
 					name: "unit",
-					include: ["{core,server}/test/**/*.test.ts"],
+					include: ["{core,server,scripts}/test/**/*.test.ts"],
 					exclude: [...configDefaults.exclude, CLUSTER],
 				},
 			},

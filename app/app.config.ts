@@ -3,6 +3,7 @@ import { version } from "../package.json";
 
 const IDENTIFIER = "app.liratracker";
 const INK = "#0F1419";
+const LOCAL_NETWORK_REASON = "To reach your price server, if it is on this network.";
 
 // Phones refuse plain HTTP in a release build. It is allowed only when the app is built for such a server.
 const server = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -24,7 +25,7 @@ const config: ExpoConfig = {
 	userInterfaceStyle: "automatic",
 	icon: "./assets/icon.png",
 	locales: {
-		en: named("Lira Tracker", "To reach your price server, if it is on this network."),
+		en: named("Lira Tracker", LOCAL_NETWORK_REASON),
 		tr: named("Lira Takip", "Fiyat sunucunuz bu ağdaysa ona ulaşmak için."),
 	},
 	ios: {
@@ -32,6 +33,7 @@ const config: ExpoConfig = {
 		config: { usesNonExemptEncryption: false },
 		infoPlist: {
 			CFBundleAllowMixedLocalizations: true,
+			NSLocalNetworkUsageDescription: LOCAL_NETWORK_REASON,
 			NSAppTransportSecurity: {
 				NSAllowsLocalNetworking: true,
 				...(plainHost && { NSExceptionDomains: { [plainHost]: { NSExceptionAllowsInsecureHTTPLoads: true } } }),
@@ -61,9 +63,18 @@ const config: ExpoConfig = {
 			"expo-splash-screen",
 			{ image: "./assets/mark.png", imageWidth: 140, backgroundColor: "#F7F7F8", dark: { backgroundColor: "#1A1F25" } },
 		],
+		// Changes to a native file run in reverse order, so this comes before the plugin that it corrects.
+		"./plugins/withoutPush.ts",
 		["expo-notifications", { icon: "./assets/notification.png", color: "#F07400" }],
 		["expo-localization", { supportedLocales: ["en", "tr"] }],
-		["expo-build-properties", { android: { usesCleartextTraffic: plainHost !== null } }],
+		[
+			"expo-build-properties",
+			{
+				android: { usesCleartextTraffic: plainHost !== null },
+				// An app built with the iOS 27 SDK is stopped at launch unless it uses scenes.
+				ios: { enableSceneSupport: true },
+			},
+		],
 		"expo-background-task",
 		"@react-native-community/datetimepicker",
 	],
