@@ -64,4 +64,6 @@ export default defineConfig(
 		},
 	},
 	{ files: ["{server,e2e,bench,scripts}/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+	// A restart in these tests loads every module again.
+	{ files: ["app/test/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
 );

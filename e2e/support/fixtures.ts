@@ -2,16 +2,14 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import { request as forward } from "node:http";
 import { fileURLToPath } from "node:url";
 import { test as base, expect } from "@playwright/test";
+import { START } from "./storedData";
 import { startServer } from "../../server/src/server";
 import { readSettings } from "../../server/src/settings";
 import { PRICES, sending, snapshotOf, startLocalServer } from "../../server/test/support/feedServer";
 
-export { expect, PRICES, sending, snapshotOf };
+export { expect, PRICES, sending, snapshotOf, START };
 
 const WEB_ROOT = fileURLToPath(new URL("../../dist/web", import.meta.url));
-
-/** Every test's server starts on this Wednesday morning, so that no result depends on the day of the run. */
-export const START = Date.parse("2027-01-06T10:30:00+03:00");
 
 export const test = base.extend({
 	/** What the feed starts with. Null runs the sample market. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useWords } from "../modules/words";
-import { listRow, themed } from "../theme/theme";
+import { fillOrWrap, listRow, themed } from "../theme/theme";
 import { IconButton } from "./IconButton";
 import { Label } from "./Label";
 import { Scroller } from "./Scroller";
@@ -58,6 +58,6 @@ export const ArrangeSheet = ({ title, items, onMove, onRemove, onClose }: Props)
 
 const useStyles = themed((theme) => ({
 	row: { ...listRow(theme), flexWrap: "wrap", paddingLeft: 14 },
-	name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * theme.fontScale },
+	name: fillOrWrap(theme, 110),
 	buttons: { flexDirection: "row", marginLeft: "auto" },
 }));

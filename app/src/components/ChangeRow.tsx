@@ -1,7 +1,7 @@
 import type { Exact } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLook } from "../theme/theme";
+import { fillOrWrap, useLook } from "../theme/theme";
 import { ChangePill } from "./ChangePill";
 import { Label } from "./Label";
 import { Mark } from "./marks/Mark";
@@ -18,16 +18,16 @@ interface Props {
 
 /** A line in a card: what it is about, perhaps a figure, and a change. */
 export const ChangeRow = ({ title, code, figure, change, testID }: Props): ReactElement => {
-	const { innerWidth, fontScale } = useLook();
+	const theme = useLook();
 	return (
 		<View accessible style={styles.row} testID={testID}>
 			{code && <Mark code={code} size={24} />}
-			<View style={[styles.title, { flexBasis: 80 * fontScale }]}>
+			<View style={fillOrWrap(theme, 80)}>
 				<Label size="small">{title}</Label>
 				{code && <QuoteAge codes={[code]} />}
 			</View>
 			{figure && (
-				<Label size="small" bold fit={innerWidth}>
+				<Label size="small" bold fit={theme.innerWidth}>
 					{figure}
 				</Label>
 			)}
@@ -45,5 +45,4 @@ const styles = StyleSheet.create({
 		justifyContent: "flex-end",
 		columnGap: 8,
 	},
-	title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -22,6 +22,20 @@ export const DateInput = ({ label, date, onChange, testID }: DateInputProps): Re
 	const { t, language } = useWords();
 	const { dark, colors } = useLook();
 	const [picking, setPicking] = useState<Date | null>(null);
+	const choose = (day: Date): void => onChange(lightFormat(day, "yyyy-MM-dd"));
+
+	const open = (): void => {
+		const day = date ? middayOf(date) : new Date();
+		setPicking(day);
+		// The iOS calendar opens with today marked, and reports only a change from that.
+		if (Platform.OS === "ios" && !date) choose(day);
+	};
+
+	const clear = (): void => {
+		setPicking(null);
+		onChange("");
+	};
+
 	return (
 		<>
 			<View style={styles.row}>
@@ -30,9 +44,9 @@ export const DateInput = ({ label, date, onChange, testID }: DateInputProps): Re
 					value={date ? formatDay(date, language) : t("date.choose")}
 					before={<Icon name="calendar-outline" />}
 					testID={testID}
-					onPress={() => setPicking(picking ? null : date ? middayOf(date) : new Date())}
+					onPress={picking ? () => setPicking(null) : open}
 				/>
-				{date !== "" && <IconButton icon="close" label={t("action.clear")} onPress={() => onChange("")} />}
+				{date !== "" && <IconButton icon="close" label={t("action.clear")} onPress={clear} />}
 			</View>
 			{picking && (
 				<DateTimePicker
@@ -46,7 +60,7 @@ export const DateInput = ({ label, date, onChange, testID }: DateInputProps): Re
 					onValueChange={(_event, picked) => {
 						// On iOS, turning to another month or year is a change too, so its calendar stays open.
 						setPicking(Platform.OS === "ios" ? picked : null);
-						onChange(lightFormat(picked, "yyyy-MM-dd"));
+						choose(picked);
 					}}
 				/>
 			)}

@@ -12,7 +12,7 @@ export interface FrameProps extends PageHeaderProps {
 
 /** A screen's header over its content. Android draws edge to edge, so it too must make room for the keyboard. */
 export const Frame = ({ ad, children, ...header }: FrameProps): ReactElement => (
-	<KeyboardAvoidingView behavior="padding" style={styles.frame}>
+	<KeyboardAvoidingView behavior="padding" style={styles.frame} testID="screen">
 		<PageHeader {...header} />
 		<MessageCards />
 		{children}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useLook } from "../theme/theme";
 import { FIGURE_SCALE, type TextSize } from "../theme/type";
 import { Label } from "./Label";
+import { LiveRegion } from "./LiveRegion";
 
 interface Props {
 	label: string;
@@ -16,7 +17,7 @@ interface Props {
 
 /** A card's main figure. */
 export const Headline = ({ label, figure, unit, size = "price", testID, children }: Props): ReactElement => (
-	<View accessible aria-live="polite">
+	<LiveRegion text={[label, figure, unit].filter(Boolean).join(" ")}>
 		<Label size="small" tone="secondary">
 			{label}
 		</Label>
@@ -31,7 +32,7 @@ export const Headline = ({ label, figure, unit, size = "price", testID, children
 			)}
 			{children}
 		</View>
-	</View>
+	</LiveRegion>
 );
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ export const MessageCards = (): ReactElement | null => {
 	const messages = useAppSelector(({ inbox }) => inbox.messages);
 	if (!useInFront() || messages.length === 0) return null;
 	return (
-		<ScrollView style={styles.cards}>
+		<ScrollView keyboardShouldPersistTaps="handled" style={styles.cards}>
 			{messages.map((message) => {
 				const { title, body } = wordMessage(message, words);
 				return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useWords } from "../modules/words";
 import { ageNoteOf, selectBook } from "../screens/Markets/modules/selectors";
 import { usePrices } from "../screens/Markets/modules/usePrices";
-import { themed, useLook } from "../theme/theme";
+import { fillOrWrap, themed, useLook } from "../theme/theme";
 import { ageWords } from "./ageWords";
 import { Icon } from "./Icon";
 import { Label } from "./Label";
@@ -45,7 +45,7 @@ export const PickerRow = ({ code, side, chosen, onPick }: Props): ReactElement =
 	);
 };
 
-const useStyles = themed(({ colors, fontScale }) => ({
+const useStyles = themed((theme) => ({
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -53,9 +53,9 @@ const useStyles = themed(({ colors, fontScale }) => ({
 		paddingHorizontal: 20,
 		paddingVertical: 9,
 		borderBottomWidth: StyleSheet.hairlineWidth,
-		borderColor: colors.hairline,
+		borderColor: theme.colors.hairline,
 	},
-	chosen: { backgroundColor: colors.accentTint },
+	chosen: { backgroundColor: theme.colors.accentTint },
 	words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-	names: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale },
+	names: fillOrWrap({ ...theme, innerWidth: theme.innerWidth - 60 }, 120),
 }));

@@ -48,11 +48,16 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 			aria-label={title}
 			onRequestClose={onClose}
 		>
-			<KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
+			<KeyboardAvoidingView
+				behavior="padding"
+				onAccessibilityEscape={onClose}
+				style={[styles.scrim, { paddingTop: top }]}
+			>
 				<GestureHandlerRootView style={[styles.column, CLIPPED]}>
 					<Pressable accessible={false} tabIndex={-1} aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
 					<BottomSheet
-						snapPoints={[cramped ? "92%" : "75%"]}
+						// A percentage would be of the room above the keyboard, and leave a quarter of that unused.
+						snapPoints={[Math.round(maxHeight * (cramped ? 0.92 : 0.75))]}
 						enableDynamicSizing={false}
 						enablePanDownToClose
 						// Otherwise the library adds boxes with hidden overflow of its own.

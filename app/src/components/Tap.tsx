@@ -1,5 +1,13 @@
 import type { ReactElement, Ref } from "react";
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from "react-native";
+import {
+	Platform,
+	Pressable,
+	type PressableProps,
+	type StyleProp,
+	StyleSheet,
+	type View,
+	type ViewStyle,
+} from "react-native";
 import { PRESSED_OPACITY, TARGET } from "../theme/metrics";
 
 export interface TapProps extends Omit<PressableProps, "style"> {
@@ -8,9 +16,10 @@ export interface TapProps extends Omit<PressableProps, "style"> {
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export const Tap = ({ style, disabled, ...rest }: TapProps): ReactElement => (
+export const Tap = ({ style, disabled, role = "button", ...rest }: TapProps): ReactElement => (
 	<Pressable
-		role="button"
+		// iOS has no trait for a tab, and VoiceOver would not name it as a control.
+		role={role === "tab" && Platform.OS === "ios" ? "button" : role}
 		disabled={disabled}
 		style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.off]}
 		{...rest}

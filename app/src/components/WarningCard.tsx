@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Platform, View, type ViewProps } from "react-native";
 import { GUTTER, RADII } from "../theme/metrics";
-import { themed, useLook } from "../theme/theme";
+import { fillOrWrap, themed, useLook } from "../theme/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { Spoken } from "./Spoken";
@@ -48,7 +48,7 @@ export const WarningCard = ({ icon, title, text, urgent, compact, children, ...r
 	);
 };
 
-const useStyles = themed(({ colors, fontScale }) => ({
+const useStyles = themed((theme) => ({
 	card: {
 		flexDirection: "row",
 		flexWrap: "wrap",
@@ -60,19 +60,11 @@ const useStyles = themed(({ colors, fontScale }) => ({
 		paddingHorizontal: 12,
 		borderRadius: RADII.notice,
 		borderWidth: 1,
-		borderColor: colors.warningFill,
-		backgroundColor: colors.warningFill,
+		borderColor: theme.colors.warningFill,
+		backgroundColor: theme.colors.warningFill,
 	},
-	urgent: { backgroundColor: colors.fallingTint, borderColor: colors.falling },
-	message: {
-		flexGrow: 1,
-		flexShrink: 1,
-		flexBasis: 180 * fontScale,
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 10,
-		paddingVertical: 8,
-	},
+	urgent: { backgroundColor: theme.colors.fallingTint, borderColor: theme.colors.falling },
+	message: { ...fillOrWrap(theme, 180), flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 8 },
 	compact: { flexBasis: 0 },
 	words: { flex: 1 },
 }));

@@ -12,7 +12,8 @@ export type ScreenParams = {
 	Markets: undefined;
 	Converter: ConverterLink | undefined;
 	Assets: undefined;
-	Alarms: undefined;
+	/** `id` is an alarm to point out. */
+	Alarms: { id?: string } | undefined;
 	More: undefined;
 	Detail: { code: string };
 	Statistics: undefined;

@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
+import { type FlexStyle, type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 import { type Colors, LIGHT } from "./colors";
 import { COLUMN_WIDTH, GUTTER, INSET, RADII } from "./metrics";
 
@@ -67,4 +67,13 @@ export const listRow = (theme: Theme): ViewStyle => ({
 	alignItems: "center",
 	marginHorizontal: GUTTER,
 	marginVertical: 4,
+});
+
+/**
+ * Fills what is left of a wrapping row, and needs `width` of it at the usual text size. It has no `flexShrink`, because
+ * Yoga drops the basis of a lone child that both grows and shrinks, and the row would then never wrap.
+ */
+export const fillOrWrap = ({ fontScale, innerWidth }: Theme, width: number): FlexStyle => ({
+	flexGrow: 1,
+	flexBasis: Math.min(width * fontScale, innerWidth),
 });

@@ -1,7 +1,12 @@
+import { type Message, messageSchema } from "@lira/core";
 import { openSettings } from "expo-linking";
 import {
+	addNotificationResponseReceivedListener,
 	AndroidImportance,
+	clearLastNotificationResponse,
+	getLastNotificationResponse,
 	getPermissionsAsync,
+	type NotificationResponse,
 	requestPermissionsAsync,
 	scheduleNotificationAsync,
 	setNotificationChannelAsync,
@@ -40,12 +45,25 @@ export const readSystemPermission = async (): Promise<Permission | null> => {
 	return granted ? "granted" : status === "denied" ? "denied" : null;
 };
 
-export const showSystemNotification = async (id: string, notice: Notice): Promise<void> => {
+export const showSystemNotification = async (message: Message, notice: Notice): Promise<void> => {
 	await scheduleNotificationAsync({
-		identifier: id,
-		content: { ...notice, sound: true },
+		identifier: message.id,
+		content: { ...notice, data: message, sound: true },
 		trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
 	});
+};
+
+/** Hands over the message of each notification that is tapped, and of one that started the app. Returns what stops it. */
+export const onNotificationTap = (handler: (message: Message) => void): (() => void) => {
+	const take = (response: NotificationResponse | null): void => {
+		const message = messageSchema.safeParse(response?.notification.request.content.data).data;
+		if (!message) return;
+		clearLastNotificationResponse();
+		handler(message);
+	};
+	const subscription = addNotificationResponseReceivedListener(take);
+	take(getLastNotificationResponse());
+	return () => subscription.remove();
 };
 
 /** Null where there are no system settings to open. */

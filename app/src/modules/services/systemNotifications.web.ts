@@ -7,3 +7,4 @@ export const askSystemPermission: typeof Phone.askSystemPermission = async () =>
 export const readSystemPermission: typeof Phone.readSystemPermission = async () => null;
 export const showSystemNotification: typeof Phone.showSystemNotification = async () => undefined;
 export const openSystemSettings: typeof Phone.openSystemSettings = null;
+export const onNotificationTap: typeof Phone.onNotificationTap = () => () => undefined;

@@ -44,6 +44,7 @@ const en = {
 		current: "Current sell price",
 		sameAsPrice: "Choose a level other than the current price.",
 		alreadyTrue: "The price is already there, so this alarm fires at once.",
+		late: "While the app is closed, an alarm may reach you hours late, or only when you next open it.",
 		tooMany: "You can keep up to {{max}} alarms. Delete one first.",
 		states: {
 			active: "Active",
@@ -155,6 +156,7 @@ const tr: typeof en = {
 		current: "Şu anki satış fiyatı",
 		sameAsPrice: "Şu anki fiyattan farklı bir seviye seçin.",
 		alreadyTrue: "Fiyat zaten orada; bu alarm hemen çalar.",
+		late: "Uygulama kapalıyken alarm saatlerce gecikebilir, hatta uygulamayı açana kadar gelmeyebilir.",
 		tooMany: "En çok {{max}} alarm saklanabilir. Önce birini silin.",
 		states: {
 			active: "Aktif",

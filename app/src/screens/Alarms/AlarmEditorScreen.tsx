@@ -103,6 +103,7 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 				{(isSame || isTrue) && (
 					<Note testID="alarm-hint">{t(isSame ? "alarms.sameAsPrice" : "alarms.alreadyTrue")}</Note>
 				)}
+				<Note testID="alarm-late">{t("alarms.late")}</Note>
 				{isFull && <Note warning>{t("alarms.tooMany", { max: MAX_ALARMS_KEPT })}</Note>}
 				<MainButton
 					title={t("action.save")}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { addListener, isAnyOf } from "@reduxjs/toolkit";
 import { useEffect, useState } from "react";
-import { readSystemPermission } from "../../modules/services/systemNotifications";
+import { onNotificationTap, readSystemPermission } from "../../modules/services/systemNotifications";
 import { type Thunk, useAppDispatch, useAppSelector } from "../../store/hooks";
 import { callEnded } from "../Markets/modules/connectionSlice";
 import { selectAlarmLimit } from "../Paywall/modules/entitlementSlice";
@@ -18,6 +18,7 @@ import {
 } from "./modules/alarmsSlice";
 import { setBackgroundTask } from "./modules/backgroundTask";
 import { selectCanSync } from "./modules/deviceCall";
+import { messageArrived } from "./modules/inboxSlice";
 import { showMessages } from "./modules/messages";
 import { limitRefused, syncAlarms } from "./modules/sync";
 
@@ -74,6 +75,16 @@ export const AlarmKeeper = (): null => {
 		// Where the system allows no background work, messages still come with each refresh.
 		if (canSync) setBackgroundTask(expectsMessages).catch(() => undefined);
 	}, [canSync, expectsMessages]);
+
+	useEffect(
+		() =>
+			onNotificationTap((message) => {
+				dispatch(messageArrived(message));
+				if (message.kind === "summary") navigation.navigate("markets", { screen: "Markets", pop: true });
+				else navigation.navigate("alarms", { screen: "Alarms", params: { id: message.alarmId }, pop: true });
+			}),
+		[dispatch, navigation],
+	);
 
 	return null;
 };

@@ -1,6 +1,7 @@
+import type { Alarm } from "@lira/core";
 import { useFocusEffect } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useCallback } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { Frame } from "../../components/Frame";
@@ -9,6 +10,7 @@ import { MainButton } from "../../components/MainButton";
 import { Notices } from "../../components/Notices";
 import { PermissionBanner } from "../../components/PermissionBanner";
 import { useWords } from "../../modules/words";
+import type { ScreenProps } from "../../routes/params";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { GUTTER } from "../../theme/metrics";
 import { selectAlarmLimit } from "../Paywall/modules/entitlementSlice";
@@ -17,7 +19,7 @@ import { selectEnabledCount } from "./modules/alarmsSlice";
 import { syncAlarms } from "./modules/sync";
 import { useNewAlarm } from "./modules/useNewAlarm";
 
-export const AlarmsScreen = (): ReactElement => {
+export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => {
 	const { t } = useWords();
 	const dispatch = useAppDispatch();
 	const newAlarm = useNewAlarm();
@@ -26,12 +28,22 @@ export const AlarmsScreen = (): ReactElement => {
 	const limit = useAppSelector(selectAlarmLimit);
 	useFocusEffect(useCallback(() => void dispatch(syncAlarms()), [dispatch]));
 
+	const list = useRef<FlashListRef<Alarm>>(null);
+	const marked = route.params?.id;
+	const index = alarms.findIndex(({ id }) => id === marked);
+	const showMarked = useCallback(() => {
+		if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+	}, [index]);
+	useEffect(showMarked, [showMarked]);
+
 	return (
 		<Frame ad title={t("tabs.alarms")}>
 			<FlashList
+				ref={list}
+				onLoad={showMarked}
 				data={alarms}
 				keyExtractor={({ id }) => id}
-				renderItem={({ item }) => <AlarmRow alarm={item} />}
+				renderItem={({ item }) => <AlarmRow alarm={item} marked={item.id === marked} />}
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={
 					<>

@@ -61,4 +61,4 @@ export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"
 	);
 };
 
-const styles = StyleSheet.create({ switches: { flex: 1, flexDirection: "row", gap: 10 }, switch: { flexGrow: 1 } });
+const styles = StyleSheet.create({ switches: { flex: 1, flexDirection: "row", gap: 10 }, switch: { flex: 1 } });

@@ -28,10 +28,13 @@ const wordsWidth = ({ innerWidth, cramped, fontScale }: Theme): number =>
 
 interface Props {
 	alarm: Alarm;
+	/** A notification has led to it. */
+	marked: boolean;
 }
 
 export const AlarmRow = ({
 	alarm: { id, code, direction, level, enabled, state, triggeredAt },
+	marked,
 }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t, name, language } = useWords();
@@ -49,7 +52,7 @@ export const AlarmRow = ({
 	const whole = `${name(code)}, ${condition}`;
 
 	return (
-		<View style={styles.row} testID="alarm">
+		<View style={[styles.row, marked && styles.marked]} testID={marked ? "alarm-marked" : "alarm"}>
 			<Mark code={code} />
 			<View accessible style={styles.words}>
 				<Label bold>{name(code)}</Label>
@@ -83,6 +86,7 @@ export const AlarmRow = ({
 
 const useStyles = themed((theme) => ({
 	row: { ...listRow(theme), flexWrap: "wrap", columnGap: 10, paddingLeft: 12, paddingVertical: 8 },
-	words: { flexGrow: 1, flexShrink: 1, flexBasis: wordsWidth(theme) },
+	words: { flexGrow: 1, flexBasis: wordsWidth(theme) },
+	marked: { borderColor: theme.colors.accentFill, backgroundColor: theme.colors.accentTint },
 	controls: { flexDirection: "row", marginLeft: "auto" },
 }));

@@ -10,7 +10,10 @@ export const inboxSlice = createSlice({
 	reducers: {
 		// A new summary takes the place of an older one.
 		messageArrived: ({ messages }, { payload }: PayloadAction<Message>) => ({
-			messages: [payload, ...messages.filter(({ kind }) => kind === "alarm" || payload.kind === "alarm")],
+			messages: [
+				payload,
+				...messages.filter(({ id, kind }) => id !== payload.id && (kind === "alarm" || payload.kind === "alarm")),
+			],
 		}),
 		messageDismissed: ({ messages }, { payload }: PayloadAction<string>) => ({
 			messages: messages.filter(({ id }) => id !== payload),

@@ -32,7 +32,7 @@ const show =
 		const notice = wordMessage(message, buildWords(selectLanguage(getState())));
 		// It is on screen in the app whether or not the system shows it too.
 		await dispatch(prepareNotifications())
-			.then(() => showSystemNotification(message.id, notice))
+			.then(() => showSystemNotification(message, notice))
 			.catch(() => undefined);
 	};
 

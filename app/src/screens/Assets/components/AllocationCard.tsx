@@ -7,7 +7,7 @@ import { Line } from "../../../components/Line";
 import { useWords } from "../../../modules/words";
 import { SERIES } from "../../../theme/colors";
 import { RADII } from "../../../theme/metrics";
-import { useLook } from "../../../theme/theme";
+import { fillOrWrap, useLook } from "../../../theme/theme";
 
 const HOLE = 0.58;
 const SIZE = 132;
@@ -21,7 +21,7 @@ interface Props {
 /** A donut with its legend. What doesn't get a colour of its own shares the last one. */
 export const AllocationCard = ({ allocation }: Props): ReactElement => {
 	const { t, name, language } = useWords();
-	const { fontScale } = useLook();
+	const theme = useLook();
 	const own = allocation.length > SERIES.length ? SERIES.length - 1 : SERIES.length;
 	const rest = Exact.sumOfKnown(allocation.slice(own).map(({ share }) => share));
 	const slices = [
@@ -49,7 +49,7 @@ export const AllocationCard = ({ allocation }: Props): ReactElement => {
 					))}
 				</Svg>
 			</View>
-			<View style={[styles.legend, { flexBasis: 160 * fontScale }]}>
+			<View style={[styles.legend, fillOrWrap(theme, 160)]}>
 				{slices.map(({ label, share }, at) => (
 					<View key={label} style={styles.entry}>
 						<View style={[styles.dot, { backgroundColor: SERIES[at] }]} />
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
 	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: 16 },
 	// A circle's stroke starts at three o'clock.
 	donut: { transform: [{ rotate: "-90deg" }] },
-	legend: { flexGrow: 1, flexShrink: 1, gap: 6 },
+	legend: { gap: 6 },
 	entry: { flexDirection: "row", alignItems: "center", gap: 8 },
 	dot: { width: 10, height: 10, borderRadius: RADII.round },
 	words: { flex: 1 },

@@ -1,7 +1,7 @@
 import { type Holding, standingOf, writeDecimal } from "@lira/core";
 import { memo, type ReactElement, useRef } from "react";
 import { View } from "react-native";
-import ReanimatedSwipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "../../../components/Icon";
 import { Label } from "../../../components/Label";
 import { Mark } from "../../../components/marks/Mark";
@@ -34,24 +34,18 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 	const { name, money, language } = words;
 	const room = useLook().innerWidth - 36;
 	const dispatch = useAppDispatch();
-	const swipeable = useRef<SwipeableMethods>(null);
 	// A browser sends a click when a swipe is let go.
 	const wasSwiped = useRef(false);
 	const standing = standingOf(useAppSelector(selectBook), holding);
 	const { id, code, quantity, acquiredAt, note } = holding;
 
-	const remove = (): void => {
-		// The list reuses this row for another holding.
-		swipeable.current?.reset();
-		dispatch(holdingDeleted(id));
-	};
-
 	return (
 		<ReanimatedSwipeable
-			ref={swipeable}
+			// The list reuses this row for another holding, and a swipeable's own reset leaves it deaf to taps on iOS.
+			key={id}
 			rightThreshold={SWIPE_TO_DELETE}
 			onSwipeableOpenStartDrag={() => (wasSwiped.current = true)}
-			onSwipeableWillOpen={remove}
+			onSwipeableWillOpen={() => dispatch(holdingDeleted(id))}
 			renderRightActions={() => (
 				<View style={styles.bin}>
 					<Icon name="trash" size={24} tone="falling" />

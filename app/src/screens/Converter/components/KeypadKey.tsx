@@ -1,14 +1,14 @@
 import { isFigureKey, type Key, MARKS, OPERATOR_SIGNS } from "@lira/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Label } from "../../../components/Label";
-import { tapLightly } from "../../../modules/haptics";
+import { Tap } from "../../../components/Tap";
 import { useWords } from "../../../modules/words";
-import { RADII } from "../../../theme/metrics";
+import { PRESSED_OPACITY, RADII } from "../../../theme/metrics";
 import { surface, themed } from "../../../theme/theme";
 import { CHROME_SCALE } from "../../../theme/type";
-import { KeyButton } from "./KeyButton";
+import type { KeyPlace } from "../modules/keyGrid";
 
 const FACES: Partial<Record<Key, string>> = {
 	plus: OPERATOR_SIGNS["+"],
@@ -22,25 +22,26 @@ const FACES: Partial<Record<Key, string>> = {
 const isDigit = (key: Key): key is Extract<Key, `${number}`> => key.length === 1;
 
 interface Props {
-	name: Key;
-	/** How many keys' room it takes. */
-	span?: number;
+	place: KeyPlace;
+	/** A finger is on it. */
+	down: boolean;
 	onPress: (key: Key) => void;
 }
 
-export const KeypadKey = ({ name, span = 1, onPress }: Props): ReactElement => {
+const percent = (share: number): `${number}%` => `${share * 100}%`;
+
+export const KeypadKey = memo(function KeypadKey({ place, down, onPress }: Props): ReactElement {
 	const styles = useStyles();
 	const { t, language } = useWords();
+	const { key: name, left, top, right, bottom } = place;
+	const frame = { left: percent(left), top: percent(top), width: percent(right - left), height: percent(bottom - top) };
 	const isFigure = isFigureKey(name);
 	return (
-		<KeyButton
+		<Tap
 			testID={`key-${name}`}
 			aria-label={isDigit(name) ? name : t(`converter.keys.${name}`)}
-			style={[styles.key, { flexGrow: span }]}
-			onPress={() => {
-				tapLightly();
-				onPress(name);
-			}}
+			style={[styles.key, frame, down && styles.down]}
+			onPress={() => onPress(name)}
 		>
 			<View style={[styles.face, !isFigure && styles.operator, name === "equals" && styles.equals]}>
 				{name === "back" ? (
@@ -57,12 +58,13 @@ export const KeypadKey = ({ name, span = 1, onPress }: Props): ReactElement => {
 					</Label>
 				)}
 			</View>
-		</KeyButton>
+		</Tap>
 	);
-};
+});
 
 const useStyles = themed((theme) => ({
-	key: { flexBasis: 0 },
+	key: { position: "absolute" },
+	down: { opacity: PRESSED_OPACITY },
 	face: { ...surface(theme, RADII.row), flex: 1, margin: 3, alignItems: "center", justifyContent: "center" },
 	operator: { backgroundColor: theme.colors.accentTint, borderColor: theme.colors.accentTint },
 	equals: { backgroundColor: theme.colors.accentFill, borderColor: theme.colors.accentFill },

@@ -2,7 +2,6 @@ import type { Key, Typing } from "@lira/core";
 import { useEffect, useRef } from "react";
 import { useAppDispatch } from "../../../store/hooks";
 import { characterTyped, copyResult, keyPressed, textPasted } from "./actions";
-import { dropFocus } from "./dropFocus";
 
 const KEYS = new Map(
 	Object.entries<Key>({
@@ -20,6 +19,14 @@ const KEYS = new Map(
 		C: "clear",
 	}),
 );
+
+/** Enter goes to the button that has the focus, so a key that is typed or tapped takes the focus off it. */
+const dropFocus = (): void => {
+	if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+};
+
+const isOnKeypad = ({ target }: Event): boolean =>
+	target instanceof Element && target.closest("[data-testid=keypad]") !== null;
 
 /** A field or a sheet has the keyboard. */
 const isTaken = ({ target }: Event): boolean =>
@@ -48,6 +55,7 @@ export const usePhysicalKeys = (listening: boolean, afterKey: () => void): void 
 		};
 
 		window.addEventListener("keydown", onKey, { signal });
+		window.addEventListener("pointerup", (event) => isOnKeypad(event) && dropFocus(), { signal });
 		window.addEventListener(
 			"paste",
 			(event) => isTaken(event) || dispatch(textPasted(event.clipboardData?.getData("text") ?? "")),

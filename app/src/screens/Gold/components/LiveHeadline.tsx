@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Label } from "../../../components/Label";
 import { LiveFigure } from "../../../components/LiveFigure";
+import { LiveRegion } from "../../../components/LiveRegion";
 import { Sealed } from "../../../components/Sealed";
-import type { Select } from "../../../store/hooks";
+import { type Select, useAppSelector } from "../../../store/hooks";
 import { useLook } from "../../../theme/theme";
 import { CHROME_SCALE, figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
 
@@ -20,7 +21,7 @@ export const LiveHeadline = ({ label, select, unit }: Props): ReactElement => {
 	const { innerWidth, fontScale } = useLook();
 	const room = innerWidth - GAP - textWidth(unit, TEXT_SIZES.small * Math.min(fontScale, CHROME_SCALE));
 	return (
-		<View accessible aria-live="polite">
+		<LiveRegion text={`${label} ${useAppSelector(select)} ${unit}`}>
 			<Label size="small" tone="secondary">
 				{label}
 			</Label>
@@ -30,7 +31,7 @@ export const LiveHeadline = ({ label, select, unit }: Props): ReactElement => {
 					{unit}
 				</Label>
 			</Sealed>
-		</View>
+		</LiveRegion>
 	);
 };
 

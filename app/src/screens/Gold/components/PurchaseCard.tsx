@@ -10,7 +10,7 @@ import { QuoteAge } from "../../../components/QuoteAge";
 import { useWords } from "../../../modules/words";
 import { useAppSelector } from "../../../store/hooks";
 import { RADII } from "../../../theme/metrics";
-import { themed, useLook } from "../../../theme/theme";
+import { fillOrWrap, themed, useLook } from "../../../theme/theme";
 import { selectBook } from "../../Markets/modules/selectors";
 import { gramsText } from "../modules/itemWords";
 
@@ -59,9 +59,9 @@ export const PurchaseCard = ({ code, purchase, best }: Props): ReactElement => {
 	);
 };
 
-const useStyles = themed(({ colors, fontScale }) => ({
+const useStyles = themed((theme) => ({
 	card: { borderRadius: RADII.row, marginVertical: 4, paddingVertical: 10, gap: 2 },
-	best: { borderWidth: 1, borderColor: colors.goldFill },
+	best: { borderWidth: 1, borderColor: theme.colors.goldFill },
 	head: {
 		flexDirection: "row",
 		flexWrap: "wrap",
@@ -70,5 +70,5 @@ const useStyles = themed(({ colors, fontScale }) => ({
 		columnGap: 10,
 		marginBottom: 2,
 	},
-	name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 * fontScale },
+	name: fillOrWrap(theme, 80),
 }));

@@ -36,7 +36,12 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 
 	return (
 		<GestureHandlerRootView style={styles.root}>
-			<Animated.ScrollView ref={scroller} refreshControl={usePull()} testID="price-list">
+			<Animated.ScrollView
+				ref={scroller}
+				refreshControl={usePull()}
+				keyboardShouldPersistTaps="handled"
+				testID="price-list"
+			>
 				{header}
 				<Sortable.Grid
 					data={mounted}

@@ -1,0 +1,145 @@
+import { alarm, alarmsState, holding } from "../../../e2e/support/storedData";
+
+const LONGEST = "999999999999";
+const longestIn = (...testIDs) => Object.fromEntries(testIDs.map((testID) => [testID, LONGEST]));
+
+/**
+ * Between them these visit every screen and sheet, with the longest amounts that can be typed. Each calls
+ * `stop(name, testID)` where there is something to check once that element shows. They expect the sample market.
+ */
+export const TOURS = {
+	markets: {
+		async run(phone, stop) {
+			await phone.openLive();
+			await stop("currencies", "row-USD");
+			await phone.tap("chip-gold");
+			await stop("gold", "row-CUMHURIYET");
+			await phone.tap("chip-favorites");
+			await stop("no favorites", "chip-favorites");
+			for (const code of ["BTC", "PEPE", "CUMHURIYET"]) await phone.star(code);
+			await phone.tap("chip-favorites");
+			await stop("favorites", "favorites-arrange");
+			await phone.tap("favorites-arrange");
+			await stop("arranging favorites", "sheet");
+			await phone.tap("sheet-close");
+			phone.setOnline(false);
+			await stop("offline", "age-banner");
+		},
+	},
+
+	analysis: {
+		async run(phone, stop) {
+			await phone.openLive("app/detail/BTC");
+			await stop("Detail", "chart");
+			await phone.openLive("app/statistics");
+			await stop("Statistics", "statistics-losers");
+			await phone.openLive("app/indicators");
+			await stop("Indicators", "indicator-basket");
+			await phone.openLive("app/what-if");
+			await phone.type(longestIn("what-if-amount"));
+			await stop("What If", "what-if-value");
+		},
+	},
+
+	converter: {
+		async run(phone, stop) {
+			await phone.openLive("app/converter");
+			await stop("quick", "converter-result");
+			await phone.tap("pair-BTC-TRY");
+			await phone.tapKeys(`C${LONGEST}`);
+			await stop("a long amount", "converter-result");
+			await phone.tap("converter-compare");
+			await phone.type(longestIn("offer-rate"));
+			await stop("offer", "offer-verdict");
+			await phone.tap("sheet-close", "pairs-arrange");
+			await stop("arranging pairs", "sheet");
+			await phone.tap("sheet-close", "converter-from");
+			await stop("picker", "picker-search");
+			await phone.pick("CUMHURIYET");
+			await stop("a long code", "converter-result");
+			await phone.tap("converter-mode-multi");
+			await phone.tapKeys(LONGEST);
+			await stop("multi", "multi-add");
+			await phone.tap("multi-arrange");
+			await stop("arranging units", "sheet");
+		},
+	},
+
+	gold: {
+		async run(phone, stop) {
+			await phone.openLive("app/gold");
+			await phone.type(longestIn("gold-grams", "gold-workmanship", "gold-offer"));
+			await stop("jewelry", "offer-verdict");
+			await phone.tap("gold-add", "gold-mode-coins", "gold-coin-BESLI");
+			await phone.type(longestIn("gold-count", "gold-offer"));
+			await stop("coins", "offer-verdict");
+			await phone.tap("gold-add", "gold-mode-budget");
+			await phone.type(longestIn("gold-budget"));
+			await stop("budget", "budget-BESLI");
+			await phone.tap("gold-mode-list");
+			await stop("list", "gold-line-1");
+			await phone.tap("gold-add-jewelry");
+			await phone.type(longestIn("line-grams", "line-count"));
+			await stop("a jewelry line", "line-grams");
+			await phone.tap("sheet-close", "gold-add-coin");
+			await stop("a coin line", "line-coin-ATA");
+		},
+	},
+
+	"first holding": {
+		async run(phone, stop) {
+			await phone.open("app/assets");
+			await stop("empty", "assets-add");
+			await phone.tap("assets-add", "holding-instrument");
+			await phone.pick("CUMHURIYET");
+			await phone.type(longestIn("holding-quantity", "holding-cost"));
+			await phone.tap("holding-date");
+			await stop("editor", "holding-save");
+			await phone.tap("back");
+			await stop("leaving", "discard-stay");
+		},
+	},
+
+	holdings: {
+		stored: {
+			holdings: {
+				items: [
+					holding(1, { kind: "crypto", code: "BTC", quantity: LONGEST, unitCostTry: "0.01" }),
+					holding(2, { code: "CUMHURIYET", unitCostTry: "50000", acquiredAt: "2026-06-05", note: "Düğün" }),
+					holding(3),
+				],
+			},
+		},
+		async run(phone, stop) {
+			await phone.openLive("app/assets");
+			await stop("holdings", "assets-allocation");
+		},
+	},
+
+	alarms: {
+		stored: {
+			alarms: alarmsState(
+				[
+					alarm(1, { code: "BTC", level: Number(LONGEST) }),
+					alarm(2, { level: 1 }),
+					alarm(3, { level: 123_456_789_012.345 }),
+				],
+				{ permission: "denied" },
+			),
+		},
+		async run(phone, stop) {
+			await phone.open("app/alarms");
+			await stop("list", "message-alarm");
+			await phone.tapLabel(/^(Close|Kapat)$/);
+			await phone.tap("alarms-new");
+			await phone.type(longestIn("alarm-level"));
+			await stop("editor", "alarm-save");
+			await phone.open("app/more");
+			await stop("More", "more-gold");
+			await phone.tap("more-settings");
+			await stop("Settings", "summary-toggle");
+			await phone.tap("settings-pro");
+			await stop("Paywall", "plan-lifetime");
+		},
+	},
+};
