@@ -1,4 +1,5 @@
 // Named one by one, because `export *` would make the app load every module, and zod, before its first screen.
+export { alarmsOverLimit, isAlarmMet } from "./alarms/rules";
 export { type Indicator, INDICATOR_INPUTS, indicatorsOf } from "./analysis/indicators";
 export { type PeriodFigures, periodFigures } from "./analysis/period";
 export { type GroupStatistics, INTENSITY_FLOORS, marketStatistics, type Mover } from "./analysis/statistics";
@@ -71,6 +72,7 @@ export {
 } from "./converter/keypad";
 export { typeCharacter, type Typing, typingOf } from "./converter/keyboard";
 export { boardPair, judgeOffer, type OfferVerdict, type Stance, yieldAtOffer } from "./converter/offer";
+export { DATE_ORDERS, type DateOrder, type DateReadings, readDate } from "./dates/read";
 export {
 	AD_BREAK,
 	type Entitlement,
@@ -98,6 +100,7 @@ export {
 	HALLMARKS,
 	type Karat,
 	KARAT_QUOTES,
+	karatMarketValue,
 	KARATS,
 	karatSchema,
 	pricedBy,
@@ -163,6 +166,7 @@ export {
 	toBook,
 } from "./prices/book";
 export { freshnessOf, isFrozen, isStale, STALE_AFTER } from "./prices/freshness";
+export { isSameMagnitude, MAX_TIMES_OFF } from "./prices/magnitude";
 export { BULLETIN_TIME, isMarketOpen, wasOpenLongerThan } from "./prices/marketHours";
 export { isOlderThanSaved, mergeSnapshots, readSnapshot } from "./prices/snapshot";
 export {

@@ -9,6 +9,7 @@ import {
 	formatAmount,
 	goldTotal,
 	goldValue,
+	karatMarketValue,
 	KARATS,
 	planBudget,
 	roundAmount,
@@ -25,6 +26,14 @@ test("jewelry is grams × karat / 24 × the gram price", () => {
 	expect(goldValue(book, bracelet, "sell").round(2)).toBe("30341.67");
 	expect(goldValue(book, bracelet, "buy").round(2)).toBe("30250");
 	expect(fineGrams(bracelet).round(4)).toBe("9.1667");
+});
+
+test("a karat's market value is its own quote times the grams, where it has one", () => {
+	const quoted = toBook([quote("AYAR22", 3000, 3050.5)]);
+	expect(karatMarketValue(quoted, 22, "10.5", "sell").toString()).toBe("32030.25");
+	expect(karatMarketValue(quoted, 22, "10.5", "buy").toString()).toBe("31500");
+	expect(karatMarketValue(quoted, 18, "10", "sell")).toBe(null);
+	expect(karatMarketValue(quoted, 21, "10", "sell")).toBe(null);
 });
 
 test("workmanship is lira per gram, or thousandths of the gram price", () => {

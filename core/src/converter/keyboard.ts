@@ -1,6 +1,6 @@
 import type { Language } from "../language";
 import { MARKS } from "../numbers/format";
-import { isGrouped } from "../numbers/read";
+import { splitAtLastMark } from "../numbers/marks";
 import { type Entry, type KeyRefusal, lastOperand, withOperand } from "./keypad";
 
 /** An entry, with its last number as it was typed on a keyboard, which has both marks. */
@@ -14,15 +14,10 @@ export const typingOf = (entry: Entry, language: Language): Typing => ({
 	text: lastOperand(entry).replace(".", MARKS[language].decimal),
 });
 
-const digitsOf = (text: string): string => text.replace(/[.,]/g, "");
-
-/** What a number that may be unfinished comes to, by the reader's rules. Null if its last mark can't stand there. */
+/** A half-typed number as a keypad operand. Null if its marks are misplaced. */
 const operandOf = (text: string, language: Language): string | null => {
-	const [, whole = "", mark = "", rest = ""] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
-	if (mark === "") return text;
-	if (/[.,]/.test(whole) && !isGrouped(whole)) return null;
-	const groups = whole.includes(mark) || (isGrouped(text) && mark !== MARKS[language].decimal);
-	return groups ? digitsOf(text) : `${digitsOf(whole)}.${rest}`;
+	const split = splitAtLastMark(text, language);
+	return split && `${split.before}${split.isDecimal ? "." : ""}${split.after}`;
 };
 
 /** Takes a digit or either mark, so that typing "1.250,50" gives what pasting it would. */

@@ -1,8 +1,7 @@
 import { Exact, percentChange } from "../numbers/exact";
 import type { Book } from "../prices/book";
+import { isSameMagnitude } from "../prices/magnitude";
 import { type Pair, rateOf, reversed } from "./convert";
-
-const MAX_TIMES_OFF = 5;
 
 /** Whether the user is to get the figure or to pay it. */
 export type Stance = "getting" | "paying";
@@ -19,8 +18,7 @@ export interface OfferVerdict {
 export const judgeOffer = (offered: Exact, market: Exact, stance: Stance): OfferVerdict | null => {
 	if (market.sign === 0) return null;
 	const advantage = offered.compare(market) * (stance === "getting" ? 1 : -1);
-	const isUnlikely =
-		offered.compare(market.times(MAX_TIMES_OFF)) > 0 || market.compare(offered.times(MAX_TIMES_OFF)) > 0;
+	const isUnlikely = !isSameMagnitude(offered, market);
 	return {
 		gap: offered.minus(market).abs(),
 		gapPercent: percentChange(offered, market).abs(),

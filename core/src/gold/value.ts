@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import { instrumentOf } from "../instruments/catalog";
 import { COINS } from "../instruments/metals";
-import { Exact, percentChange } from "../numbers/exact";
+import { Exact, type ExactLike, percentChange } from "../numbers/exact";
 import { decimalSchema } from "../numbers/read";
 import { type Book, liraPrice, type Side } from "../prices/book";
 
@@ -42,6 +42,12 @@ export const fineGrams = (item: GoldLot): Exact =>
 /** Jewelry is worth its fine gold at the gram price. A coin is worth its own quote. */
 export const goldValue = (book: Book, item: GoldLot, side: Side): Exact | null =>
 	liraPrice(book, pricedBy(item), side)?.times(item.kind === "coin" ? item.count : fineGrams(item)) ?? null;
+
+/** What jewelry is worth at its karat's own market quote. Null where the karat has no quote. */
+export const karatMarketValue = (book: Book, karat: Karat, grams: ExactLike, side: Side): Exact | null => {
+	const code = KARAT_QUOTES[karat];
+	return code ? (liraPrice(book, code, side)?.times(grams) ?? null) : null;
+};
 
 export interface CoinPremium {
 	/** In lira, for one coin. */

@@ -3,7 +3,8 @@ import { UNIT_CODES } from "../instruments/catalog";
 import { foldText } from "../instruments/search";
 import { type Language, LANGUAGES } from "../language";
 import { Exact } from "./exact";
-import { MARKS, writeDecimal } from "./format";
+import { writeDecimal } from "./format";
+import { isGrouped, splitAtLastMark } from "./marks";
 
 export const MAX_WHOLE_DIGITS = 12;
 export const MAX_DECIMALS = 8;
@@ -25,27 +26,19 @@ export interface TypedAmount {
 	language: Language;
 }
 
-const plain = (whole: string, fraction: string = ""): string =>
-	Exact.of(`0${whole.replace(/[.,]/g, "")}.${fraction}0`).toString();
-
-export const isGrouped = (text: string): boolean => /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.test(text);
+const plain = (whole: string, fraction: string = ""): string => Exact.of(`0${whole}.${fraction}0`).toString();
 
 /** Reads digits with either mark as the decimal mark. The language decides only where both readings are possible. */
 export const readDecimal = (text: string, language: Language): DecimalReading | null => {
 	if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return null;
-	const at = Math.max(text.lastIndexOf("."), text.lastIndexOf(","));
-	if (at < 0) return { value: plain(text) };
+	const split = splitAtLastMark(text, language);
+	if (!split) return null;
+	const { before, after, isDecimal, isAmbiguous } = split;
+	// Only a number that is still being typed may end in an incomplete group.
+	if (!isDecimal && text !== before && !isGrouped(text)) return null;
 
-	const mark = text.charAt(at);
-	const whole = text.slice(0, at);
-	if (whole.includes(mark)) return isGrouped(text) ? { value: plain(text) } : null;
-	if (/[.,]/.test(whole) && !isGrouped(whole)) return null;
-
-	const asDecimal = plain(whole, text.slice(at + 1));
-	if (!isGrouped(text)) return { value: asDecimal };
-	return mark === MARKS[language].decimal
-		? { value: asDecimal, other: plain(text) }
-		: { value: plain(text), other: asDecimal };
+	const read = (asDecimal: boolean): string => (asDecimal ? plain(before, after) : plain(before + after));
+	return isAmbiguous ? { value: read(isDecimal), other: read(!isDecimal) } : { value: read(isDecimal) };
 };
 
 const UNIT_WORDS = [

@@ -1,11 +1,11 @@
 import { readFile, stat } from "node:fs/promises";
-import { isInstrument, istanbulDate } from "@lira/core";
+import { DATE_ORDERS, isInstrument, istanbulDate, MAX_TIMES_OFF } from "@lira/core";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { CsvError } from "csv-parse/sync";
 import { openDatabase } from "../database/open";
 import { codeOf, OperatorError } from "../errors";
 import { DECIMAL_MARKS } from "../history/import/conventions";
-import { DATE_ORDERS, readDateCell } from "../history/import/dates";
+import { readDateCell } from "../history/import/dates";
 import { importCloses } from "../history/import/importCloses";
 import { type DailyClose, readCloses, type ReadOptions } from "../history/import/readCloses";
 import { readSettings } from "../settings";
@@ -57,7 +57,7 @@ historyCommand
 	)
 	.option(
 		"--force",
-		"import a file that is over 5 times off, and remove the stored closes in its span that are as far off",
+		`import a file that is over ${MAX_TIMES_OFF} times off, and remove the stored closes in its span that are as far off`,
 	)
 	.addHelpText("after", "\nAfter an import the database holds real prices, and the server needs FEEDS to start on it.")
 	.action(async (file: string, { code, force, ...options }: ReadOptions & { code: string; force?: boolean }) => {
@@ -69,5 +69,6 @@ historyCommand
 		console.log(
 			`Imported ${closes.length} closes for ${code}, from ${first?.date} (${first?.close}) to ${last?.date} (${last?.close}).`,
 		);
-		if (removed > 0) console.log(`Stored closes that were over 5 times off, and are removed or replaced: ${removed}.`);
+		if (removed > 0)
+			console.log(`Stored closes that were over ${MAX_TIMES_OFF} times off, and are removed or replaced: ${removed}.`);
 	});

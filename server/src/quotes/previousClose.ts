@@ -1,7 +1,7 @@
-import { categoryOf, DAY, Exact, istanbulMidnight, wasOpenLongerThan } from "@lira/core";
+import { categoryOf, DAY, Exact, isSameMagnitude, istanbulMidnight, wasOpenLongerThan } from "@lira/core";
 import type { FeedRow } from "../feeds/reply";
 import type { GoodQuote } from "./feedState";
-import { isPlausibleBeside, isPrice } from "./rules";
+import { isPrice } from "./rules";
 
 const MIN_CLOSE_DIGITS = 6;
 
@@ -23,5 +23,5 @@ export const ownCloseAt = (now: number, last: GoodQuote | undefined): number | n
 /** The feed's close, then its % change, then our own close. One that is far from the price is passed over. */
 export const previousClose = ({ sell, prevClose, changePct }: FeedRow, ownClose: number | null): number | null =>
 	[prevClose, closeFromChange(sell, changePct), ownClose].find(
-		(close) => isPrice(close) && isPlausibleBeside(close, sell),
+		(close) => isPrice(close) && isSameMagnitude(close, sell),
 	) ?? null;

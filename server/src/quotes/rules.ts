@@ -1,9 +1,8 @@
-import { categoryOf, Exact, instrumentOf, isInstrument, percentChange } from "@lira/core";
+import { categoryOf, Exact, instrumentOf, isInstrument, isSameMagnitude, percentChange } from "@lira/core";
 import type { FeedRow } from "../feeds/reply";
 import { ROUGH_LIRA_PER_DOLLAR, roughDollars } from "./roughWorth";
 
 const MAX_SPREAD_PERCENT = 50;
-const MAX_TIMES_OFF = 5;
 const JUMP_PERCENT = 20;
 const CRYPTO_JUMP_PERCENT = 50;
 
@@ -26,9 +25,6 @@ const timesOff = (price: number, reference: number): number => Math.max(price / 
 export const isPrice = (value: number | null | undefined): value is number =>
 	typeof value === "number" && value >= 1e-12 && value < 1e15;
 
-export const isPlausibleBeside = (price: number, reference: number): boolean =>
-	timesOff(price, reference) <= MAX_TIMES_OFF;
-
 /** What is wrong with a row on its face. */
 export const checkForm = ({ buy, sell, updatedAt }: FeedRow & Prices): Objection | undefined => {
 	for (const [side, price] of Object.entries({ sell, buy })) {
@@ -45,7 +41,7 @@ export const checkForm = ({ buy, sell, updatedAt }: FeedRow & Prices): Objection
 
 /** `what` names the reference, such as "its last good price". */
 export const checkMagnitude = (sell: number, reference: number, what: string): Objection | undefined => {
-	if (isPlausibleBeside(sell, reference)) return undefined;
+	if (isSameMagnitude(sell, reference)) return undefined;
 	const scale = Number(`1e${Math.round(Math.log10(reference / sell))}`);
 	return {
 		reason: `${show(sell)} is ${show(timesOff(sell, reference), 2)} times ${sell < reference ? "below" : "above"} ${what}, ${show(reference, 4)}`,

@@ -1,4 +1,4 @@
-import { Exact, isCalendarDate, type Language, readDecimal, SECOND } from "@lira/core";
+import { Exact, type Language, readDate, readDecimal, SECOND } from "@lira/core";
 import { FeedError } from "../reply";
 
 export type Fields = Record<string, unknown>;
@@ -32,15 +32,16 @@ export const numberOf = (value: unknown, marks: Language): number | undefined =>
 export const scaled = (price: number, factor: Exact): number =>
 	Number.isFinite(price) ? factor.times(price).toNumber() : NaN;
 
-const TIME = /^(\d{1,4})[-./](\d\d?)[-./](\d{1,4})(?:[ T](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[-+]\d\d:?\d\d)?)?$/;
+// The year must have four digits, since a feed can't be asked which end it is at.
+const TIMESTAMP =
+	/^(\d{4}[-./]\d\d?[-./]\d\d?|\d\d?[-./]\d\d?[-./]\d{4})(?:[ T](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[-+]\d\d:?\d\d)?)?$/;
 
 /** Reads a date, year first or day first, or seconds or milliseconds since 1970. A time without a zone is Istanbul's. */
 export const instantOf = (value: unknown): number | undefined => {
 	if (isBlank(value)) return undefined;
 	if (typeof value === "number") return value <= 0 ? NaN : value < 1e11 ? value * SECOND : value;
-	const [, first = "", month = "", last = "", time = "00:00", zone = "+03:00"] =
-		(typeof value === "string" && TIME.exec(value.trim())) || [];
-	const [year, day] = first.length === 4 ? [first, last] : [last, first];
-	const date = `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
-	return isCalendarDate(date) ? Date.parse(`${date}T${time}${zone}`) : NaN;
+	const [, day = "", time = "00:00", zone = "+03:00"] =
+		(typeof value === "string" && TIMESTAMP.exec(value.trim())) || [];
+	const date = readDate(day).dmy;
+	return date ? Date.parse(`${date}T${time}${zone}`) : NaN;
 };

@@ -1,6 +1,6 @@
-import { foldText, type Language, readDecimal } from "@lira/core";
+import { DATE_ORDERS, type DateOrder, foldText, type Language, readDecimal } from "@lira/core";
 import { OperatorError } from "../../errors";
-import { type DateOrder, DATE_ORDERS, readDateCell } from "./dates";
+import { readDateCell } from "./dates";
 import { digitsOf, isBlank, isFigure, type Row, type Table } from "./table";
 
 // What a file leaves unsaid is settled from its own content. Where that can't be done, the user is asked.

@@ -1,57 +1,12 @@
-import { foldText, isCalendarDate } from "@lira/core";
+import { type DateReadings, readDate } from "@lira/core";
 
-export const DATE_ORDERS = ["dmy", "mdy"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+const withinRange = (date: string | undefined): string | undefined =>
+	date && date >= "1900" && date < "2200" ? date : undefined;
 
-/** A date as YYYY-MM-DD, for each order that it can be read in. */
-export type DateReadings = Record<DateOrder, string | undefined>;
-
-const MONTHS = [
-	"jan oca",
-	"feb sub",
-	"mar",
-	"apr nis",
-	"may",
-	"jun haz",
-	"jul tem",
-	"aug agu",
-	"sep eyl",
-	"oct eki",
-	"nov kas",
-	"dec ara",
-];
-const TIME_OF_DAY = /(?:t|,?\s+)\d\d?:\d\d[\da-z:.+\-\s()]*$/;
-const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun|pazar|pzt|sali|carsamba|persembe|cuma)[a-z]*\b/;
-/** A two-digit year below this is in this century. */
-const CENTURY_TURN = 70;
-
-const dateFrom = (year: string, month: string, day: string): string | undefined => {
-	const fullYear = year.length === 2 ? (Number(year) < CENTURY_TURN ? "20" : "19") + year : year;
-	const date = `${fullYear}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
-	return isCalendarDate(date) && date >= "1900" && date < "2200" ? date : undefined;
-};
-
-const certain = (date: string | undefined): DateReadings => ({ dmy: date, mdy: date });
-
-const readParts = (text: string): DateReadings | undefined => {
-	const parts = (/^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.split(/[-./,\s]+/)).filter(Boolean);
-	const [first = "", second = "", third = ""] = parts;
-	if (parts.length !== 3) return undefined;
-
-	const named = parts.findIndex((part) => /^[a-z]{3,}$/.test(part));
-	if (named >= 0) {
-		const month = String(MONTHS.findIndex((names) => names.split(" ").includes(parts[named]?.slice(0, 3) ?? "")) + 1);
-		const [one = "", other = ""] = parts.toSpliced(named, 1).map((part) => part.replace(/(st|nd|rd|th)$/, ""));
-		return certain(one.length === 4 ? dateFrom(one, month, other) : dateFrom(other, month, one));
-	}
-	if (first.length === 4) return certain(dateFrom(first, second, third));
-	// Nobody writes the month first with points.
-	return { dmy: dateFrom(third, second, first), mdy: text.includes(".") ? undefined : dateFrom(third, first, second) };
-};
-
-/** Undefined if the cell is no date in any order. */
+/** Undefined if the cell is not a date from 1900 to 2199 in any order. */
 export const readDateCell = (cell: string): DateReadings | undefined => {
 	if (cell.length < 6 || cell.length > 60) return undefined;
-	const readings = readParts(foldText(cell).replace(TIME_OF_DAY, "").replace(WEEKDAY, ""));
-	return readings?.dmy || readings?.mdy ? readings : undefined;
+	const { dmy, mdy } = readDate(cell);
+	const readings = { dmy: withinRange(dmy), mdy: withinRange(mdy) };
+	return readings.dmy || readings.mdy ? readings : undefined;
 };

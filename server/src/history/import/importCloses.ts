@@ -1,9 +1,9 @@
-import { DAY, istanbulDate, istanbulStartOf, SECOND } from "@lira/core";
+import { DAY, isSameMagnitude, istanbulDate, istanbulStartOf, MAX_TIMES_OFF, SECOND } from "@lira/core";
 import type { Database } from "../../context";
 import { OperatorError } from "../../errors";
 import { becomeReal } from "../../quotes/marketKind";
 import { ROUGH_LIRA_PER_DOLLAR, ROUGH_PERIOD } from "../../quotes/roughWorth";
-import { checkMagnitude, isPlausibleBeside, roughPrice } from "../../quotes/rules";
+import { checkMagnitude, roughPrice } from "../../quotes/rules";
 import { dropDailyPoint, loadPoints, type Point, savePoints } from "../store";
 import type { DailyClose } from "./readCloses";
 
@@ -32,7 +32,7 @@ const findConflicts = async (db: Database, code: string, points: readonly Point[
 		while ((points[at + 1]?.ts ?? Infinity) <= stored.ts) at++;
 		const given = points[at];
 		if (!given) break;
-		if (stored.ts - given.ts <= NEARBY && !isPlausibleBeside(stored.close, given.close))
+		if (stored.ts - given.ts <= NEARBY && !isSameMagnitude(stored.close, given.close))
 			conflicts.push({ stored, given });
 		if (at === points.length - 1 && stored.ts > given.ts) break;
 	}
@@ -42,7 +42,7 @@ const findConflicts = async (db: Database, code: string, points: readonly Point[
 const refuseConflict = (code: string, { stored, given }: Conflict): never => {
 	throw new OperatorError(
 		`The file has ${given.close} on ${istanbulDate(given.ts)}, but ${code} stood at ${stored.close} on ${istanbulDate(stored.ts)}. ` +
-			`${ADVICE} That removes the stored closes in its span that are over 5 times off.`,
+			`${ADVICE} That removes the stored closes in its span that are over ${MAX_TIMES_OFF} times off.`,
 	);
 };
 

@@ -1,8 +1,8 @@
-import { type Language, readDecimal } from "@lira/core";
+import { type DateOrder, isSameMagnitude, type Language, MAX_TIMES_OFF, readDecimal } from "@lira/core";
 import { OperatorError } from "../../errors";
-import { isPlausibleBeside, isPrice } from "../../quotes/rules";
+import { isPrice } from "../../quotes/rules";
 import { chooseDateOrder, chooseDecimalMark, choosePriceColumn, DECIMAL_MARKS, type DecimalMark } from "./conventions";
-import { type DateOrder, readDateCell } from "./dates";
+import { readDateCell } from "./dates";
 import { digitsOf, hasExponent, isBlank, isFigure, readTable, type Row } from "./table";
 
 export interface ReadOptions {
@@ -29,11 +29,11 @@ const refuse = ({ line }: Row, problem: string): never => {
 };
 
 const refuseBreaks = (closes: DailyClose[]): void => {
-	const at = closes.findLastIndex(({ close }, index) => !isPlausibleBeside(close, closes[index - 1]?.close ?? close));
+	const at = closes.findLastIndex(({ close }, index) => !isSameMagnitude(close, closes[index - 1]?.close ?? close));
 	const [before, after] = [closes[at - 1], closes[at]];
 	if (!before || !after) return;
 	throw new OperatorError(
-		`On ${after.date} the close goes from ${before.close} to ${after.close}, over 5 times off: the unit changed, or one of the two is wrong. ` +
+		`On ${after.date} the close goes from ${before.close} to ${after.close}, over ${MAX_TIMES_OFF} times off: the unit changed, or one of the two is wrong. ` +
 			`Mend the file, or leave the earlier rows out with --from ${after.date}.`,
 	);
 };
