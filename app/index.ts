@@ -1,10 +1,11 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { App } from "./src/App";
-import { atOnce } from "./src/modules/atOnce";
-import { defineBackgroundTask } from "./src/screens/Alarms/modules/backgroundTask";
+import { defineBackgroundTask } from "@/modules/platform/backgroundTask";
+import { App } from "@/routes/App";
+import { store } from "@/store";
+import { collectInBackground } from "@/store/alarms/collectInBackground";
 
 // The splash screen stays until the saved prices can take its place.
 void preventAutoHideAsync();
-defineBackgroundTask();
-atOnce(() => registerRootComponent(App));
+defineBackgroundTask(() => collectInBackground(store));
+registerRootComponent(App);

@@ -31,6 +31,7 @@ const onPlatform = (platform) => ({
 		"node_modules/(?!.*(react-native|expo|navigation|flash-list|gorhom|redux|immer|flag-icons|web3icons|uuid|yoga))",
 	],
 	moduleNameMapper: {
+		"^@/(.*)$": "<rootDir>/src/$1",
 		"^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
 		"^react-native-gesture-handler/ReanimatedSwipeable$":
 			"react-native-gesture-handler/src/components/ReanimatedSwipeable",

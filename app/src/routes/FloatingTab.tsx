@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "../components/Icon";
-import { Label } from "../components/Label";
-import { Tap } from "../components/Tap";
-import { useWords } from "../modules/words";
-import { GUTTER, RADII } from "../theme/metrics";
-import { themed, useLook } from "../theme/theme";
-import { CHROME_SCALE } from "../theme/type";
-import { type TabName, TABS } from "./params";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { type TabName, TABS } from "@/modules/navigation/params";
+import { GUTTER, RADII } from "@/theme/metrics";
+import { makeStyles, useTheme } from "@/theme/theme";
+import { CHROME_SCALE } from "@/theme/type";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { AppText } from "@/ui/text/AppText";
+import { Icon, type IconName } from "@/ui/text/Icon";
 
 const ICONS: Record<TabName, [active: IconName, inactive: IconName]> = {
 	markets: ["stats-chart", "stats-chart-outline"],
@@ -25,21 +25,21 @@ interface Props {
 
 export const FloatingTab = ({ name, active, onPress }: Props): ReactElement => {
 	const styles = useStyles();
-	const room = (useLook().width - 2 * GUTTER) / TABS.length;
+	const room = (useTheme().width - 2 * GUTTER) / TABS.length;
 	return (
-		<Tap role="tab" aria-selected={active} testID={`tab-${name}`} onPress={onPress} style={styles.tab}>
+		<Touchable role="tab" aria-selected={active} testID={`tab-${name}`} onPress={onPress} style={styles.tab}>
 			<View style={active ? styles.raised : styles.flat}>
 				<Icon name={ICONS[name][active ? 0 : 1]} tone={active ? "onFill" : "inactive"} />
 			</View>
-			<Label size="tab" bold={active} tone={active ? "accent" : "inactive"} maxScale={CHROME_SCALE} fit={room}>
-				{useWords().t(`tabs.${name}`)}
-			</Label>
+			<AppText size="tab" bold={active} tone={active ? "accent" : "inactive"} maxScale={CHROME_SCALE} fit={room}>
+				{useI18n().t(`tabs.${name}`)}
+			</AppText>
 			<View style={[styles.dot, active && styles.activeDot]} />
-		</Tap>
+		</Touchable>
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
 	tab: { flex: 1, alignItems: "center", justifyContent: "flex-end", paddingTop: 4, paddingBottom: 5 },
 	flat: { height: 30, justifyContent: "center" },
 	raised: {

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { GUTTER, RADII } from "../theme/metrics";
-import { surface, themed } from "../theme/theme";
+import type { TabName } from "@/modules/navigation/params";
+import { GUTTER, RADII } from "@/theme/metrics";
+import { makeStyles, surface } from "@/theme/theme";
 import { FloatingTab } from "./FloatingTab";
-import type { TabName } from "./params";
 
 /** It floats in a strip of its own, so that it never covers a screen's content. */
 export const FloatingTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
@@ -27,7 +27,7 @@ export const FloatingTabBar = ({ state, navigation, insets }: BottomTabBarProps)
 	);
 };
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	strip: { paddingTop: 12, paddingHorizontal: GUTTER, backgroundColor: theme.colors.page },
 	bar: { ...surface(theme, RADII.tabBar), flexDirection: "row" },
 }));

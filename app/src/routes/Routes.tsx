@@ -1,46 +1,48 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { useWords } from "../modules/words";
-import { AlarmKeeper } from "../screens/Alarms/AlarmKeeper";
-import { startPolling } from "../screens/Markets/modules/polling";
-import { useAppDispatch } from "../store/hooks";
-import { useLook } from "../theme/theme";
+import { type ReactElement, useEffect } from "react";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { type TabParams, TABS } from "@/modules/navigation/params";
+import { startAlarmListeners } from "@/store/alarms/listeners";
+import { useAppDispatch } from "@/store/hooks";
+import { startPolling } from "@/store/prices/polling";
+import { useTheme } from "@/theme/theme";
+import { AlarmNavigation } from "./AlarmNavigation";
 import { FloatingTabBar } from "./FloatingTabBar";
 import { LINKS } from "./links";
-import { type TabParams, TABS } from "./params";
 import { TabStack } from "./TabStack";
 
 const Tabs = createBottomTabNavigator<TabParams>();
+const HOME = { routes: [{ name: TABS[0] }] };
 
 interface Props {
-	/** Shown while a phone looks for the link that opened the app. */
-	meanwhile: ReactNode;
+	ignoreFirstLink: boolean;
 }
 
-export const Routes = ({ meanwhile }: Props): ReactElement => {
-	const { dark, colors } = useLook();
-	const { t } = useWords();
+export const Routes = ({ ignoreFirstLink }: Props): ReactElement => {
+	const { dark, colors } = useTheme();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	useEffect(() => dispatch(startPolling()), [dispatch]);
+	useEffect(() => dispatch(startAlarmListeners()), [dispatch]);
 
 	const base = dark ? DarkTheme : DefaultTheme;
 	return (
 		<NavigationContainer
 			linking={LINKS}
-			fallback={meanwhile}
+			initialState={ignoreFirstLink ? HOME : undefined}
 			theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
 			documentTitle={{ formatter: () => t("appName") }}
 		>
 			<Tabs.Navigator
 				tabBar={(props) => <FloatingTabBar {...props} />}
-				screenOptions={{ headerShown: false, lazy: true }}
+				screenOptions={{ headerShown: false, lazy: true, freezeOnBlur: true }}
 			>
 				{TABS.map((name) => (
 					<Tabs.Screen key={name} name={name} component={TabStack} />
 				))}
 			</Tabs.Navigator>
-			<AlarmKeeper />
+			<AlarmNavigation />
 		</NavigationContainer>
 	);
 };

@@ -1,10 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
-import { Pausable } from "../store/Pausable";
-import type { ScreenParams, TabName } from "./params";
-import { ScreenScope } from "./ScreenScope";
+import type { ScreenParams, TabName } from "@/modules/navigation/params";
+import { ScreenLayout } from "./ScreenLayout";
 import { SCREENS, screensOf } from "./stacks";
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -18,15 +16,12 @@ interface Props {
 
 /** One tab's stack. Each screen draws the shared PageHeader itself. */
 export const TabStack = ({ route }: Props): ReactElement => (
-	// A tab that is behind can't be seen, so neither a key nor a poll should pay for it.
-	<Pausable paused={!useIsFocused()}>
-		<Stack.Navigator
-			screenOptions={{ headerShown: false, presentation: PRESENTATION }}
-			screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
-		>
-			{screensOf(route.name).map((name) => (
-				<Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
-			))}
-		</Stack.Navigator>
-	</Pausable>
+	<Stack.Navigator
+		screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+		screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+	>
+		{screensOf(route.name).map((name) => (
+			<Stack.Screen key={name} name={name} getComponent={SCREENS[name] as () => ComponentType} />
+		))}
+	</Stack.Navigator>
 );

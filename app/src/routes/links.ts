@@ -1,6 +1,6 @@
 import type { LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import { type TabParams, TABS } from "./params";
+import { type TabParams, TABS } from "@/modules/navigation/params";
 import { screensOf, STACKS } from "./stacks";
 
 // Under /app/, which keeps them clear of the API. A linked screen gets its tab's home under it, to go back to.

@@ -1,37 +1,38 @@
 import type { ComponentType } from "react";
-import { AlarmEditorScreen } from "../screens/Alarms/AlarmEditorScreen";
-import { AlarmsScreen } from "../screens/Alarms/AlarmsScreen";
-import { AssetsScreen } from "../screens/Assets/AssetsScreen";
-import { HoldingEditorScreen } from "../screens/Assets/HoldingEditorScreen";
-import { ConverterScreen } from "../screens/Converter/ConverterScreen";
-import { DetailScreen } from "../screens/Detail/DetailScreen";
-import { GoldScreen } from "../screens/Gold/GoldScreen";
-import { IndicatorsScreen } from "../screens/Indicators/IndicatorsScreen";
-import { MarketsScreen } from "../screens/Markets/MarketsScreen";
-import { MoreScreen } from "../screens/More/MoreScreen";
-import { PaywallScreen } from "../screens/Paywall/PaywallScreen";
-import { SettingsScreen } from "../screens/Settings/SettingsScreen";
-import { StatisticsScreen } from "../screens/Statistics/StatisticsScreen";
-import { WhatIfScreen } from "../screens/WhatIf/WhatIfScreen";
-import type { ScreenParams, ScreenProps, TabName } from "./params";
+import type { ScreenParams, ScreenProps, TabName } from "@/modules/navigation/params";
+import { AlarmEditorScreen } from "@/screens/Alarms/AlarmEditorScreen";
+import { AlarmsScreen } from "@/screens/Alarms/AlarmsScreen";
+import { AssetsScreen } from "@/screens/Assets/AssetsScreen";
+import { HoldingEditorScreen } from "@/screens/Assets/HoldingEditorScreen";
+import { ConverterScreen } from "@/screens/Converter/ConverterScreen";
+import { DetailScreen } from "@/screens/Detail/DetailScreen";
+import { GoldScreen } from "@/screens/Gold/GoldScreen";
+import { IndicatorsScreen } from "@/screens/Indicators/IndicatorsScreen";
+import { MarketsScreen } from "@/screens/Markets/MarketsScreen";
+import { MoreScreen } from "@/screens/More/MoreScreen";
+import { PaywallScreen } from "@/screens/Paywall/PaywallScreen";
+import { SettingsScreen } from "@/screens/Settings/SettingsScreen";
+import { StatisticsScreen } from "@/screens/Statistics/StatisticsScreen";
+import { WhatIfScreen } from "@/screens/WhatIf/WhatIfScreen";
 
-export type ScreenName = keyof ScreenParams;
+type ScreenName = keyof ScreenParams;
 
-export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } = {
-	Markets: MarketsScreen,
-	Converter: ConverterScreen,
-	Assets: AssetsScreen,
-	Alarms: AlarmsScreen,
-	More: MoreScreen,
-	Detail: DetailScreen,
-	Statistics: StatisticsScreen,
-	Indicators: IndicatorsScreen,
-	HoldingEditor: HoldingEditorScreen,
-	AlarmEditor: AlarmEditorScreen,
-	Gold: GoldScreen,
-	WhatIf: WhatIfScreen,
-	Settings: SettingsScreen,
-	Paywall: PaywallScreen,
+/** Metro's inline requires load each screen's code when it is first opened. */
+export const SCREENS: { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> } = {
+	Markets: () => MarketsScreen,
+	Converter: () => ConverterScreen,
+	Assets: () => AssetsScreen,
+	Alarms: () => AlarmsScreen,
+	More: () => MoreScreen,
+	Detail: () => DetailScreen,
+	Statistics: () => StatisticsScreen,
+	Indicators: () => IndicatorsScreen,
+	HoldingEditor: () => HoldingEditorScreen,
+	AlarmEditor: () => AlarmEditorScreen,
+	Gold: () => GoldScreen,
+	WhatIf: () => WhatIfScreen,
+	Settings: () => SettingsScreen,
+	Paywall: () => PaywallScreen,
 };
 
 /** Each tab's screens, the first being its home, with their links under /app/. */

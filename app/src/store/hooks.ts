@@ -1,10 +1,6 @@
-import type { ThunkAction, UnknownAction } from "@reduxjs/toolkit";
-import { useDispatch, useSelector, useStore } from "react-redux";
-import type { AppState, AppStore, Vaults } from "./createStore";
+import { useDispatch, useSelector } from "react-redux";
+import type { AppState } from "./rootReducer";
+import type { AppDispatch } from "./types";
 
-export type Thunk<Result = void> = ThunkAction<Result, AppState, Vaults, UnknownAction>;
-export type Select<Value> = (state: AppState) => Value;
-
-export const useAppStore = useStore.withTypes<AppStore>();
-export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();

@@ -27,10 +27,6 @@ export const CHROME_SCALE = 1.25;
 /** The most that a main figure grows. */
 export const FIGURE_SCALE = 1.5;
 
-/** The height of a main figure's line, before it shrinks to fit. */
-export const figureHeight = (size: TextSize, fontScale: number): number =>
-	Math.round(TEXT_SIZES[size] * Math.min(fontScale, FIGURE_SCALE) * LINE_HEIGHT);
-
 // Widths in Nunito Sans Bold, in ems, rounded up. Its digits are all equally wide.
 const emsOf = (character: string): number => {
 	if (/[.,\s]/.test(character)) return 0.28;

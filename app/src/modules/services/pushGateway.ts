@@ -1,27 +1,30 @@
 import type { Message } from "@lira/core";
+import { askSystemPermission, type Permission } from "@/modules/platform/systemNotifications";
 import { readLocalScript } from "./localScript";
-import { askSystemPermission } from "./systemNotifications";
 
-export type Permission = "granted" | "denied";
-
-/** How messages reach the app. */
+/** How messages reach the app while it isn't asking the server for them. */
 export interface PushGateway {
 	requestPermission: () => Promise<Permission>;
-	/** A real gateway subscribes this token to the device's interests. It is never sent to our server. */
+	/** It is never sent to our server. */
 	getToken: () => Promise<string>;
+	/** Makes these the token's interests at the push service, in place of its earlier ones. */
+	subscribe: (token: string, interests: readonly string[]) => Promise<void>;
 	/** Returns what stops the handler. */
 	onReceive: (handler: (message: Message) => void) => () => void;
 }
 
 const handlers = new Set<(message: Message) => void>();
 
-/** The local version has no push service behind it. The app collects its messages from the server, and emits them here. */
-export const pushGateway: PushGateway & { emit: (message: Message) => void } = {
+/** Lets a test deliver a message through the local version. */
+export const emitLocally = (message: Message): void => handlers.forEach((handler) => handler(message));
+
+/** The local version has no push service behind it, so the app gets only the messages that it collects itself. */
+export const pushGateway: PushGateway = {
 	requestPermission: async () => (await readLocalScript()).permission ?? askSystemPermission(),
 	getToken: async () => "local-token",
+	subscribe: async () => undefined,
 	onReceive(handler) {
 		handlers.add(handler);
 		return () => handlers.delete(handler);
 	},
-	emit: (message) => handlers.forEach((handler) => handler(message)),
 };

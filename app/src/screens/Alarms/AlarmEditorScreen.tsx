@@ -4,6 +4,7 @@ import {
 	Exact,
 	instrumentOf,
 	INSTRUMENTS,
+	isAlarmMet,
 	isInstrument,
 	MAX_ALARMS_KEPT,
 	MAX_DECIMALS,
@@ -13,27 +14,27 @@ import {
 	type TypedAmount,
 } from "@lira/core";
 import { type ReactElement, useState } from "react";
-import { AmountField } from "../../components/AmountField";
-import { Card } from "../../components/Card";
-import { InstrumentField } from "../../components/InstrumentField";
-import { LeaveGuard } from "../../components/LeaveGuard";
-import { Line } from "../../components/Line";
-import { MainButton } from "../../components/MainButton";
-import { Note } from "../../components/Note";
-import { Page } from "../../components/Page";
-import { QuoteAge } from "../../components/QuoteAge";
-import { newId } from "../../modules/ids";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { selectBook } from "../Markets/modules/selectors";
+import { Page } from "@/components/page/Page";
+import { InstrumentField } from "@/components/pickers/InstrumentField";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { newId } from "@/modules/platform/ids";
+import { alarmAdded } from "@/store/alarms/alarmsSlice";
+import { askPermission } from "@/store/alarms/messages";
+import { selectCanEnableAlarm } from "@/store/alarms/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { AmountField } from "@/ui/forms/AmountField";
+import { Card } from "@/ui/layout/Card";
+import { LeaveGuard } from "@/ui/sheets/LeaveGuard";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Note } from "@/ui/text/Note";
 import { DirectionCards } from "./components/DirectionCards";
-import { alarmAdded } from "./modules/alarmsSlice";
-import { askPermission } from "./modules/messages";
-import { selectCanEnableAlarm } from "./modules/useNewAlarm";
 
 export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEditor">): ReactElement => {
-	const { t, price, language } = useWords();
+	const { t, price, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const canEnable = useAppSelector(selectCanEnableAlarm);
 	const isFull = useAppSelector(({ alarms }) => alarms.items.length >= MAX_ALARMS_KEPT);
@@ -50,11 +51,7 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 	const amount = typed?.code === code ? typed.level : current ? asTyped(current, language) : NO_AMOUNT;
 	const level = readField(amount, "positive").value;
 	const isSame = level !== undefined && level === current;
-	const isTrue =
-		level !== undefined &&
-		sell !== undefined &&
-		!isSame &&
-		Exact.of(sell).compare(level) === (direction === "above" ? 1 : -1);
+	const isTrue = level !== undefined && sell !== undefined && !isSame && isAlarmMet({ direction, level }, sell);
 
 	const save = (): void => {
 		if (!canEnable) return navigation.navigate("Paywall");
@@ -85,7 +82,7 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 					onChange={(chosen) => navigation.setParams({ code: chosen })}
 					testID="alarm-instrument"
 				/>
-				<Line label={t("alarms.current")} value={price(sell ?? null, code)} size="body" />
+				<FigureRow label={t("alarms.current")} value={price(sell ?? null, code)} size="body" />
 				<QuoteAge codes={[code]} />
 				<DirectionCards direction={direction} onChange={setDirection} />
 				<AmountField

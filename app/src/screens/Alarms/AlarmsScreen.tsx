@@ -3,24 +3,24 @@ import { useFocusEffect } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "../../components/EmptyState";
-import { Frame } from "../../components/Frame";
-import { Label } from "../../components/Label";
-import { MainButton } from "../../components/MainButton";
-import { Notices } from "../../components/Notices";
-import { PermissionBanner } from "../../components/PermissionBanner";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { GUTTER } from "../../theme/metrics";
-import { selectAlarmLimit } from "../Paywall/modules/entitlementSlice";
+import { useNewAlarm } from "@/components/alarms/useNewAlarm";
+import { Notices } from "@/components/notices/Notices";
+import { PermissionBanner } from "@/components/notices/PermissionBanner";
+import { ScreenFrame } from "@/components/page/ScreenFrame";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { selectEnabledCount } from "@/store/alarms/selectors";
+import { syncAlarms } from "@/store/alarms/sync";
+import { selectAlarmLimit } from "@/store/entitlement/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { GUTTER } from "@/theme/metrics";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { EmptyState } from "@/ui/layout/EmptyState";
+import { AppText } from "@/ui/text/AppText";
 import { AlarmRow } from "./components/AlarmRow";
-import { selectEnabledCount } from "./modules/alarmsSlice";
-import { syncAlarms } from "./modules/sync";
-import { useNewAlarm } from "./modules/useNewAlarm";
 
 export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const newAlarm = useNewAlarm();
 	const alarms = useAppSelector((state) => state.alarms.items);
@@ -37,7 +37,7 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 	useEffect(showMarked, [showMarked]);
 
 	return (
-		<Frame ad title={t("tabs.alarms")}>
+		<ScreenFrame ad title={t("tabs.alarms")}>
 			<FlashList
 				ref={list}
 				onLoad={showMarked}
@@ -50,9 +50,9 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 						<Notices priced={false} />
 						<PermissionBanner />
 						<View style={styles.top}>
-							<Label bold tone="secondary" testID="alarms-counter">
+							<AppText bold tone="secondary" testID="alarms-counter">
 								{t("alarms.counter", { used, limit })}
-							</Label>
+							</AppText>
 							<MainButton icon="add" title={t("alarms.add")} testID="alarms-new" onPress={() => newAlarm()} />
 						</View>
 					</>
@@ -61,7 +61,7 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 					<EmptyState icon="notifications-outline" title={t("alarms.empty")} hint={t("alarms.emptyHint")} />
 				}
 			/>
-		</Frame>
+		</ScreenFrame>
 	);
 };
 

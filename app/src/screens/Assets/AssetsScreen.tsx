@@ -2,23 +2,24 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { EmptyState } from "../../components/EmptyState";
-import { Frame } from "../../components/Frame";
-import { MainButton } from "../../components/MainButton";
-import { Notices } from "../../components/Notices";
-import { StatusLine } from "../../components/StatusLine";
-import { UndoBar } from "../../components/UndoBar";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { GUTTER, RADII } from "../../theme/metrics";
-import { selectCanAddHolding } from "../Paywall/modules/entitlementSlice";
+import { Notices } from "@/components/notices/Notices";
+import { ScreenFrame } from "@/components/page/ScreenFrame";
+import { StatusLine } from "@/components/prices/StatusLine";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { selectCanAddHolding } from "@/store/entitlement/selectors";
+import { deletionClosed } from "@/store/holdings/holdingsSlice";
+import { selectHoldings } from "@/store/holdings/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { GUTTER, RADII } from "@/theme/metrics";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { EmptyState } from "@/ui/layout/EmptyState";
+import { UndoBar } from "@/ui/layout/UndoBar";
 import { HoldingRow } from "./components/HoldingRow";
 import { PortfolioSummary } from "./components/PortfolioSummary";
-import { deletionClosed, selectHoldings } from "./modules/holdingsSlice";
 
 export const AssetsScreen = ({ navigation }: ScreenProps<"Assets">): ReactElement => {
-	const { t, name } = useWords();
+	const { t, name } = useI18n();
 	const dispatch = useAppDispatch();
 	const holdings = useAppSelector(selectHoldings);
 	const isRead = useAppSelector((state) => state.holdings._persist.rehydrated);
@@ -31,7 +32,7 @@ export const AssetsScreen = ({ navigation }: ScreenProps<"Assets">): ReactElemen
 	const closeUndo = (undone: boolean): void => void dispatch(deletionClosed({ undone }));
 
 	return (
-		<Frame ad title={t("tabs.assets")}>
+		<ScreenFrame ad title={t("tabs.assets")}>
 			{hasAny && <StatusLine />}
 			<GestureHandlerRootView style={styles.list}>
 				<FlashList
@@ -70,7 +71,7 @@ export const AssetsScreen = ({ navigation }: ScreenProps<"Assets">): ReactElemen
 					onClose={() => closeUndo(false)}
 				/>
 			)}
-		</Frame>
+		</ScreenFrame>
 	);
 };
 

@@ -1,22 +1,23 @@
 import { type ReactElement, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { Card } from "../../components/Card";
-import { EmptyState } from "../../components/EmptyState";
-import { LeaveGuard } from "../../components/LeaveGuard";
-import { LinkButton } from "../../components/LinkButton";
-import { MainButton } from "../../components/MainButton";
-import { Page } from "../../components/Page";
-import { newId } from "../../modules/ids";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { selectCanAddHolding } from "../Paywall/modules/entitlementSlice";
+import { Page } from "@/components/page/Page";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { newId } from "@/modules/platform/ids";
+import { selectCanAddHolding } from "@/store/entitlement/selectors";
+import { holdingDeleted, holdingSaved } from "@/store/holdings/holdingsSlice";
+import { selectHoldings } from "@/store/holdings/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { Card } from "@/ui/layout/Card";
+import { EmptyState } from "@/ui/layout/EmptyState";
+import { LeaveGuard } from "@/ui/sheets/LeaveGuard";
 import { HoldingFields } from "./components/HoldingFields";
 import { formOf, type HoldingForm, holdingFrom } from "./modules/holdingForm";
-import { holdingDeleted, holdingSaved, selectHoldings } from "./modules/holdingsSlice";
 
 export const HoldingEditorScreen = ({ route, navigation }: ScreenProps<"HoldingEditor">): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const id = route.params?.id;
 	const stored = useAppSelector((state) => selectHoldings(state).find((holding) => holding.id === id));

@@ -1,22 +1,22 @@
 import { SIDES } from "@lira/core";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { Frame } from "../../components/Frame";
-import { Segments } from "../../components/Segments";
-import { StatusLine } from "../../components/StatusLine";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { CHROME_SCALE } from "../../theme/type";
+import { ScreenFrame } from "@/components/page/ScreenFrame";
+import { StatusLine } from "@/components/prices/StatusLine";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { modeChosen, MODES } from "@/store/converter/converterSlice";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { CHROME_SCALE } from "@/theme/type";
+import { Segments } from "@/ui/buttons/Segments";
 import { MultiMode } from "./components/MultiMode";
 import { QuickMode } from "./components/QuickMode";
-import { modeChosen, MODES } from "./modules/converterSlice";
-import { deskChanged } from "./modules/deskSlice";
 import { linkOpened } from "./modules/linkOpened";
 import { selectSide } from "./modules/selectors";
 
 export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"Converter">): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const mode = useAppSelector(({ converter }) => converter.mode);
 	const side = useAppSelector(selectSide);
@@ -45,7 +45,7 @@ export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"
 				values={SIDES}
 				value={side}
 				titleOf={(each) => t(`side.${each}`)}
-				onChange={(each) => dispatch(deskChanged({ side: each }))}
+				onChange={(each) => dispatch(sessionChanged({ side: each }))}
 				testID="converter-side"
 				maxScale={CHROME_SCALE}
 				style={styles.switch}
@@ -54,10 +54,10 @@ export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"
 	);
 
 	return (
-		<Frame actions={switches}>
+		<ScreenFrame actions={switches}>
 			<StatusLine />
 			{mode === "quick" ? <QuickMode /> : <MultiMode />}
-		</Frame>
+		</ScreenFrame>
 	);
 };
 

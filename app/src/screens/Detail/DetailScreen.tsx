@@ -2,27 +2,27 @@ import { dailyChange, formatRate, instrumentOf, isInstrument, isUnit } from "@li
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../components/Card";
-import { ChangePill } from "../../components/ChangePill";
-import { Disclaimer } from "../../components/Disclaimer";
-import { EmptyState } from "../../components/EmptyState";
-import { Headline } from "../../components/Headline";
-import { IconButton } from "../../components/IconButton";
-import { Line } from "../../components/Line";
-import { MainButton } from "../../components/MainButton";
-import { Page } from "../../components/Page";
-import { QuoteAge } from "../../components/QuoteAge";
-import { StarButton } from "../../components/StarButton";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppSelector } from "../../store/hooks";
-import { GUTTER } from "../../theme/metrics";
-import { useNewAlarm } from "../Alarms/modules/useNewAlarm";
-import { selectBook } from "../Markets/modules/selectors";
+import { useNewAlarm } from "@/components/alarms/useNewAlarm";
+import { Page } from "@/components/page/Page";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { StarButton } from "@/components/prices/StarButton";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { GUTTER } from "@/theme/metrics";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { Card } from "@/ui/layout/Card";
+import { EmptyState } from "@/ui/layout/EmptyState";
+import { ChangePill } from "@/ui/text/ChangePill";
+import { Disclaimer } from "@/ui/text/Disclaimer";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Headline } from "@/ui/text/Headline";
 import { PeriodCard } from "./components/PeriodCard";
 
 export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => {
-	const { t, name, price, language } = useWords();
+	const { t, name, price, language } = useI18n();
 	const navigation = useNavigation();
 	const newAlarm = useNewAlarm();
 	const code = route.params.code.toUpperCase();
@@ -55,9 +55,9 @@ export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => 
 				>
 					<ChangePill percent={quote ? dailyChange(quote) : null} testID="detail-change" />
 				</Headline>
-				<Line label={t("side.buy")} value={price(quote?.buy ?? null, code)} size="body" testID="detail-buy" />
+				<FigureRow label={t("side.buy")} value={price(quote?.buy ?? null, code)} size="body" testID="detail-buy" />
 				{category === "crypto" && (
-					<Line
+					<FigureRow
 						label={t("detail.dollarPrice")}
 						value={(quote?.usdPrice ? "$" : "") + formatRate(quote?.usdPrice ?? null, language)}
 						size="body"

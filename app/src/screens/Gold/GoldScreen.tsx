@@ -1,23 +1,23 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Disclaimer } from "../../components/Disclaimer";
-import { Page } from "../../components/Page";
-import { Segments } from "../../components/Segments";
-import { UndoBar } from "../../components/UndoBar";
-import { useWords } from "../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { GUTTER } from "../../theme/metrics";
+import { Page } from "@/components/page/Page";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { formChanged, GOLD_MODES, undoClosed } from "@/store/gold/goldSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { GUTTER } from "@/theme/metrics";
+import { Segments } from "@/ui/buttons/Segments";
+import { UndoBar } from "@/ui/layout/UndoBar";
+import { Disclaimer } from "@/ui/text/Disclaimer";
 import { BudgetMode } from "./components/BudgetMode";
 import { CoinsMode } from "./components/CoinsMode";
 import { GramPriceCard } from "./components/GramPriceCard";
 import { JewelryMode } from "./components/JewelryMode";
 import { ListMode } from "./components/ListMode";
-import { formChanged, GOLD_MODES, undoClosed } from "./modules/goldSlice";
 
 const PANELS = { jewelry: JewelryMode, coins: CoinsMode, budget: BudgetMode, list: ListMode };
 
 export const GoldScreen = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const mode = useAppSelector(({ gold }) => gold.form.mode);
 	const change = useAppSelector(({ gold }) => gold.undo?.change);

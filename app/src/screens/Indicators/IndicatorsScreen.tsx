@@ -1,15 +1,15 @@
 import { formatAmount, formatRate, type Indicator, INDICATOR_INPUTS, indicatorsOf } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../components/Card";
-import { ChangePill } from "../../components/ChangePill";
-import { Headline } from "../../components/Headline";
-import { Line } from "../../components/Line";
-import { Note } from "../../components/Note";
-import { Page } from "../../components/Page";
-import { QuoteAge } from "../../components/QuoteAge";
-import { useWords } from "../../modules/words";
-import { useAppSelector } from "../../store/hooks";
-import { selectBook } from "../Markets/modules/selectors";
+import { Page } from "@/components/page/Page";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { Card } from "@/ui/layout/Card";
+import { ChangePill } from "@/ui/text/ChangePill";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Headline } from "@/ui/text/Headline";
+import { Note } from "@/ui/text/Note";
 
 const UNITS: Partial<Record<Indicator, string>> = {
 	basket: "TRY",
@@ -19,7 +19,7 @@ const UNITS: Partial<Record<Indicator, string>> = {
 };
 
 export const IndicatorsScreen = (): ReactElement => {
-	const { t, money, language } = useWords();
+	const { t, money, language } = useI18n();
 	const figures = indicatorsOf(useAppSelector(selectBook));
 
 	return (
@@ -42,7 +42,11 @@ export const IndicatorsScreen = (): ReactElement => {
 						</Headline>
 						<Note>{t(`indicators.hints.${indicator}`)}</Note>
 						{isPremium && (
-							<Line size="caption" label={t("indicators.theoretical")} value={money(figures.theoreticalGram, "TRY")} />
+							<FigureRow
+								size="caption"
+								label={t("indicators.theoretical")}
+								value={money(figures.theoreticalGram, "TRY")}
+							/>
 						)}
 						<QuoteAge codes={INDICATOR_INPUTS[indicator]} />
 					</Card>

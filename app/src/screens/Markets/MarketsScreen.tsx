@@ -2,31 +2,31 @@ import { INSTRUMENTS, searchInstruments } from "@lira/core";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Chip } from "../../components/Chip";
-import { EmptyState } from "../../components/EmptyState";
-import { Frame } from "../../components/Frame";
-import { IconButton } from "../../components/IconButton";
-import { LinkButton } from "../../components/LinkButton";
-import { NoPrices } from "../../components/NoPrices";
-import { Notices } from "../../components/Notices";
-import { SearchField } from "../../components/SearchField";
-import { StatusLine } from "../../components/StatusLine";
-import { Strip } from "../../components/Strip";
-import { useWords } from "../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { useLook } from "../../theme/theme";
-import { MARKET_CHIPS, type MarketChip, settingsChanged } from "../Settings/modules/settingsSlice";
+import { Notices } from "@/components/notices/Notices";
+import { ScreenFrame } from "@/components/page/ScreenFrame";
+import { NoPrices } from "@/components/prices/NoPrices";
+import { StatusLine } from "@/components/prices/StatusLine";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { selectFavorites } from "@/store/favorites/favoritesSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { refreshPrices } from "@/store/prices/refresh";
+import { MARKET_CHIPS, type MarketChip, settingsChanged } from "@/store/settings/settingsSlice";
+import { useTheme } from "@/theme/theme";
+import { Chip } from "@/ui/buttons/Chip";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { SearchField } from "@/ui/forms/SearchField";
+import { EmptyState } from "@/ui/layout/EmptyState";
+import { Strip } from "@/ui/layout/Strip";
 import { ColumnHeads } from "./components/ColumnHeads";
 import { FavoritesList } from "./components/FavoritesList";
 import { PriceList } from "./components/PriceList";
 import { TickerBand } from "./components/TickerBand";
 import { codesOnChip, selectOpeningChip } from "./modules/chips";
-import { selectFavorites } from "./modules/favorites";
-import { refreshPrices } from "./modules/refresh";
 
 export const MarketsScreen = (): ReactElement => {
-	const { t } = useWords();
-	const { cramped } = useLook();
+	const { t } = useI18n();
+	const { cramped } = useTheme();
 	const dispatch = useAppDispatch();
 	const navigation = useNavigation();
 	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
@@ -82,7 +82,7 @@ export const MarketsScreen = (): ReactElement => {
 	);
 
 	return (
-		<Frame ad actions={actions}>
+		<ScreenFrame ad actions={actions}>
 			{hasPrices && !cramped && <TickerBand />}
 			<StatusLine>
 				<IconButton
@@ -129,7 +129,7 @@ export const MarketsScreen = (): ReactElement => {
 					</>
 				}
 			/>
-		</Frame>
+		</ScreenFrame>
 	);
 };
 

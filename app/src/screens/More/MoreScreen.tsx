@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Page } from "../../components/Page";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { GUTTER } from "../../theme/metrics";
+import { Page } from "@/components/page/Page";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { GUTTER } from "@/theme/metrics";
 import { ToolCard } from "./components/ToolCard";
 
 export const MoreScreen = ({ navigation }: ScreenProps<"More">): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	return (
 		<Page ad title={t("tabs.more")}>
 			<View style={styles.hub}>

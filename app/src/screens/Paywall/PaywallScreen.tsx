@@ -1,22 +1,23 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { Card } from "../../components/Card";
-import { Label } from "../../components/Label";
-import { LinkButton } from "../../components/LinkButton";
-import { MainButton } from "../../components/MainButton";
-import { Note } from "../../components/Note";
-import { Page } from "../../components/Page";
-import { PlanStatus } from "../../components/PlanStatus";
-import { WarningCard } from "../../components/WarningCard";
-import { billing, type Product } from "../../modules/services/billing";
-import { useWords } from "../../modules/words";
-import { useAppSelector } from "../../store/hooks";
-import { selectTier } from "./modules/entitlementSlice";
-import { buy, restorePurchases, useErrands, watchAd } from "./modules/purchases";
+import { Page } from "@/components/page/Page";
+import { PlanStatus } from "@/components/plan/PlanStatus";
+import { usePurchaseFlow } from "@/components/plan/usePurchaseFlow";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { billing, type Product } from "@/modules/services/billing";
+import { buy, restorePurchases, watchAd } from "@/store/entitlement/purchases";
+import { selectTier } from "@/store/entitlement/selectors";
+import { useAppSelector } from "@/store/hooks";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { Card } from "@/ui/layout/Card";
+import { WarningCard } from "@/ui/layout/WarningCard";
+import { AppText } from "@/ui/text/AppText";
+import { Note } from "@/ui/text/Note";
 
 export const PaywallScreen = (): ReactElement => {
-	const { t, money } = useWords();
+	const { t, money } = useI18n();
 	const isFree = useAppSelector(selectTier) === "free";
-	const { busy, outcome, run } = useErrands();
+	const { busy, outcome, run } = usePurchaseFlow();
 	const [products, setProducts] = useState<Product[] | null>([]);
 
 	useEffect(() => {
@@ -26,9 +27,9 @@ export const PaywallScreen = (): ReactElement => {
 	return (
 		<Page back title={t("pro.title")}>
 			<Card testID="paywall">
-				<Label role="heading" size="title" bold>
+				<AppText role="heading" size="title" bold>
 					{t("pro.pitch")}
-				</Label>
+				</AppText>
 				<Note size="small">{t(isFree ? "pro.free" : "pro.atLimit")}</Note>
 				<PlanStatus />
 			</Card>
@@ -61,9 +62,9 @@ export const PaywallScreen = (): ReactElement => {
 					disabled={busy}
 					onPress={() => run(restorePurchases())}
 				/>
-				<Label role="status" aria-live="polite" size="small" bold testID="paywall-outcome">
+				<AppText role="status" aria-live="polite" size="small" bold testID="paywall-outcome">
 					{outcome}
-				</Label>
+				</AppText>
 			</Card>
 		</Page>
 	);

@@ -1,29 +1,30 @@
 import { LANGUAGES, SIDES } from "@lira/core";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
-import { Disclaimer } from "../../components/Disclaimer";
-import { LinkButton } from "../../components/LinkButton";
-import { Note } from "../../components/Note";
-import { Page } from "../../components/Page";
-import { PermissionBanner } from "../../components/PermissionBanner";
-import { PlanStatus } from "../../components/PlanStatus";
-import { Segments } from "../../components/Segments";
-import { Toggle } from "../../components/Toggle";
-import { useWords } from "../../modules/words";
-import type { ScreenProps } from "../../routes/params";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { summaryTurned } from "../Alarms/modules/alarmsSlice";
-import { askPermission } from "../Alarms/modules/messages";
-import { restorePurchases, useErrands } from "../Paywall/modules/purchases";
+import { PermissionBanner } from "@/components/notices/PermissionBanner";
+import { Page } from "@/components/page/Page";
+import { PlanStatus } from "@/components/plan/PlanStatus";
+import { usePurchaseFlow } from "@/components/plan/usePurchaseFlow";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { ScreenProps } from "@/modules/navigation/params";
+import { summaryTurned } from "@/store/alarms/alarmsSlice";
+import { askPermission } from "@/store/alarms/messages";
+import { restorePurchases } from "@/store/entitlement/purchases";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { settingsChanged, THEME_CHOICES } from "@/store/settings/settingsSlice";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { Segments } from "@/ui/buttons/Segments";
+import { Toggle } from "@/ui/buttons/Toggle";
+import { Disclaimer } from "@/ui/text/Disclaimer";
+import { Note } from "@/ui/text/Note";
 import { SettingCard } from "./components/SettingCard";
-import { settingsChanged, THEME_CHOICES } from "./modules/settingsSlice";
 
 export const SettingsScreen = ({ navigation }: ScreenProps<"Settings">): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const { theme, priceBasis } = useAppSelector(({ settings }) => settings);
 	const { summaryOn, summaryQueued } = useAppSelector(({ alarms }) => alarms);
-	const { busy, outcome, run } = useErrands();
+	const { busy, outcome, run } = usePurchaseFlow();
 
 	const turnSummary = (on: boolean): void => {
 		dispatch(summaryTurned(on));

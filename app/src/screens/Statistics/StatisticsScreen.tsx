@@ -1,22 +1,22 @@
 import { marketStatistics } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../components/Card";
-import { ChangeRow } from "../../components/ChangeRow";
-import { EmptyState } from "../../components/EmptyState";
-import { Headline } from "../../components/Headline";
-import { Note } from "../../components/Note";
-import { Page } from "../../components/Page";
-import { QuoteAge } from "../../components/QuoteAge";
-import { SectionHeader } from "../../components/SectionHeader";
-import { useWords } from "../../modules/words";
-import { useAppSelector } from "../../store/hooks";
-import { selectBook } from "../Markets/modules/selectors";
+import { Page } from "@/components/page/Page";
+import { ChangeRow } from "@/components/prices/ChangeRow";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { Card } from "@/ui/layout/Card";
+import { EmptyState } from "@/ui/layout/EmptyState";
+import { Headline } from "@/ui/text/Headline";
+import { Note } from "@/ui/text/Note";
+import { SectionHeader } from "@/ui/text/SectionHeader";
 import { GroupCard } from "./components/GroupCard";
 import { IntensityChart } from "./components/IntensityChart";
 import { MoversCard } from "./components/MoversCard";
 
 export const StatisticsScreen = (): ReactElement => {
-	const { t, name } = useWords();
+	const { t, name } = useI18n();
 	const { movers, groups, momentum, gainers, losers, liveliest, intensity } = marketStatistics(
 		useAppSelector(selectBook),
 	);

@@ -1,20 +1,20 @@
 import { asTyped, INSTRUMENTS, isCalendarDate, readField, whatIfDateProblem, yearBefore } from "@lira/core";
 import { type ReactElement, useState } from "react";
-import { AmountField } from "../../components/AmountField";
-import { Card } from "../../components/Card";
-import { DateInput } from "../../components/DateInput";
-import { Disclaimer } from "../../components/Disclaimer";
-import { Field } from "../../components/Field";
-import { InstrumentField } from "../../components/InstrumentField";
-import { Page } from "../../components/Page";
-import { useToday } from "../../modules/useToday";
-import { useWords } from "../../modules/words";
+import { Page } from "@/components/page/Page";
+import { InstrumentField } from "@/components/pickers/InstrumentField";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useToday } from "@/store/prices/useToday";
+import { AmountField } from "@/ui/forms/AmountField";
+import { DateInput } from "@/ui/forms/DateInput";
+import { Field } from "@/ui/forms/Field";
+import { Card } from "@/ui/layout/Card";
+import { Disclaimer } from "@/ui/text/Disclaimer";
 import { WhatIfResults } from "./components/WhatIfResults";
 
 const DATE_PROBLEMS = { future: "date.future", outOfRange: "whatIf.outOfRange", missing: "whatIf.pickDate" } as const;
 
 export const WhatIfScreen = (): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const today = useToday();
 	const [code, setCode] = useState("GRA");
 	const [chosenDate, setDate] = useState<string | null>(null);

@@ -2,17 +2,17 @@ import { type Alarm, Exact, instrumentOf, writeDecimal } from "@lira/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../../components/IconButton";
-import { Label } from "../../../components/Label";
-import { Mark } from "../../../components/marks/Mark";
-import { Phrase } from "../../../components/Phrase";
-import { Toggle } from "../../../components/Toggle";
-import { formatShortTime } from "../../../modules/dates";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { listRow, type Theme, themed, useLook } from "../../../theme/theme";
-import { alarmDeleted, alarmTurned } from "../modules/alarmsSlice";
-import { selectCanEnableAlarm } from "../modules/useNewAlarm";
+import { formatShortTime } from "@/modules/i18n/dates";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { alarmDeleted, alarmTurned } from "@/store/alarms/alarmsSlice";
+import { selectCanEnableAlarm } from "@/store/alarms/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { listRow, makeStyles, type Theme, useTheme } from "@/theme/theme";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { Toggle } from "@/ui/buttons/Toggle";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
+import { FigureText } from "@/ui/text/FigureText";
 
 const TONES = {
 	active: "rising",
@@ -37,13 +37,13 @@ export const AlarmRow = ({
 	marked,
 }: Props): ReactElement => {
 	const styles = useStyles();
-	const { t, name, language } = useWords();
+	const { t, name, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const navigation = useNavigation();
 	const isQueued = useAppSelector(({ alarms }) => id in alarms.queued);
 	const canEnable = useAppSelector(selectCanEnableAlarm);
 
-	const room = wordsWidth(useLook());
+	const room = wordsWidth(useTheme());
 
 	const standing =
 		state === "triggered" ? state : enabled ? (isQueued ? "queued" : "active") : isQueued ? "leaving" : "off";
@@ -55,14 +55,14 @@ export const AlarmRow = ({
 		<View style={[styles.row, marked && styles.marked]} testID={marked ? "alarm-marked" : "alarm"}>
 			<Mark code={code} />
 			<View accessible style={styles.words}>
-				<Label bold>{name(code)}</Label>
-				<Phrase room={room}>{condition}</Phrase>
-				<Label size="caption" bold tone={TONES[standing]} testID="alarm-state">
+				<AppText bold>{name(code)}</AppText>
+				<FigureText room={room}>{condition}</FigureText>
+				<AppText size="caption" bold tone={TONES[standing]} testID="alarm-state">
 					{t(`alarms.states.${standing}`) +
 						(standing === "triggered" && triggeredAt
 							? ` · ${formatShortTime(Date.parse(triggeredAt), true, language)}`
 							: "")}
-				</Label>
+				</AppText>
 			</View>
 			<View style={styles.controls}>
 				<Toggle
@@ -84,7 +84,7 @@ export const AlarmRow = ({
 	);
 };
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	row: { ...listRow(theme), flexWrap: "wrap", columnGap: 10, paddingLeft: 12, paddingVertical: 8 },
 	words: { flexGrow: 1, flexBasis: wordsWidth(theme) },
 	marked: { borderColor: theme.colors.accentFill, backgroundColor: theme.colors.accentTint },

@@ -1,14 +1,14 @@
 import { type Direction, DIRECTIONS } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Field } from "../../../components/Field";
-import { Icon } from "../../../components/Icon";
-import { Label } from "../../../components/Label";
-import { Tap } from "../../../components/Tap";
-import { trendTint, trendTone } from "../../../components/trend";
-import { useWords } from "../../../modules/words";
-import { RADII } from "../../../theme/metrics";
-import { themed, useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { RADII } from "@/theme/metrics";
+import { makeStyles, useTheme } from "@/theme/theme";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Field } from "@/ui/forms/Field";
+import { AppText } from "@/ui/text/AppText";
+import { Icon } from "@/ui/text/Icon";
+import { trendTint, trendTone } from "@/ui/text/trend";
 
 interface Props {
 	direction: Direction;
@@ -17,8 +17,8 @@ interface Props {
 
 export const DirectionCards = ({ direction, onChange }: Props): ReactElement => {
 	const styles = useStyles();
-	const { colors } = useLook();
-	const { t } = useWords();
+	const { colors } = useTheme();
+	const { t } = useI18n();
 	return (
 		<Field label={t("alarms.direction")}>
 			<View role="radiogroup" aria-label={t("alarms.direction")} style={styles.cards}>
@@ -27,7 +27,7 @@ export const DirectionCards = ({ direction, onChange }: Props): ReactElement => 
 					const chosen = each === direction;
 					const tone = chosen ? trendTone(sign) : "secondary";
 					return (
-						<Tap
+						<Touchable
 							key={each}
 							role="radio"
 							aria-checked={chosen}
@@ -36,10 +36,10 @@ export const DirectionCards = ({ direction, onChange }: Props): ReactElement => 
 							style={[styles.card, chosen && { borderColor: colors[tone], backgroundColor: colors[trendTint(sign)] }]}
 						>
 							<Icon name={sign > 0 ? "trending-up" : "trending-down"} size={24} tone={tone} />
-							<Label bold tone={tone}>
+							<AppText bold tone={tone}>
 								{t(`alarms.directions.${each}`)}
-							</Label>
-						</Tap>
+							</AppText>
+						</Touchable>
 					);
 				})}
 			</View>
@@ -47,7 +47,7 @@ export const DirectionCards = ({ direction, onChange }: Props): ReactElement => 
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
 	cards: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
 	card: {
 		flexGrow: 1,

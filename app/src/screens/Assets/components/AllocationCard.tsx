@@ -2,12 +2,12 @@ import { Exact, formatPercent, type Portfolio } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { Card } from "../../../components/Card";
-import { Line } from "../../../components/Line";
-import { useWords } from "../../../modules/words";
-import { SERIES } from "../../../theme/colors";
-import { RADII } from "../../../theme/metrics";
-import { fillOrWrap, useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { SERIES } from "@/theme/colors";
+import { RADII } from "@/theme/metrics";
+import { fillOrWrap, useTheme } from "@/theme/theme";
+import { Card } from "@/ui/layout/Card";
+import { FigureRow } from "@/ui/text/FigureRow";
 
 const HOLE = 0.58;
 const SIZE = 132;
@@ -20,8 +20,8 @@ interface Props {
 
 /** A donut with its legend. What doesn't get a colour of its own shares the last one. */
 export const AllocationCard = ({ allocation }: Props): ReactElement => {
-	const { t, name, language } = useWords();
-	const theme = useLook();
+	const { t, name, language } = useI18n();
+	const theme = useTheme();
 	const own = allocation.length > SERIES.length ? SERIES.length - 1 : SERIES.length;
 	const rest = Exact.sumOfKnown(allocation.slice(own).map(({ share }) => share));
 	const slices = [
@@ -54,7 +54,7 @@ export const AllocationCard = ({ allocation }: Props): ReactElement => {
 					<View key={label} style={styles.entry}>
 						<View style={[styles.dot, { backgroundColor: SERIES[at] }]} />
 						<View style={styles.words}>
-							<Line size="caption" label={label} value={formatPercent(share, language)} />
+							<FigureRow size="caption" label={label} value={formatPercent(share, language)} />
 						</View>
 					</View>
 				))}

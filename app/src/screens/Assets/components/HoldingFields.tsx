@@ -1,14 +1,14 @@
 import { HOLDING_KINDS, kindOf, UNITS } from "@lira/core";
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
-import { AmountField } from "../../../components/AmountField";
-import { DateInput } from "../../../components/DateInput";
-import { Field } from "../../../components/Field";
-import { InstrumentField } from "../../../components/InstrumentField";
-import { Segments } from "../../../components/Segments";
-import { TextBox } from "../../../components/TextBox";
-import { useToday } from "../../../modules/useToday";
-import { useWords } from "../../../modules/words";
+import { InstrumentField } from "@/components/pickers/InstrumentField";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useToday } from "@/store/prices/useToday";
+import { Segments } from "@/ui/buttons/Segments";
+import { AmountField } from "@/ui/forms/AmountField";
+import { DateInput } from "@/ui/forms/DateInput";
+import { Field } from "@/ui/forms/Field";
+import { TextBox } from "@/ui/forms/TextBox";
 import { dateProblem, FIRST_OF_KIND, type HoldingForm, MAX_NOTE_LENGTH } from "../modules/holdingForm";
 import { quantityUnit } from "../modules/quantityUnit";
 
@@ -19,8 +19,8 @@ interface Props {
 }
 
 export const HoldingFields = ({ control, tried }: Props): ReactElement => {
-	const words = useWords();
-	const { t } = words;
+	const i18n = useI18n();
+	const { t } = i18n;
 	const today = useToday();
 	const { field: code } = useController({ control, name: "code" });
 	const { field: quantity } = useController({ control, name: "quantity" });
@@ -55,7 +55,7 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 			<AmountField
 				required={tried}
 				label={t("assets.quantity")}
-				unit={quantityUnit(code.value, words)}
+				unit={quantityUnit(code.value, i18n)}
 				amount={quantity.value}
 				onChange={quantity.onChange}
 				testID="holding-quantity"

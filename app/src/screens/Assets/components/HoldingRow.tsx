@@ -2,21 +2,21 @@ import { type Holding, standingOf, writeDecimal } from "@lira/core";
 import { memo, type ReactElement, useRef } from "react";
 import { View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { Icon } from "../../../components/Icon";
-import { Label } from "../../../components/Label";
-import { Mark } from "../../../components/marks/Mark";
-import { Note } from "../../../components/Note";
-import { Phrase } from "../../../components/Phrase";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { Tap } from "../../../components/Tap";
-import { trendTone } from "../../../components/trend";
-import { formatDay } from "../../../modules/dates";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER, RADII } from "../../../theme/metrics";
-import { listRow, themed, useLook } from "../../../theme/theme";
-import { selectBook } from "../../Markets/modules/selectors";
-import { holdingDeleted } from "../modules/holdingsSlice";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { formatDay } from "@/modules/i18n/dates";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { holdingDeleted } from "@/store/holdings/holdingsSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { GUTTER, RADII } from "@/theme/metrics";
+import { listRow, makeStyles, useTheme } from "@/theme/theme";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
+import { FigureText } from "@/ui/text/FigureText";
+import { Icon } from "@/ui/text/Icon";
+import { Note } from "@/ui/text/Note";
+import { trendTone } from "@/ui/text/trend";
 import { profitText } from "../modules/profitText";
 import { quantityUnit } from "../modules/quantityUnit";
 
@@ -30,9 +30,9 @@ interface Props {
 /** A tap opens the editor, which has the button that a swipe stands for. */
 export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): ReactElement {
 	const styles = useStyles();
-	const words = useWords();
-	const { name, money, language } = words;
-	const room = useLook().innerWidth - 36;
+	const i18n = useI18n();
+	const { name, money, language } = i18n;
+	const room = useTheme().innerWidth - 36;
 	const dispatch = useAppDispatch();
 	// A browser sends a click when a swipe is let go.
 	const wasSwiped = useRef(false);
@@ -52,7 +52,7 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 				</View>
 			)}
 		>
-			<Tap
+			<Touchable
 				testID="holding"
 				onPressIn={() => (wasSwiped.current = false)}
 				onPress={() => wasSwiped.current || onOpen(id)}
@@ -61,17 +61,17 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 				<Mark code={code} />
 				<View style={styles.words}>
 					<View style={styles.pair}>
-						<Label bold>{name(code)}</Label>
-						<Label bold fit={room}>
+						<AppText bold>{name(code)}</AppText>
+						<AppText bold fit={room}>
 							{money(standing.value, "TRY")}
-						</Label>
+						</AppText>
 					</View>
 					<View style={styles.pair}>
-						<Note fit={room}>{`${writeDecimal(quantity, language)} ${quantityUnit(code, words)}`}</Note>
+						<Note fit={room}>{`${writeDecimal(quantity, language)} ${quantityUnit(code, i18n)}`}</Note>
 						{standing.profit && (
-							<Phrase size="caption" bold tone={trendTone(standing.profit.sign)} room={room}>
+							<FigureText size="caption" bold tone={trendTone(standing.profit.sign)} room={room}>
 								{profitText(standing, language)}
-							</Phrase>
+							</FigureText>
 						)}
 					</View>
 					{(acquiredAt ?? note) && (
@@ -79,12 +79,12 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 					)}
 					<QuoteAge codes={[code]} />
 				</View>
-			</Tap>
+			</Touchable>
 		</ReanimatedSwipeable>
 	);
 });
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	row: { ...listRow(theme), gap: 10, padding: 12 },
 	words: { flex: 1, gap: 2 },
 	pair: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },

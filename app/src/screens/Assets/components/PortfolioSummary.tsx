@@ -1,20 +1,20 @@
 import { formatAmount } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { Headline } from "../../../components/Headline";
-import { Line } from "../../../components/Line";
-import { Note } from "../../../components/Note";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { SectionHeader } from "../../../components/SectionHeader";
-import { trendTone } from "../../../components/trend";
-import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
-import { selectHoldings, selectPortfolio } from "../modules/holdingsSlice";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { selectHoldings, selectPortfolio } from "@/store/holdings/selectors";
+import { useAppSelector } from "@/store/hooks";
+import { Card } from "@/ui/layout/Card";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Headline } from "@/ui/text/Headline";
+import { Note } from "@/ui/text/Note";
+import { SectionHeader } from "@/ui/text/SectionHeader";
+import { trendTone } from "@/ui/text/trend";
 import { gainText, profitText } from "../modules/profitText";
 import { AllocationCard } from "./AllocationCard";
 
 export const PortfolioSummary = (): ReactElement => {
-	const { t, name, language } = useWords();
+	const { t, name, language } = useI18n();
 	const portfolio = useAppSelector(selectPortfolio);
 	const holdings = useAppSelector(selectHoldings);
 	const { value, today, profit, allocation, unpriced, withoutClose } = portfolio;
@@ -29,13 +29,13 @@ export const PortfolioSummary = (): ReactElement => {
 					unit="TRY"
 					testID="assets-total"
 				/>
-				<Line
+				<FigureRow
 					label={t("assets.today")}
 					value={gainText(today, language)}
 					tone={trendTone(today?.sign ?? 0)}
 					testID="assets-today"
 				/>
-				<Line
+				<FigureRow
 					label={t("assets.profit")}
 					value={profitText(portfolio, language)}
 					tone={trendTone(profit?.sign ?? 0)}

@@ -1,19 +1,18 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Label } from "../../../components/Label";
-import { LiveFigure } from "../../../components/LiveFigure";
-import { Mark } from "../../../components/marks/Mark";
-import { Sealed } from "../../../components/Sealed";
-import { Tap } from "../../../components/Tap";
-import { useWords } from "../../../modules/words";
-import type { AppState } from "../../../store/createStore";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { RADII } from "../../../theme/metrics";
-import { themed, useLook } from "../../../theme/theme";
-import { CHROME_SCALE, figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
-import type { End } from "../modules/converterSlice";
-import { deskChanged } from "../modules/deskSlice";
+import { StoreFigure } from "@/components/prices/StoreFigure";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { End } from "@/store/converter/converterSlice";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import type { AppState } from "@/store/rootReducer";
+import { RADII } from "@/theme/metrics";
+import { makeStyles, useTheme } from "@/theme/theme";
+import { CHROME_SCALE, TEXT_SIZES, textWidth } from "@/theme/type";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
+import { Icon } from "@/ui/text/Icon";
 import { needsOwnLine } from "../modules/figureOf";
 import { selectFigures, selectFocus } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
@@ -28,8 +27,8 @@ interface Props {
 
 export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 	const styles = useStyles();
-	const { innerWidth, fontScale, cramped } = useLook();
-	const { t, name } = useWords();
+	const { innerWidth, fontScale, cramped } = useTheme();
+	const { t, name } = useI18n();
 	const dispatch = useAppDispatch();
 	const unit = useAppSelector(({ converter }) => converter.pair[end]);
 	const expression = useAppSelector((state) => selectFigures(state)[end].expression);
@@ -41,53 +40,53 @@ export const AmountRow = ({ end, onPickUnit }: Props): ReactElement => {
 
 	return (
 		<View style={[styles.row, stacked && styles.stacked]}>
-			<Tap
+			<Touchable
 				accessibilityHint={t("converter.typeHere")}
-				onPress={() => dispatch(deskChanged({ focus: end, afresh: true }))}
+				onPress={() => dispatch(sessionChanged({ focus: end, afresh: true }))}
 				style={stacked ? styles.wide : styles.figureSide}
 			>
-				<Sealed style={styles.figure}>
-					<LiveFigure
+				<View style={styles.figure}>
+					<StoreFigure
 						select={selectFigure}
 						size="amount"
 						testID={end === "from" ? "converter-amount" : "converter-result"}
 						room={stacked ? innerWidth - CARET_ROOM : besidePill}
 					/>
 					{focused && <Caret />}
-				</Sealed>
+				</View>
 				{expression ? (
-					<Label size="caption" tone="accent" bold maxScale={CHROME_SCALE} testID="converter-expression">
+					<AppText size="caption" tone="accent" bold maxScale={CHROME_SCALE} testID="converter-expression">
 						{expression}
-					</Label>
+					</AppText>
 				) : (
-					<Label size="caption" tone="secondary" maxScale={cramped ? CHROME_SCALE : undefined}>
+					<AppText size="caption" tone="secondary" maxScale={cramped ? CHROME_SCALE : undefined}>
 						{name(unit)}
-					</Label>
+					</AppText>
 				)}
-			</Tap>
-			<Tap
+			</Touchable>
+			<Touchable
 				aria-label={t("converter.changeUnit", { role: t(`converter.${end}`), name: `${unit}, ${name(unit)}` })}
 				testID={`converter-${end}`}
 				onPress={() => onPickUnit(end)}
 			>
 				<View style={styles.pill}>
 					<Mark code={unit} size={24} />
-					<Label size="small" bold maxScale={CHROME_SCALE}>
+					<AppText size="small" bold maxScale={CHROME_SCALE}>
 						{unit}
-					</Label>
+					</AppText>
 					<Icon name="chevron-down" size={14} />
 				</View>
-			</Tap>
+			</Touchable>
 		</View>
 	);
 };
 
-const useStyles = themed(({ colors, fontScale }) => ({
+const useStyles = makeStyles(({ colors }) => ({
 	row: { flexDirection: "row", alignItems: "center", gap: 8 },
 	stacked: { flexDirection: "column-reverse", alignItems: "flex-end", gap: 0 },
 	figureSide: { flex: 1 },
 	wide: { alignSelf: "stretch" },
-	figure: { height: figureHeight("amount", fontScale) },
+	figure: { flexDirection: "row", alignItems: "center" },
 	pill: {
 		flexDirection: "row",
 		alignItems: "center",

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { IconButton } from "../../../components/IconButton";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch } from "../../../store/hooks";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppDispatch } from "@/store/hooks";
+import { IconButton } from "@/ui/buttons/IconButton";
 import { copyResult, pasteFromClipboard } from "../modules/actions";
 
 export const ClipboardButtons = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	return (
 		<>

@@ -1,40 +1,41 @@
-import type { ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { Card } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { LinkButton } from "../../../components/LinkButton";
-import { Tap } from "../../../components/Tap";
-import { useInFront } from "../../../modules/inFront";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch } from "../../../store/hooks";
-import { RADII, TARGET } from "../../../theme/metrics";
-import { themed } from "../../../theme/theme";
-import { type End, swapped } from "../modules/converterSlice";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { type End, swapped } from "@/store/converter/converterSlice";
+import { useAppDispatch } from "@/store/hooks";
+import { RADII, TARGET } from "@/theme/metrics";
+import { makeStyles } from "@/theme/theme";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Card } from "@/ui/layout/Card";
+import { Icon } from "@/ui/text/Icon";
 import { AmountRow } from "./AmountRow";
 import { ClipboardButtons } from "./ClipboardButtons";
 import { PinButton } from "./PinButton";
 import { RateBlock } from "./RateBlock";
 import { RemarkLine } from "./RemarkLine";
-import { SpokenResult } from "./SpokenResult";
+import { ResultAnnouncement } from "./ResultAnnouncement";
 
 interface Props {
 	onPickUnit: (end: End) => void;
 	onCompare: () => void;
-	/** Gives the height of the two amounts, with any remark. */
+	/** The two amounts, with any remark. */
+	amountsRef: Ref<View>;
 	onAmountsLayout: ViewProps["onLayout"];
 }
 
-export const ConverterCard = ({ onPickUnit, onCompare, onAmountsLayout }: Props): ReactElement => {
+export const ConverterCard = ({ onPickUnit, onCompare, amountsRef, onAmountsLayout }: Props): ReactElement => {
 	const styles = useStyles();
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	return (
 		<Card style={styles.card}>
-			<View onLayout={onAmountsLayout}>
+			<View ref={amountsRef} onLayout={onAmountsLayout}>
 				<AmountRow end="from" onPickUnit={onPickUnit} />
 				<View style={styles.divider}>
 					<View style={styles.hairline} />
-					<Tap
+					<Touchable
 						aria-label={t("converter.swap")}
 						testID="converter-swap"
 						onPress={() => dispatch(swapped())}
@@ -43,13 +44,13 @@ export const ConverterCard = ({ onPickUnit, onCompare, onAmountsLayout }: Props)
 						<View style={styles.swapFace}>
 							<Icon name="swap-vertical" tone="accentIcon" />
 						</View>
-					</Tap>
+					</Touchable>
 					<View style={styles.hairline} />
 				</View>
 				<AmountRow end="to" onPickUnit={onPickUnit} />
 				<RemarkLine />
 			</View>
-			{useInFront() && <SpokenResult />}
+			{useIsFocused() && <ResultAnnouncement />}
 			<View style={styles.rule} />
 			<RateBlock />
 			<View style={styles.actions}>
@@ -68,7 +69,7 @@ export const ConverterCard = ({ onPickUnit, onCompare, onAmountsLayout }: Props)
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
 	card: { borderRadius: RADII.converter, marginTop: 0, paddingTop: 8, paddingBottom: 0, gap: 0 },
 	// The swap button reaches a little over both rows, and stays on top of them.
 	divider: {

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
-import { IconButton } from "../../../components/IconButton";
-import { WarningCard } from "../../../components/WarningCard";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { deskChanged } from "../modules/deskSlice";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { WarningCard } from "@/ui/layout/WarningCard";
 
 /** Says what in a link could not be used. */
 export const IgnoredNotice = (): ReactElement | null => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
-	const ignored = useAppSelector(({ desk }) => desk.ignored);
+	const ignored = useAppSelector(({ converterSession }) => converterSession.ignored);
 	if (!ignored) return null;
 
 	const parts = ignored.codes.map((text) => t("converter.linkCode", { text }));
@@ -26,7 +26,7 @@ export const IgnoredNotice = (): ReactElement | null => {
 				icon="close"
 				tone="warning"
 				label={t("action.close")}
-				onPress={() => dispatch(deskChanged({ ignored: null }))}
+				onPress={() => dispatch(sessionChanged({ ignored: null }))}
 			/>
 		</WarningCard>
 	);

@@ -1,13 +1,13 @@
 import type { Key } from "@lira/core";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useRef } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { tapLightly } from "../../../modules/haptics";
-import { useInFront } from "../../../modules/inFront";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch } from "../../../store/hooks";
-import { GUTTER, TARGET } from "../../../theme/metrics";
-import { useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { tapLightly } from "@/modules/platform/haptics";
+import { useAppDispatch } from "@/store/hooks";
+import { GUTTER, TARGET } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
 import { keyPressed } from "../modules/actions";
 import { KEY_PLACES, KEY_ROWS } from "../modules/keyGrid";
 import { useKeyTouches } from "../modules/useKeyTouches";
@@ -26,7 +26,7 @@ interface Props {
 export const Keypad = ({ afterKey }: Props): ReactElement => {
 	const dispatch = useAppDispatch();
 	const view = useRef<View>(null);
-	usePhysicalKeys(useInFront(), afterKey);
+	usePhysicalKeys(useIsFocused(), afterKey);
 	const press = (key: Key): void => {
 		tapLightly();
 		dispatch(keyPressed(key));
@@ -36,13 +36,13 @@ export const Keypad = ({ afterKey }: Props): ReactElement => {
 
 	const { top, bottom } = useSafeAreaInsets();
 	// Its height comes from the window alone, so that no key moves under a finger when a figure or a remark takes a line.
-	const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN * useLook().fontScale;
+	const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN * useTheme().fontScale;
 	const height = Math.min(Math.max(spare, KEY_ROWS * TARGET), KEY_ROWS * TALLEST_KEY);
 	return (
 		<View
 			ref={view}
 			role="group"
-			aria-label={useWords().t("converter.keypad")}
+			aria-label={useI18n().t("converter.keypad")}
 			testID="keypad"
 			style={[styles.keypad, { height }]}
 			{...touchHandlers}

@@ -1,13 +1,13 @@
 import { isFigureKey, type Key, MARKS, OPERATOR_SIGNS } from "@lira/core";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Label } from "../../../components/Label";
-import { Tap } from "../../../components/Tap";
-import { useWords } from "../../../modules/words";
-import { PRESSED_OPACITY, RADII } from "../../../theme/metrics";
-import { surface, themed } from "../../../theme/theme";
-import { CHROME_SCALE } from "../../../theme/type";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { PRESSED_OPACITY, RADII } from "@/theme/metrics";
+import { makeStyles, surface } from "@/theme/theme";
+import { CHROME_SCALE } from "@/theme/type";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { AppText } from "@/ui/text/AppText";
+import { Icon } from "@/ui/text/Icon";
 import type { KeyPlace } from "../modules/keyGrid";
 
 const FACES: Partial<Record<Key, string>> = {
@@ -32,12 +32,12 @@ const percent = (share: number): `${number}%` => `${share * 100}%`;
 
 export const KeypadKey = memo(function KeypadKey({ place, down, onPress }: Props): ReactElement {
 	const styles = useStyles();
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const { key: name, left, top, right, bottom } = place;
 	const frame = { left: percent(left), top: percent(top), width: percent(right - left), height: percent(bottom - top) };
 	const isFigure = isFigureKey(name);
 	return (
-		<Tap
+		<Touchable
 			testID={`key-${name}`}
 			aria-label={isDigit(name) ? name : t(`converter.keys.${name}`)}
 			style={[styles.key, frame, down && styles.down]}
@@ -47,7 +47,7 @@ export const KeypadKey = memo(function KeypadKey({ place, down, onPress }: Props
 				{name === "back" ? (
 					<Icon name="backspace-outline" size={24} tone="accent" />
 				) : (
-					<Label
+					<AppText
 						size="amount"
 						bold
 						selectable={false}
@@ -55,14 +55,14 @@ export const KeypadKey = memo(function KeypadKey({ place, down, onPress }: Props
 						tone={isFigure ? "text" : name === "equals" ? "onFill" : "accent"}
 					>
 						{name === "point" ? MARKS[language].decimal : (FACES[name] ?? name)}
-					</Label>
+					</AppText>
 				)}
 			</View>
-		</Tap>
+		</Touchable>
 	);
 });
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	key: { position: "absolute" },
 	down: { opacity: PRESSED_OPACITY },
 	face: { ...surface(theme, RADII.row), flex: 1, margin: 3, alignItems: "center", justifyContent: "center" },

@@ -1,29 +1,29 @@
 import { UNITS } from "@lira/core";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ArrangeSheet } from "../../../components/ArrangeSheet";
-import { Disclaimer } from "../../../components/Disclaimer";
-import { IconButton } from "../../../components/IconButton";
-import { LinkButton } from "../../../components/LinkButton";
-import { Notices } from "../../../components/Notices";
-import { PickerSheet } from "../../../components/PickerSheet";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER } from "../../../theme/metrics";
-import { useLook } from "../../../theme/theme";
-import { MIN_UNITS, unitAdded, unitMoved, unitRemoved } from "../modules/converterSlice";
+import { Notices } from "@/components/notices/Notices";
+import { PickerSheet } from "@/components/pickers/PickerSheet";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { MIN_UNITS, unitAdded, unitMoved, unitRemoved } from "@/store/converter/converterSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { scrollIntoView } from "@/ui/layout/scrollIntoView";
+import { ArrangeSheet } from "@/ui/sheets/ArrangeSheet";
+import { Disclaimer } from "@/ui/text/Disclaimer";
 import { selectFocusedUnit, selectSide } from "../modules/selectors";
-import { useRowInSight } from "../modules/useRowInSight";
 import { ClipboardButtons } from "./ClipboardButtons";
 import { Keypad } from "./Keypad";
 import { RemarkLine } from "./RemarkLine";
 import { UnitRow } from "./UnitRow";
 
 export const MultiMode = (): ReactElement => {
-	const { t, name } = useWords();
-	const { cramped } = useLook();
+	const { t, name } = useI18n();
+	const { cramped } = useTheme();
 	const dispatch = useAppDispatch();
 	const units = useAppSelector(({ converter }) => converter.units);
 	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
@@ -33,27 +33,49 @@ export const MultiMode = (): ReactElement => {
 	const close = (): void => setSheet(null);
 
 	const focusedUnit = useAppSelector(selectFocusedUnit);
-	const { attach, onHeaderLayout, onScroll, onRowsLayout, reveal } = useRowInSight(units.indexOf(focusedUnit));
+	const list = useRef<FlashListRef<string>>(null);
+	const focusedRow = useRef<View>(null);
+	const hasTyped = useRef(false);
+
+	const reveal = (): void => {
+		hasTyped.current = true;
+		// A row that is far out of sight isn't mounted.
+		if (!focusedRow.current)
+			return void list.current?.scrollToIndex({ index: units.indexOf(focusedUnit), viewPosition: 1 });
+		scrollIntoView(list.current?.getNativeScrollRef(), focusedRow.current, { prefer: "end", margin: 4 });
+	};
+
+	// A key can make the row taller after it has been handled.
+	const keepInSight = (): void => {
+		if (hasTyped.current) reveal();
+	};
+
+	const revealFocused = useEffectEvent(reveal);
+	const lastFocused = useRef(focusedUnit);
+	useEffect(() => {
+		if (focusedUnit !== lastFocused.current) revealFocused();
+		lastFocused.current = focusedUnit;
+	}, [focusedUnit]);
 
 	return (
 		<>
 			<View style={styles.list}>
 				<FlashList
-					ref={attach}
-					onScroll={onScroll}
-					onCommitLayoutEffect={onRowsLayout}
+					ref={list}
 					testID="multi-list"
 					data={units}
 					keyExtractor={(unit) => unit}
-					renderItem={({ item }) => <UnitRow unit={item} focused={item === focusedUnit} typedUnit={typedUnit} />}
+					renderItem={({ item }) =>
+						item === focusedUnit ? (
+							<UnitRow unit={item} focused typedUnit={typedUnit} ref={focusedRow} onLayout={keepInSight} />
+						) : (
+							<UnitRow unit={item} focused={false} typedUnit={typedUnit} />
+						)
+					}
 					// A key works out every row that is mounted, so few are kept beyond those in sight.
 					drawDistance={60}
 					maintainVisibleContentPosition={{ disabled: true }}
-					ListHeaderComponent={
-						<View onLayout={onHeaderLayout}>
-							<Notices priced />
-						</View>
-					}
+					ListHeaderComponent={<Notices priced />}
 					ListFooterComponent={
 						<>
 							<QuoteAge always codes={[typedUnit, ...units]} align="center" style={styles.age} />

@@ -10,18 +10,18 @@ import {
 	yieldAtOffer,
 } from "@lira/core";
 import { type ReactElement, useState } from "react";
-import { AmountField } from "../../../components/AmountField";
-import { Card } from "../../../components/Card";
-import { Label } from "../../../components/Label";
-import { Line } from "../../../components/Line";
-import { OfferVerdictCard } from "../../../components/OfferVerdictCard";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { Scroller } from "../../../components/Scroller";
-import { Sheet } from "../../../components/Sheet";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectBook } from "../../Markets/modules/selectors";
-import { deskChanged } from "../modules/deskSlice";
+import { OfferVerdictCard } from "@/components/prices/OfferVerdictCard";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { AmountField } from "@/ui/forms/AmountField";
+import { Card } from "@/ui/layout/Card";
+import { ScrollArea } from "@/ui/layout/ScrollArea";
+import { Sheet } from "@/ui/sheets/Sheet";
+import { AppText } from "@/ui/text/AppText";
+import { FigureRow } from "@/ui/text/FigureRow";
 import { selectAmounts } from "../modules/selectors";
 
 interface Props {
@@ -30,12 +30,12 @@ interface Props {
 
 /** Holds a bank's or an exchange office's rate against the same exchange at the market's buy and sell prices. */
 export const OfferSheet = ({ onClose }: Props): ReactElement => {
-	const { t, money, language } = useWords();
+	const { t, money, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const book = useAppSelector(selectBook);
 	const pair = useAppSelector(({ converter }) => converter.pair);
 	const { from } = useAppSelector(selectAmounts);
-	const kept = useAppSelector(({ desk: { offer } }) =>
+	const kept = useAppSelector(({ converterSession: { offer } }) =>
 		offer?.pair.from === pair.from && offer.pair.to === pair.to ? offer : null,
 	);
 	// Fixed while the sheet is open, so that a refresh can't turn the question round.
@@ -51,28 +51,28 @@ export const OfferSheet = ({ onClose }: Props): ReactElement => {
 
 	return (
 		<Sheet title={t("offer.title")} onClose={onClose}>
-			<Scroller>
+			<ScrollArea>
 				<Card>
 					<AmountField
 						label={t("converter.offerRate", { ...board })}
 						amount={offer}
-						onChange={(typed) => dispatch(deskChanged({ offer: { pair, board, rate: typed } }))}
+						onChange={(typed) => dispatch(sessionChanged({ offer: { pair, board, rate: typed } }))}
 						unit={board.to}
 						placeholder={formatRate(boardRate, language)}
 						testID="offer-rate"
 					/>
-					<Line label={t("converter.youGive")} value={money(from, pair.from)} />
-					<Line label={t("converter.youGet")} value={money(offered, pair.to)} size="title" testID="offer-yield" />
-					<Line label={t("converter.market")} value={money(market, pair.to)} testID="offer-market" />
+					<FigureRow label={t("converter.youGive")} value={money(from, pair.from)} />
+					<FigureRow label={t("converter.youGet")} value={money(offered, pair.to)} size="title" testID="offer-yield" />
+					<FigureRow label={t("converter.market")} value={money(market, pair.to)} testID="offer-market" />
 					{verdict && <OfferVerdictCard verdict={verdict} stance="getting" unit={pair.to} />}
 					{!from?.sign && (
-						<Label size="small" tone="warning">
+						<AppText size="small" tone="warning">
 							{t("converter.offerNeedsAmount")}
-						</Label>
+						</AppText>
 					)}
 					<QuoteAge always codes={[pair.from, pair.to]} />
 				</Card>
-			</Scroller>
+			</ScrollArea>
 		</Sheet>
 	);
 };

@@ -1,11 +1,12 @@
 import { isSamePair } from "@lira/core";
 import { type ReactElement, useRef, useState } from "react";
-import { ArrangeSheet } from "../../../components/ArrangeSheet";
-import { IconButton } from "../../../components/IconButton";
-import { Strip, type StripHandle } from "../../../components/Strip";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { chipMoved, isPopular, unpinned } from "../modules/converterSlice";
+import type { ScrollView } from "react-native";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { chipMoved, isPopular, unpinned } from "@/store/converter/converterSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { Strip } from "@/ui/layout/Strip";
+import { ArrangeSheet } from "@/ui/sheets/ArrangeSheet";
 import { PairChip } from "./PairChip";
 
 interface Props {
@@ -13,11 +14,11 @@ interface Props {
 }
 
 export const PairStrip = ({ onChosen }: Props): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const chips = useAppSelector(({ converter }) => converter.chips);
 	const pair = useAppSelector(({ converter }) => converter.pair);
-	const strip = useRef<StripHandle>(null);
+	const strip = useRef<ScrollView>(null);
 	const [arranging, setArranging] = useState(false);
 
 	return (

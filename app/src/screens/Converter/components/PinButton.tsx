@@ -1,14 +1,14 @@
 import { isSamePair } from "@lira/core";
 import type { ReactElement } from "react";
-import { IconButton } from "../../../components/IconButton";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { hasRoomToPin, isPopular, pinned, unpinned } from "../modules/converterSlice";
-import { deskChanged } from "../modules/deskSlice";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { hasRoomToPin, isPopular, pinned, unpinned } from "@/store/converter/converterSlice";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { IconButton } from "@/ui/buttons/IconButton";
 
 /** Absent for the six popular pairs, which always have a chip. */
 export const PinButton = (): ReactElement | null => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const pair = useAppSelector(({ converter }) => converter.pair);
 	const chips = useAppSelector(({ converter }) => converter.chips);
@@ -19,7 +19,7 @@ export const PinButton = (): ReactElement | null => {
 		? unpinned(pair)
 		: hasRoomToPin(chips)
 			? pinned(pair)
-			: deskChanged({ remark: { kind: "pinsFull" } });
+			: sessionChanged({ remark: { kind: "pinsFull" } });
 	return (
 		<IconButton
 			icon={isPinned ? "bookmark" : "bookmark-outline"}

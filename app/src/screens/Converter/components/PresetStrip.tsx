@@ -1,10 +1,10 @@
 import { presetsFor, writeDecimal } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Chip } from "../../../components/Chip";
-import { Strip } from "../../../components/Strip";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { Chip } from "@/ui/buttons/Chip";
+import { Strip } from "@/ui/layout/Strip";
 import { amountSet } from "../modules/actions";
 import { selectFocus } from "../modules/selectors";
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export const PresetStrip = ({ onChosen }: Props): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const unit = useAppSelector((state) => state.converter.pair[selectFocus(state)]);
 	return (

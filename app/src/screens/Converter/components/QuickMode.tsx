@@ -1,15 +1,15 @@
 import { UNITS } from "@lira/core";
-import { type ReactElement, useState } from "react";
-import { View } from "react-native";
-import { Disclaimer } from "../../../components/Disclaimer";
-import { Notices } from "../../../components/Notices";
-import { PickerSheet } from "../../../components/PickerSheet";
-import { Scroller } from "../../../components/Scroller";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { type End, unitChosen } from "../modules/converterSlice";
+import { type ReactElement, useRef, useState } from "react";
+import type { ScrollView, View } from "react-native";
+import { Notices } from "@/components/notices/Notices";
+import { PickerSheet } from "@/components/pickers/PickerSheet";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { type End, unitChosen } from "@/store/converter/converterSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { ScrollArea } from "@/ui/layout/ScrollArea";
+import { scrollIntoView } from "@/ui/layout/scrollIntoView";
+import { Disclaimer } from "@/ui/text/Disclaimer";
 import { selectFocus, selectSide } from "../modules/selectors";
-import { useKeepInSight } from "../modules/useKeepInSight";
 import { ConverterCard } from "./ConverterCard";
 import { IgnoredNotice } from "./IgnoredNotice";
 import { Keypad } from "./Keypad";
@@ -19,38 +19,40 @@ import { PresetStrip } from "./PresetStrip";
 
 /** The keypad stays put. On a small screen, the rest scrolls above it. */
 export const QuickMode = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const pair = useAppSelector(({ converter }) => converter.pair);
 	const side = useAppSelector(selectSide);
 	const [sheet, setSheet] = useState<End | "offer" | null>(null);
-	const { attach, measure, onScroll, reveal } = useKeepInSight(useAppSelector(selectFocus));
+	const focus = useAppSelector(selectFocus);
+	const scroller = useRef<ScrollView>(null);
+	const amounts = useRef<View>(null);
+	const hasTyped = useRef(false);
+
+	// Where both amounts don't fit, the result wins.
+	const reveal = (): void => {
+		hasTyped.current = true;
+		scrollIntoView(scroller.current, amounts.current, { prefer: focus === "from" ? "end" : "start" });
+	};
 
 	const close = (): void => setSheet(null);
 
 	return (
 		<>
-			<Scroller
-				ref={attach}
-				onLayout={(event) => measure("window", event)}
-				onScroll={onScroll}
-				scrollEventThrottle={32}
-				contentContainerStyle={undefined}
-				testID="converter-page"
-			>
-				<View onLayout={(event) => measure("above", event)}>
-					<Notices priced />
-					<IgnoredNotice />
-				</View>
+			<ScrollArea ref={scroller} contentContainerStyle={undefined} testID="converter-page">
+				<Notices priced />
+				<IgnoredNotice />
 				<ConverterCard
 					onPickUnit={setSheet}
 					onCompare={() => setSheet("offer")}
-					onAmountsLayout={(event) => measure("amounts", event)}
+					amountsRef={amounts}
+					// A key can make the amounts taller after it has been handled.
+					onAmountsLayout={() => hasTyped.current && reveal()}
 				/>
 				<PairStrip onChosen={reveal} />
 				<PresetStrip onChosen={reveal} />
 				<Disclaimer />
-			</Scroller>
+			</ScrollArea>
 			<Keypad afterKey={reveal} />
 			{sheet === "offer" && <OfferSheet onClose={close} />}
 			{(sheet === "from" || sheet === "to") && (

@@ -1,21 +1,21 @@
-import { exchangeRateOf, formatRate, legsOf, pairChange, type Pair, rateOf, reversed } from "@lira/core";
+import { exchangeRateOf, formatRate, legsOf, type Pair, pairChange, rateOf, reversed } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChangePill } from "../../../components/ChangePill";
-import { Label } from "../../../components/Label";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
-import { useLook } from "../../../theme/theme";
-import { TEXT_SIZES, textWidth } from "../../../theme/type";
-import { selectBook } from "../../Markets/modules/selectors";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { useTheme } from "@/theme/theme";
+import { TEXT_SIZES, textWidth } from "@/theme/type";
+import { AppText } from "@/ui/text/AppText";
+import { ChangePill } from "@/ui/text/ChangePill";
 import { selectSide } from "../modules/selectors";
 import { ExchangeLine } from "./ExchangeLine";
 
 /** The rate in both directions, its change and its age. */
 export const RateBlock = (): ReactElement => {
-	const { t, language } = useWords();
-	const { innerWidth, fontScale } = useLook();
+	const { t, language } = useI18n();
+	const { innerWidth, fontScale } = useTheme();
 	const book = useAppSelector(selectBook);
 	const side = useAppSelector(selectSide);
 	const pair = useAppSelector(({ converter }) => converter.pair);
@@ -35,14 +35,14 @@ export const RateBlock = (): ReactElement => {
 
 	return (
 		<View style={styles.block}>
-			<Label size="small" bold fit={innerWidth * share} testID="converter-rate">
+			<AppText size="small" bold fit={innerWidth * share} testID="converter-rate">
 				{`${there} ·${oneLine ? " " : "\n"}${back}`}
-			</Label>
+			</AppText>
 			{differs && <ExchangeLine />}
 			{unpriced.length > 0 ? (
-				<Label size="caption" tone="warning" testID="converter-age">
+				<AppText size="caption" tone="warning" testID="converter-age">
 					{t("converter.noPrice", { codes: unpriced.join(", ") })}
-				</Label>
+				</AppText>
 			) : (
 				<View style={styles.age}>
 					<QuoteAge always codes={[pair.from, pair.to]} testID="converter-age" style={styles.ageText} />

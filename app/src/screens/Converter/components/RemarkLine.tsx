@@ -1,16 +1,16 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Label } from "../../../components/Label";
-import { OtherReading } from "../../../components/OtherReading";
-import { Spoken } from "../../../components/Spoken";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { CHROME_SCALE } from "../../../theme/type";
+import { useI18n } from "@/modules/i18n/useI18n";
+import type { Remark } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { CHROME_SCALE } from "@/theme/type";
+import { OtherReading } from "@/ui/forms/OtherReading";
+import { Announcement } from "@/ui/text/Announcement";
+import { AppText } from "@/ui/text/AppText";
 import { readingChosen } from "../modules/actions";
-import type { Remark } from "../modules/deskSlice";
 
-const wordsFor = (remark: Remark | null, t: TFunction): string => {
+const describeRemark = (remark: Remark | null, t: TFunction): string => {
 	if (!remark || remark.kind === "twoReadings") return "";
 	if (remark.kind === "keyRefused") return t(`amount.${remark.problem}`);
 	if (remark.kind === "pasteRefused")
@@ -20,16 +20,16 @@ const wordsFor = (remark: Remark | null, t: TFunction): string => {
 
 export const RemarkLine = (): ReactElement => {
 	const dispatch = useAppDispatch();
-	const remark = useAppSelector(({ desk }) => desk.remark);
-	const text = wordsFor(remark, useWords().t);
+	const remark = useAppSelector(({ converterSession }) => converterSession.remark);
+	const text = describeRemark(remark, useI18n().t);
 	return (
 		<View>
-			<Spoken text={text} />
+			<Announcement text={text} />
 			{remark?.kind === "twoReadings" && (
 				<OtherReading value={remark.value} other={remark.other} onChoose={(other) => dispatch(readingChosen(other))} />
 			)}
 			{text !== "" && (
-				<Label
+				<AppText
 					aria-hidden
 					size="caption"
 					bold
@@ -38,7 +38,7 @@ export const RemarkLine = (): ReactElement => {
 					testID="converter-remark"
 				>
 					{text}
-				</Label>
+				</AppText>
 			)}
 		</View>
 	);

@@ -1,17 +1,16 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type Ref } from "react";
 import { View } from "react-native";
-import { Label } from "../../../components/Label";
-import { LiveFigure } from "../../../components/LiveFigure";
-import { Mark } from "../../../components/marks/Mark";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { Sealed } from "../../../components/Sealed";
-import { Tap } from "../../../components/Tap";
-import { useWords } from "../../../modules/words";
-import type { AppState } from "../../../store/createStore";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { listRow, themed, useLook } from "../../../theme/theme";
-import { CHROME_SCALE, figureHeight, TEXT_SIZES, textWidth } from "../../../theme/type";
-import { deskChanged } from "../modules/deskSlice";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { StoreFigure } from "@/components/prices/StoreFigure";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import type { AppState } from "@/store/rootReducer";
+import { listRow, makeStyles, useTheme } from "@/theme/theme";
+import { CHROME_SCALE, TEXT_SIZES, textWidth } from "@/theme/type";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
 import { needsOwnLine } from "../modules/figureOf";
 import { selectRow } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
@@ -24,13 +23,16 @@ interface Props {
 	focused: boolean;
 	/** The unit of the figure that it follows from. */
 	typedUnit: string;
+	/** Given to the row that has the focus. */
+	ref?: Ref<View>;
+	onLayout?: () => void;
 }
 
 /** A tap sends the keys to it. Nothing changes until one is pressed. */
-export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit }: Props): ReactElement {
+export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest }: Props): ReactElement {
 	const styles = useStyles();
-	const { innerWidth, fontScale } = useLook();
-	const { name } = useWords();
+	const { innerWidth, fontScale } = useTheme();
+	const { name } = useI18n();
 	const dispatch = useAppDispatch();
 
 	const selectFigure = (state: AppState): string => selectRow(state, unit).figure;
@@ -40,32 +42,38 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit }: Props
 	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besideCode));
 
 	const figure = (
-		<Sealed style={[styles.figure, stacked && styles.wide]} inside={styles.digits}>
-			<LiveFigure select={selectFigure} size="title" testID={`multi-${unit}`} room={stacked ? wholeLine : besideCode} />
+		<View style={[styles.figure, stacked && styles.wide]}>
+			<StoreFigure
+				select={selectFigure}
+				size="title"
+				testID={`multi-${unit}`}
+				room={stacked ? wholeLine : besideCode}
+			/>
 			{focused && <Caret />}
-		</Sealed>
+		</View>
 	);
 
 	return (
-		<Tap
+		<Touchable
+			{...rest}
 			testID={`unit-${unit}`}
-			onPress={() => dispatch(deskChanged({ focusedUnit: unit, afresh: true }))}
+			onPress={() => dispatch(sessionChanged({ focusedUnit: unit, afresh: true }))}
 			style={[styles.row, focused && styles.focused]}
 		>
 			<Mark code={unit} />
 			<View style={styles.lines}>
 				<View style={styles.line}>
-					<Label bold maxScale={CHROME_SCALE}>
+					<AppText bold maxScale={CHROME_SCALE}>
 						{unit}
-					</Label>
+					</AppText>
 					{!stacked && figure}
 				</View>
 				<View style={[styles.line, styles.wrapping]}>
-					<Label size="caption" tone="secondary" maxScale={CHROME_SCALE} style={styles.name}>
+					<AppText size="caption" tone="secondary" maxScale={CHROME_SCALE} style={styles.name}>
 						{name(unit)}
-					</Label>
+					</AppText>
 					{expression && (
-						<Label
+						<AppText
 							size="caption"
 							tone="accent"
 							bold
@@ -75,17 +83,17 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit }: Props
 							style={styles.expression}
 						>
 							{expression}
-						</Label>
+						</AppText>
 					)}
 				</View>
 			</View>
 			{stacked && figure}
 			<QuoteAge codes={[unit, typedUnit]} style={styles.wide} />
-		</Tap>
+		</Touchable>
 	);
 });
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	row: {
 		...listRow(theme),
 		borderWidth: 1,
@@ -102,7 +110,6 @@ const useStyles = themed((theme) => ({
 	wrapping: { flexWrap: "wrap" },
 	name: { flexShrink: 1 },
 	expression: { flexShrink: 1, marginLeft: "auto" },
-	figure: { flexGrow: 1, height: figureHeight("title", theme.fontScale) },
-	digits: { justifyContent: "flex-end" },
+	figure: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
 	wide: { width: "100%" },
 }));

@@ -20,11 +20,11 @@ import {
 } from "@lira/core";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
-import type { AppState } from "../../../store/createStore";
-import type { Thunk } from "../../../store/hooks";
-import { selectLanguage } from "../../Settings/modules/settings";
-import { type End, entered, otherEnd, rowTyped } from "./converterSlice";
-import { deskChanged } from "./deskSlice";
+import { type End, entered, otherEnd, rowTyped } from "@/store/converter/converterSlice";
+import { sessionChanged } from "@/store/converter/sessionSlice";
+import type { AppState } from "@/store/rootReducer";
+import { selectLanguage } from "@/store/settings/settingsSlice";
+import type { Thunk } from "@/store/types";
 import { selectAmounts, selectFocus, selectFocusedUnit, selectRow } from "./selectors";
 import { shortened } from "./shortened";
 
@@ -63,10 +63,10 @@ const focusedSlot = (state: AppState): Slot => {
 const entryFor = (state: AppState, key: Key): Entry => {
 	const { unit, amount, entry } = focusedSlot(state);
 	if (!entry) return entryFromResult(amount, key, unit);
-	return state.desk.afresh && isFigureKey(key) && !awaitsOperand(entry) ? EMPTY_ENTRY : entry;
+	return state.converterSession.afresh && isFigureKey(key) && !awaitsOperand(entry) ? EMPTY_ENTRY : entry;
 };
 
-const refused = (problem: KeyRefusal): UnknownAction => deskChanged({ remark: { kind: "keyRefused", problem } });
+const refused = (problem: KeyRefusal): UnknownAction => sessionChanged({ remark: { kind: "keyRefused", problem } });
 
 export const keyPressed =
 	(key: Key): Thunk =>
@@ -79,7 +79,7 @@ export const keyPressed =
 const offerOtherReading =
 	({ value, other }: DecimalReading): Thunk =>
 	(dispatch) => {
-		if (other !== undefined) dispatch(deskChanged({ remark: { kind: "twoReadings", value, other } }));
+		if (other !== undefined) dispatch(sessionChanged({ remark: { kind: "twoReadings", value, other } }));
 	};
 
 /** A keyboard's digit or mark. `last` is what this returned before, and counts unless the entry has changed since. */
@@ -122,7 +122,7 @@ export const textPasted =
 		if (reading.problem) {
 			const { problem } = reading;
 			dispatch(
-				deskChanged({
+				sessionChanged({
 					remark:
 						text.trim() === ""
 							? { kind: "nothingToPaste" }
@@ -146,5 +146,5 @@ export const copyResult = (): Thunk<Promise<void>> => async (dispatch, getState)
 	const { unit, amount } = mode === "quick" ? endSlot(state, otherEnd(typedEnd)) : focusedSlot(state);
 	const text = formatAmount(amount, unit, selectLanguage(state));
 	const isCopied = amount !== null && (await setStringAsync(text).catch(() => false));
-	dispatch(deskChanged({ remark: isCopied ? { kind: "copied", text } : { kind: "notCopied" } }));
+	dispatch(sessionChanged({ remark: isCopied ? { kind: "copied", text } : { kind: "notCopied" } }));
 };

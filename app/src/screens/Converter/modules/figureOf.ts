@@ -8,7 +8,7 @@ import {
 	NO_FIGURE,
 	writeEntry,
 } from "@lira/core";
-import { textWidth } from "../../../theme/type";
+import { textWidth } from "@/theme/type";
 
 const SMALLEST_SIZE = 14;
 

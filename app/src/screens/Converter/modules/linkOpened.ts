@@ -1,10 +1,10 @@
 import { EMPTY_ENTRY, foldText, isUnit, readAmount } from "@lira/core";
-import type { ConverterLink } from "../../../routes/params";
-import type { Thunk } from "../../../store/hooks";
-import { selectLanguage } from "../../Settings/modules/settings";
+import type { ConverterLink } from "@/modules/navigation/params";
+import { type End, entered, modeChosen, unitChosen } from "@/store/converter/converterSlice";
+import { type Ignored, sessionChanged } from "@/store/converter/sessionSlice";
+import { selectLanguage } from "@/store/settings/settingsSlice";
+import type { Thunk } from "@/store/types";
 import { textPasted } from "./actions";
-import { type End, entered, modeChosen, unitChosen } from "./converterSlice";
-import { deskChanged, type Ignored } from "./deskSlice";
 import { shortened } from "./shortened";
 
 const unitIn = (text: string = ""): string => foldText(String(text).trim()).toUpperCase().replace(/^TL$/, "TRY");
@@ -28,7 +28,7 @@ export const linkOpened =
 		if (text !== null && !isRead) ignored.amount = shortened(text);
 		const isWhole = ignored.codes.length === 0 && !ignored.repeated && ignored.amount === null;
 		dispatch(modeChosen("quick"));
-		dispatch(deskChanged({ focus: "from", ignored: isWhole ? null : ignored }));
+		dispatch(sessionChanged({ focus: "from", ignored: isWhole ? null : ignored }));
 		if (!isRead) return;
 		// Or it would complete a calculation that was left open.
 		dispatch(entered({ end: "from", entry: EMPTY_ENTRY }));

@@ -1,14 +1,16 @@
 import { type Book, convert, entryValue, type Exact, reversed, type Side } from "@lira/core";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import type { AppState } from "../../../store/createStore";
-import { selectBook } from "../../Markets/modules/selectors";
-import { selectLanguage } from "../../Settings/modules/settings";
-import type { ConverterState, End } from "./converterSlice";
+import type { ConverterState, End } from "@/store/converter/converterSlice";
+import { selectBook } from "@/store/prices/selectors";
+import type { AppState } from "@/store/rootReducer";
+import { selectLanguage } from "@/store/settings/settingsSlice";
 import { figureOf, type Shown } from "./figureOf";
 
-export const selectSide = ({ desk, settings }: AppState): Side => desk.side ?? settings.priceBasis;
+export const selectSide = ({ converterSession, settings }: AppState): Side =>
+	converterSession.side ?? settings.priceBasis;
 
-export const selectFocus = ({ desk, converter }: AppState): End => desk.focus ?? converter.typedEnd;
+export const selectFocus = ({ converterSession, converter }: AppState): End =>
+	converterSession.focus ?? converter.typedEnd;
 
 export const selectConverter = ({ converter }: AppState): ConverterState => converter;
 
@@ -38,8 +40,10 @@ export const selectFigures: (state: AppState) => Record<End, Shown> = createSele
 	},
 );
 
-export const selectFocusedUnit = ({ desk, converter: { units, typedRow } }: AppState): string =>
-	[desk.focusedUnit, typedRow.unit].find((unit) => unit !== null && units.includes(unit)) ?? units[0] ?? typedRow.unit;
+export const selectFocusedUnit = ({ converterSession, converter: { units, typedRow } }: AppState): string =>
+	[converterSession.focusedUnit, typedRow.unit].find((unit) => unit !== null && units.includes(unit)) ??
+	units[0] ??
+	typedRow.unit;
 
 const selectTypedRow = ({ converter }: AppState): ConverterState["typedRow"] => converter.typedRow;
 

@@ -1,6 +1,6 @@
 import type { Key, Typing } from "@lira/core";
 import { useEffect, useRef } from "react";
-import { useAppDispatch } from "../../../store/hooks";
+import { useAppDispatch } from "@/store/hooks";
 import { characterTyped, copyResult, keyPressed, textPasted } from "./actions";
 
 const KEYS = new Map(

@@ -10,17 +10,17 @@ import {
 } from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../components/Card";
-import { HistoryState } from "../../../components/HistoryState";
-import { Line } from "../../../components/Line";
-import { Note } from "../../../components/Note";
-import { Segments } from "../../../components/Segments";
-import { trendTone } from "../../../components/trend";
-import { useWords } from "../../../modules/words";
-import { themed } from "../../../theme/theme";
-import { CHROME_SCALE } from "../../../theme/type";
-import { useHistories } from "../modules/useHistories";
-import { LineChart } from "./LineChart";
+import { HistoryState } from "@/components/prices/HistoryState";
+import { useHistory } from "@/components/prices/useHistory";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { makeStyles } from "@/theme/theme";
+import { CHROME_SCALE } from "@/theme/type";
+import { Segments } from "@/ui/buttons/Segments";
+import { LineChart } from "@/ui/charts/LineChart";
+import { Card } from "@/ui/layout/Card";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Note } from "@/ui/text/Note";
+import { trendTone } from "@/ui/text/trend";
 
 interface Props {
 	code: string;
@@ -30,10 +30,10 @@ interface Props {
 /** The chart of a range, and that period's figures. */
 export const PeriodCard = ({ code, quote }: Props): ReactElement => {
 	const styles = useStyles();
-	const { t, price, language } = useWords();
+	const { t, price, language } = useI18n();
 	const [range, setRange] = useState<Range>("1D");
-	const load = useHistories([code], range);
-	const points = load.histories[code] ?? [];
+	const load = useHistory(code, range);
+	const points = load.points ?? [];
 	const figures = periodFigures(points);
 	const { high = null, low = null, average = null, change = null } = figures ?? {};
 
@@ -59,7 +59,7 @@ export const PeriodCard = ({ code, quote }: Props): ReactElement => {
 			{figures && (
 				<LineChart points={points} figures={figures} code={code} withHours={range === "1D" || range === "1W"} />
 			)}
-			{load.complete && !figures && (
+			{load.points && !figures && (
 				<Note size="small" align="center" style={styles.empty}>
 					{t("detail.empty")}
 				</Note>
@@ -68,7 +68,7 @@ export const PeriodCard = ({ code, quote }: Props): ReactElement => {
 			<View style={styles.grid}>
 				{cells.map(({ name, ...cell }) => (
 					<View key={name} style={styles.cell}>
-						<Line label={t(`detail.${name}`)} testID={`period-${name}`} {...cell} />
+						<FigureRow label={t(`detail.${name}`)} testID={`period-${name}`} {...cell} />
 					</View>
 				))}
 			</View>
@@ -76,7 +76,7 @@ export const PeriodCard = ({ code, quote }: Props): ReactElement => {
 	);
 };
 
-const useStyles = themed(({ colors, cramped }) => ({
+const useStyles = makeStyles(({ colors, cramped }) => ({
 	empty: { paddingVertical: 70 },
 	grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 	cell: {

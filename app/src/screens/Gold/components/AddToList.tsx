@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { LinkButton } from "../../../components/LinkButton";
-import { Note } from "../../../components/Note";
-import { useWords } from "../../../modules/words";
-import { type Thunk, useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { lineAdded, MAX_LINES } from "../modules/goldSlice";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { lineAdded, MAX_LINES } from "@/store/gold/goldSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import type { Thunk } from "@/store/types";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { Note } from "@/ui/text/Note";
 import { lotIn } from "../modules/items";
 
 const addTypedLot = (): Thunk => (dispatch, getState) => {
@@ -12,7 +13,7 @@ const addTypedLot = (): Thunk => (dispatch, getState) => {
 };
 
 export const AddToList = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const isFull = useAppSelector(({ gold }) => gold.lines.length >= MAX_LINES);
 	const isReadable = useAppSelector(({ gold }) => lotIn(gold.form) !== null);

@@ -1,33 +1,33 @@
 import { Exact, formatRate, readField, writeDecimal } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AmountField } from "../../../components/AmountField";
-import { Card } from "../../../components/Card";
-import { Note } from "../../../components/Note";
-import { Phrase } from "../../../components/Phrase";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { AmountField } from "@/ui/forms/AmountField";
+import { Card } from "@/ui/layout/Card";
+import { FigureText } from "@/ui/text/FigureText";
+import { Note } from "@/ui/text/Note";
 import { selectBudgetFigure } from "../modules/selectors";
-import { useGoldForm, useTrailingField } from "../modules/useGoldForm";
+import { useDeferredField, useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
-import { LiveHeadline } from "./LiveHeadline";
+import { GoldResult } from "./GoldResult";
 import { Purchases } from "./Purchases";
 import { Typed } from "./Typed";
 
 export const BudgetMode = (): ReactElement => {
-	const { t, name, language } = useWords();
+	const { t, name, language } = useI18n();
 	const { change, book } = useGoldForm();
-	const budget = readField(useTrailingField("budget"), "positive").value;
+	const budget = readField(useDeferredField("budget"), "positive").value;
 	const working = budget ? `${writeDecimal(budget, language)} ÷ ${formatRate(book.GRA?.sell ?? null, language)}` : " ";
 
 	return (
 		<>
 			<Card>
 				<View>
-					<LiveHeadline label={t("gold.buys")} select={selectBudgetFigure} unit="g" />
-					<Phrase size="caption" tone={book.GRA ? "secondary" : "warning"} testID="gold-working">
+					<GoldResult label={t("gold.buys")} select={selectBudgetFigure} unit="g" />
+					<FigureText size="caption" tone={book.GRA ? "secondary" : "warning"} testID="gold-working">
 						{book.GRA ? working : t("gold.noQuote", { names: name("GRA") })}
-					</Phrase>
+					</FigureText>
 					<QuoteAge codes={["GRA"]} />
 				</View>
 				<Typed field="budget">

@@ -1,8 +1,8 @@
 import { COIN_CODES } from "@lira/core";
 import type { ReactElement } from "react";
-import { Chip } from "../../../components/Chip";
-import { Field } from "../../../components/Field";
-import { useWords } from "../../../modules/words";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Chip } from "@/ui/buttons/Chip";
+import { Field } from "@/ui/forms/Field";
 import { ChipGrid, GROWING } from "./ChipGrid";
 
 const WORD_FOR_GOLD = / (Gold Coin|Altını?)$/;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export const CoinChoice = ({ coin, onChange, scope }: Props): ReactElement => {
-	const { t, name } = useWords();
+	const { t, name } = useI18n();
 	return (
 		<Field label={t("gold.coin")}>
 			<ChipGrid role="radiogroup" label={t("gold.coin")}>

@@ -9,9 +9,9 @@ import {
 	roundTripCost,
 } from "@lira/core";
 import type { ReactElement } from "react";
-import { Line } from "../../../components/Line";
-import { useWords } from "../../../modules/words";
-import { gramsText } from "../modules/itemWords";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { gramsText } from "../modules/itemText";
 import { useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
 
@@ -21,22 +21,22 @@ interface Props {
 }
 
 export const CoinFacts = ({ coin, item }: Props): ReactElement => {
-	const words = useWords();
-	const { t, money, language } = words;
+	const i18n = useI18n();
+	const { t, money, language } = i18n;
 	const { book, side } = useGoldForm();
 	const one: GoldLot = { kind: "coin", code: coin, count: "1" };
 	const premium = coinPremium(book, coin, side);
 	return (
 		<>
-			<Line label={t("gold.weightEach")} value={gramsText(grossGrams(one), words)} testID="gold-weight" />
-			<Line label={t("gold.fineEach")} value={gramsText(fineGrams(one), words)} testID="gold-fine-each" />
-			<Line label={t("gold.fineAll")} value={gramsText(item && fineGrams(item), words)} testID="gold-fine" />
-			<Line
+			<FigureRow label={t("gold.weightEach")} value={gramsText(grossGrams(one), i18n)} testID="gold-weight" />
+			<FigureRow label={t("gold.fineEach")} value={gramsText(fineGrams(one), i18n)} testID="gold-fine-each" />
+			<FigureRow label={t("gold.fineAll")} value={gramsText(item && fineGrams(item), i18n)} testID="gold-fine" />
+			<FigureRow
 				label={t("gold.premium")}
 				value={premium ? `${money(premium.amount, "TRY")} (${formatChange(premium.percent, language)})` : NO_FIGURE}
 				testID="gold-premium"
 			/>
-			<Line
+			<FigureRow
 				label={t("gold.roundTrip")}
 				value={money(item && roundTripCost(book, item), "TRY")}
 				testID="gold-round-trip"

@@ -1,9 +1,9 @@
 import { goldValue, grossGrams } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { useWords } from "../../../modules/words";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Card } from "@/ui/layout/Card";
 import { coinsFrom } from "../modules/items";
-import { useGoldField, useGoldForm, useTrailingField } from "../modules/useGoldForm";
+import { useDeferredField, useGoldField, useGoldForm } from "../modules/useGoldForm";
 import { AddToList } from "./AddToList";
 import { CoinChoice } from "./CoinChoice";
 import { CoinFacts } from "./CoinFacts";
@@ -13,10 +13,10 @@ import { ItemResult } from "./ItemResult";
 import { Typed } from "./Typed";
 
 export const CoinsMode = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const { change, book, side } = useGoldForm();
 	const coin = useGoldField("coin");
-	const item = coinsFrom(coin, useTrailingField("count"));
+	const item = coinsFrom(coin, useDeferredField("count"));
 
 	return (
 		<>

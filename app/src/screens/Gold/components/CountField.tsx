@@ -1,11 +1,11 @@
 import { asTyped, Exact, limitProblem, readField, type TypedAmount } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AmountField } from "../../../components/AmountField";
-import { IconButton } from "../../../components/IconButton";
-import { useWords } from "../../../modules/words";
-import { TARGET } from "../../../theme/metrics";
-import { useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { TARGET } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { AmountField } from "@/ui/forms/AmountField";
 
 interface Props {
 	count: TypedAmount;
@@ -15,7 +15,7 @@ interface Props {
 
 /** A count by stepper or by typing. */
 export const CountField = ({ count, onChange, testID }: Props): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const whole = Exact.of(Exact.of(readField(count, "any").value ?? 0).round(0, "down"));
 
 	const stepper = (step: 1 | -1): ReactElement => {
@@ -41,7 +41,7 @@ export const CountField = ({ count, onChange, testID }: Props): ReactElement => 
 			amount={count}
 			onChange={onChange}
 			testID={testID}
-			room={useLook().innerWidth - 2 * TARGET - 20}
+			room={useTheme().innerWidth - 2 * TARGET - 20}
 			before={stepper(-1)}
 			after={stepper(1)}
 			boxStyle={styles.box}

@@ -1,10 +1,10 @@
 import { convert, type Exact, type Side } from "@lira/core";
 import type { ReactElement } from "react";
-import { Line } from "../../../components/Line";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
-import { selectBook } from "../../Markets/modules/selectors";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { FigureRow } from "@/ui/text/FigureRow";
 
 interface Props {
 	lira: Exact | null;
@@ -13,13 +13,13 @@ interface Props {
 
 /** A lira figure in dollars and euros. */
 export const ForeignWorth = ({ lira, side }: Props): ReactElement => {
-	const { t, money } = useWords();
+	const { t, money } = useI18n();
 	const book = useAppSelector(selectBook);
 	const worthIn = (to: string): string => money(convert(book, lira, { from: "TRY", to }, side), to);
 	return (
 		<>
-			<Line label={t("gold.inDollars")} value={worthIn("USD")} testID="gold-usd" />
-			<Line label={t("gold.inEuros")} value={worthIn("EUR")} testID="gold-eur" />
+			<FigureRow label={t("gold.inDollars")} value={worthIn("USD")} testID="gold-usd" />
+			<FigureRow label={t("gold.inEuros")} value={worthIn("EUR")} testID="gold-eur" />
 			<QuoteAge codes={["USD", "EUR"]} />
 		</>
 	);

@@ -1,11 +1,11 @@
 import { Exact, judgeOffer, readField } from "@lira/core";
 import type { ReactElement } from "react";
-import { AmountField } from "../../../components/AmountField";
-import { Card } from "../../../components/Card";
-import { Label } from "../../../components/Label";
-import { Line } from "../../../components/Line";
-import { OfferVerdictCard } from "../../../components/OfferVerdictCard";
-import { useWords } from "../../../modules/words";
+import { OfferVerdictCard } from "@/components/prices/OfferVerdictCard";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { AmountField } from "@/ui/forms/AmountField";
+import { Card } from "@/ui/layout/Card";
+import { AppText } from "@/ui/text/AppText";
+import { FigureRow } from "@/ui/text/FigureRow";
 import { useGoldField, useGoldForm } from "../modules/useGoldForm";
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 
 /** The jeweller's figure against the value. */
 export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElement => {
-	const { t, money } = useWords();
+	const { t, money } = useI18n();
 	const { change, side } = useGoldForm();
 	const offer = useGoldField(field);
 	const stance = side === "buy" ? "getting" : "paying";
@@ -27,9 +27,9 @@ export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElem
 
 	return (
 		<Card>
-			<Label role="heading" size="section" bold>
+			<AppText role="heading" size="section" bold>
 				{t("offer.title")}
-			</Label>
+			</AppText>
 			<AmountField
 				label={t(`gold.offerField.${stance}`)}
 				unit="TRY"
@@ -38,10 +38,14 @@ export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElem
 				problem={offered && grams && !value ? t("gold.offerUnpriced") : undefined}
 				testID="gold-offer"
 			/>
-			{offered && value && <Line label={valueLabel ?? t("offer.market")} value={money(value, "TRY")} />}
+			{offered && value && <FigureRow label={valueLabel ?? t("offer.market")} value={money(value, "TRY")} />}
 			{verdict && grams && (
 				<OfferVerdictCard verdict={verdict} stance={stance} unit="TRY">
-					<Line label={t("gold.perGram")} value={money(verdict.gap.over(grams), "TRY")} testID="offer-gap-per-gram" />
+					<FigureRow
+						label={t("gold.perGram")}
+						value={money(verdict.gap.over(grams), "TRY")}
+						testID="offer-gap-per-gram"
+					/>
 				</OfferVerdictCard>
 			)}
 		</Card>

@@ -1,17 +1,17 @@
 import { dailyChange, formatRate, SIDES } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { ChangePill } from "../../../components/ChangePill";
-import { Headline } from "../../../components/Headline";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { Segments } from "../../../components/Segments";
-import { useWords } from "../../../modules/words";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Segments } from "@/ui/buttons/Segments";
+import { Card } from "@/ui/layout/Card";
+import { ChangePill } from "@/ui/text/ChangePill";
+import { Headline } from "@/ui/text/Headline";
 import { useGoldForm } from "../modules/useGoldForm";
 
 const STANCES = { buy: "selling", sell: "buying" } as const;
 
 export const GramPriceCard = (): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const { book, side, change } = useGoldForm();
 	return (
 		<Card style={{ paddingVertical: 12, gap: 4 }}>

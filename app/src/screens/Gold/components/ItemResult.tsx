@@ -1,17 +1,17 @@
 import type { GoldLot } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Phrase } from "../../../components/Phrase";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
-import { workingOf } from "../modules/itemWords";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { FigureText } from "@/ui/text/FigureText";
+import { workingOf } from "../modules/itemText";
 import { selectWorthFigure } from "../modules/selectors";
 import { useGoldForm } from "../modules/useGoldForm";
-import { LiveHeadline } from "./LiveHeadline";
+import { GoldResult } from "./GoldResult";
 
 interface Props {
 	label: string;
-	/** What the working is for. It trails the form, and is null while a field can't be read. */
+	/** What the working is for. It follows the form a render later, and is null while a field can't be read. */
 	item: GoldLot | null;
 	/** The instrument that it is priced by. */
 	code: string;
@@ -19,16 +19,16 @@ interface Props {
 
 /** What the form's item is worth, with its working. It stands above the fields, where the keyboard can't cover it. */
 export const ItemResult = ({ label, item, code }: Props): ReactElement => {
-	const words = useWords();
-	const { t, name } = words;
+	const i18n = useI18n();
+	const { t, name } = i18n;
 	const { book, side } = useGoldForm();
 	return (
 		<View>
-			<LiveHeadline label={label} select={selectWorthFigure} unit="TRY" />
-			<Phrase size="caption" tone={book[code] ? "secondary" : "warning"} testID="gold-working">
+			<GoldResult label={label} select={selectWorthFigure} unit="TRY" />
+			<FigureText size="caption" tone={book[code] ? "secondary" : "warning"} testID="gold-working">
 				{/* A space keeps the line's height, so that the fields don't jump while one is empty. */}
-				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, words) : " "}
-			</Phrase>
+				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, i18n) : " "}
+			</FigureText>
 			<QuoteAge withSource always={code !== "GRA"} codes={[code]} />
 		</View>
 	);

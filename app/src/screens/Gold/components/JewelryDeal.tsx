@@ -8,11 +8,11 @@ import {
 	workmanshipCost,
 } from "@lira/core";
 import type { ReactElement } from "react";
-import { AmountField } from "../../../components/AmountField";
-import { Card } from "../../../components/Card";
-import { Line } from "../../../components/Line";
-import { Segments } from "../../../components/Segments";
-import { useWords } from "../../../modules/words";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Segments } from "@/ui/buttons/Segments";
+import { AmountField } from "@/ui/forms/AmountField";
+import { Card } from "@/ui/layout/Card";
+import { FigureRow } from "@/ui/text/FigureRow";
 import type { Jewelry } from "../modules/items";
 import { useGoldField, useGoldForm } from "../modules/useGoldForm";
 import { GoldOffer } from "./GoldOffer";
@@ -24,7 +24,7 @@ interface Props {
 
 /** What the jeweller adds for workmanship, and their offer against it all. */
 export const JewelryDeal = ({ karat, item }: Props): ReactElement => {
-	const { t, money } = useWords();
+	const { t, money } = useI18n();
 	const { change, book, side } = useGoldForm();
 	const typed = useGoldField("workmanship");
 	const workmanshipUnit = useGoldField("workmanshipUnit");
@@ -63,10 +63,14 @@ export const JewelryDeal = ({ karat, item }: Props): ReactElement => {
 						testID="gold-workmanship-unit"
 					/>
 					{workmanship && (
-						<Line label={t("gold.workmanshipLine")} value={money(workmanship, "TRY")} testID="gold-workmanship-cost" />
+						<FigureRow
+							label={t("gold.workmanshipLine")}
+							value={money(workmanship, "TRY")}
+							testID="gold-workmanship-cost"
+						/>
 					)}
 					{withWorkmanship && (
-						<Line
+						<FigureRow
 							label={t("gold.withWorkmanship")}
 							value={money(withWorkmanship, "TRY")}
 							size="title"

@@ -1,10 +1,10 @@
-import { fineGrams, goldValue, type Karat, KARAT_QUOTES, liraPrice } from "@lira/core";
+import { fineGrams, goldValue, type Karat, KARAT_QUOTES, karatMarketValue } from "@lira/core";
 import type { ReactElement } from "react";
-import { Line } from "../../../components/Line";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { FigureRow } from "@/ui/text/FigureRow";
 import type { Jewelry } from "../modules/items";
-import { gramsText } from "../modules/itemWords";
+import { gramsText } from "../modules/itemText";
 import { useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
 
@@ -14,18 +14,18 @@ interface Props {
 }
 
 export const JewelryFacts = ({ karat, item }: Props): ReactElement => {
-	const words = useWords();
-	const { t, money } = words;
+	const i18n = useI18n();
+	const { t, money } = i18n;
 	const { book, side } = useGoldForm();
 	const karatQuote = KARAT_QUOTES[karat];
 	return (
 		<>
-			<Line label={t("gold.fine")} value={gramsText(item && fineGrams(item), words)} testID="gold-fine" />
+			<FigureRow label={t("gold.fine")} value={gramsText(item && fineGrams(item), i18n)} testID="gold-fine" />
 			{karatQuote && (
 				<>
-					<Line
+					<FigureRow
 						label={t("gold.marketQuote", { karat })}
-						value={money(item && (liraPrice(book, karatQuote, side)?.times(item.grams) ?? null), "TRY")}
+						value={money(item && karatMarketValue(book, karat, item.grams, side), "TRY")}
 						testID="gold-market-quote"
 					/>
 					<QuoteAge codes={[karatQuote]} />

@@ -1,10 +1,10 @@
 import { asTyped, HALLMARKS, type Karat, KARATS, type TypedAmount } from "@lira/core";
 import type { ReactElement } from "react";
-import { AmountField } from "../../../components/AmountField";
-import { Chip } from "../../../components/Chip";
-import { Field } from "../../../components/Field";
-import { useWords } from "../../../modules/words";
-import { useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useTheme } from "@/theme/theme";
+import { Chip } from "@/ui/buttons/Chip";
+import { AmountField } from "@/ui/forms/AmountField";
+import { Field } from "@/ui/forms/Field";
 import { ChipGrid, GROWING } from "./ChipGrid";
 
 const QUICK_GRAMS = [1, 5, 10, 20, 50];
@@ -19,8 +19,8 @@ interface Props {
 }
 
 export const JewelryFields = ({ karat, grams, onChange, scope }: Props): ReactElement => {
-	const { t, language } = useWords();
-	const { innerWidth, fontScale } = useLook();
+	const { t, language } = useI18n();
+	const { innerWidth, fontScale } = useTheme();
 	// Two even rows, where one can't hold all six.
 	const flexBasis = innerWidth < KARAT_ROW_WIDTH * fontScale ? "30%" : "auto";
 	return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { useWords } from "../../../modules/words";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Card } from "@/ui/layout/Card";
 import { jewelryFrom } from "../modules/items";
-import { useGoldField, useGoldForm, useTrailingField } from "../modules/useGoldForm";
+import { useDeferredField, useGoldField, useGoldForm } from "../modules/useGoldForm";
 import { AddToList } from "./AddToList";
 import { ItemResult } from "./ItemResult";
 import { JewelryDeal } from "./JewelryDeal";
@@ -11,10 +11,10 @@ import { JewelryFields } from "./JewelryFields";
 import { Typed } from "./Typed";
 
 export const JewelryMode = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const { change, side } = useGoldForm();
 	const karat = useGoldField("karat");
-	const item = jewelryFrom(karat, useTrailingField("grams"));
+	const item = jewelryFrom(karat, useDeferredField("grams"));
 
 	return (
 		<>

@@ -1,10 +1,10 @@
 import { asTyped, type GoldLot } from "@lira/core";
 import { type ReactElement, useState } from "react";
-import { Card } from "../../../components/Card";
-import { MainButton } from "../../../components/MainButton";
-import { Scroller } from "../../../components/Scroller";
-import { Sheet } from "../../../components/Sheet";
-import { useWords } from "../../../modules/words";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { MainButton } from "@/ui/buttons/MainButton";
+import { Card } from "@/ui/layout/Card";
+import { ScrollArea } from "@/ui/layout/ScrollArea";
+import { Sheet } from "@/ui/sheets/Sheet";
 import { coinsFrom, jewelryFrom } from "../modules/items";
 import { CoinChoice } from "./CoinChoice";
 import { CountField } from "./CountField";
@@ -20,7 +20,7 @@ interface Props {
 
 /** Adds or changes a line of the list. */
 export const LineSheet = ({ title, start, onSave, onClose }: Props): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	const [count, setCount] = useState(asTyped(start.count, language));
 	const [coin, setCoin] = useState(start.kind === "coin" ? start.code : "");
 	const [piece, setPiece] = useState(
@@ -35,7 +35,7 @@ export const LineSheet = ({ title, start, onSave, onClose }: Props): ReactElemen
 
 	return (
 		<Sheet title={title} onClose={onClose}>
-			<Scroller>
+			<ScrollArea>
 				<Card>
 					{piece ? (
 						<JewelryFields {...piece} onChange={(changes) => setPiece({ ...piece, ...changes })} scope="line" />
@@ -45,7 +45,7 @@ export const LineSheet = ({ title, start, onSave, onClose }: Props): ReactElemen
 					<CountField count={count} onChange={setCount} testID="line-count" />
 					<MainButton title={t("action.save")} testID="line-save" disabled={!item} onPress={save} />
 				</Card>
-			</Scroller>
+			</ScrollArea>
 		</Sheet>
 	);
 };

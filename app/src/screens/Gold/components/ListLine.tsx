@@ -1,18 +1,19 @@
 import { type GoldLot, goldValue, pricedBy } from "@lira/core";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../../components/IconButton";
-import { Label } from "../../../components/Label";
-import { Mark } from "../../../components/marks/Mark";
-import { Phrase } from "../../../components/Phrase";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { Tap } from "../../../components/Tap";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { listRow, themed, useLook } from "../../../theme/theme";
-import { selectBook } from "../../Markets/modules/selectors";
-import { lineRemoved, selectGoldSide } from "../modules/goldSlice";
-import { describeItem } from "../modules/itemWords";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { lineRemoved } from "@/store/gold/goldSlice";
+import { selectGoldSide } from "@/store/gold/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { listRow, makeStyles, useTheme } from "@/theme/theme";
+import { IconButton } from "@/ui/buttons/IconButton";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
+import { FigureText } from "@/ui/text/FigureText";
+import { describeItem } from "../modules/itemText";
 
 interface Props {
 	at: number;
@@ -22,34 +23,34 @@ interface Props {
 
 export const ListLine = memo(function ListLine({ at, item, onEdit }: Props): ReactElement {
 	const styles = useStyles();
-	const words = useWords();
-	const { t, money } = words;
+	const i18n = useI18n();
+	const { t, money } = i18n;
 	const dispatch = useAppDispatch();
 	const value = money(goldValue(useAppSelector(selectBook), item, useAppSelector(selectGoldSide)), "TRY");
-	const room = useLook().innerWidth - 72;
-	const name = describeItem(item, words);
+	const room = useTheme().innerWidth - 72;
+	const name = describeItem(item, i18n);
 	return (
 		<View style={styles.line} testID={`gold-line-${at}`}>
-			<Tap
+			<Touchable
 				aria-label={t("gold.editLine", { line: `${name}, ${value}` })}
 				onPress={() => onEdit(at)}
 				style={styles.body}
 			>
 				<Mark code={item.kind === "coin" ? item.code : "AYAR22"} />
 				<View style={styles.words}>
-					<Phrase room={room}>{name}</Phrase>
-					<Label bold fit={room}>
+					<FigureText room={room}>{name}</FigureText>
+					<AppText bold fit={room}>
 						{value}
-					</Label>
+					</AppText>
 					<QuoteAge codes={[pricedBy(item)]} />
 				</View>
-			</Tap>
+			</Touchable>
 			<IconButton icon="trash-outline" label={t("action.remove", { name })} onPress={() => dispatch(lineRemoved(at))} />
 		</View>
 	);
 });
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	line: listRow(theme),
 	body: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: 10, paddingRight: 0 },
 	words: { flex: 1 },

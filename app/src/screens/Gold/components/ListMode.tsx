@@ -1,16 +1,17 @@
 import { type GoldLot, goldTotal } from "@lira/core";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../components/Card";
-import { Label } from "../../../components/Label";
-import { LinkButton } from "../../../components/LinkButton";
-import { Note } from "../../../components/Note";
-import { useFirstScreenful } from "../../../modules/useFirstScreenful";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER } from "../../../theme/metrics";
-import { selectBook } from "../../Markets/modules/selectors";
-import { lineAdded, lineChanged, MAX_LINES, selectGoldSide } from "../modules/goldSlice";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { lineAdded, lineChanged, MAX_LINES } from "@/store/gold/goldSlice";
+import { selectGoldSide } from "@/store/gold/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { GUTTER } from "@/theme/metrics";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { Card } from "@/ui/layout/Card";
+import { useFirstScreenful } from "@/ui/layout/useFirstScreenful";
+import { AppText } from "@/ui/text/AppText";
+import { Note } from "@/ui/text/Note";
 import { GoldOffer } from "./GoldOffer";
 import { LineSheet } from "./LineSheet";
 import { ListLine } from "./ListLine";
@@ -23,7 +24,7 @@ const NEW_LINES: Record<"addJewelry" | "addCoins", GoldLot> = {
 type Adding = keyof typeof NEW_LINES;
 
 export const ListMode = (): ReactElement => {
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const lines = useAppSelector(({ gold }) => gold.lines);
 	const mounted = useFirstScreenful(lines);
@@ -38,9 +39,9 @@ export const ListMode = (): ReactElement => {
 				<ListTotal lines={lines} total={total} />
 			) : (
 				<Card>
-					<Label size="title" bold>
+					<AppText size="title" bold>
 						{t("gold.emptyList")}
-					</Label>
+					</AppText>
 					<Note size="small">{t("gold.emptyListHint")}</Note>
 				</Card>
 			)}

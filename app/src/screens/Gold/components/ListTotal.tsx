@@ -1,16 +1,16 @@
 import { formatAmount, type GoldLot, type GoldTotal, pricedBy } from "@lira/core";
 import { type ReactElement, useState } from "react";
-import { Card } from "../../../components/Card";
-import { Headline } from "../../../components/Headline";
-import { Line } from "../../../components/Line";
-import { LinkButton } from "../../../components/LinkButton";
-import { Note } from "../../../components/Note";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
-import { selectIsSample } from "../../Markets/modules/selectors";
-import { gramsText, listAsText } from "../modules/itemWords";
-import { shareText } from "../modules/shareText";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { shareText } from "@/modules/platform/shareText";
+import { useAppSelector } from "@/store/hooks";
+import { selectIsSample } from "@/store/prices/selectors";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { Card } from "@/ui/layout/Card";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Headline } from "@/ui/text/Headline";
+import { Note } from "@/ui/text/Note";
+import { gramsText, listAsText } from "../modules/itemText";
 import { useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";
 
@@ -20,8 +20,8 @@ interface Props {
 }
 
 export const ListTotal = ({ lines, total }: Props): ReactElement => {
-	const words = useWords();
-	const { t, money, name, language } = words;
+	const i18n = useI18n();
+	const { t, money, name, language } = i18n;
 	const { book, side } = useGoldForm();
 	const sample = useAppSelector(selectIsSample);
 	const [shared, setShared] = useState<{
@@ -31,7 +31,7 @@ export const ListTotal = ({ lines, total }: Props): ReactElement => {
 	const otherSide = side === "buy" ? "sell" : "buy";
 
 	const share = async (): Promise<void> =>
-		setShared({ lines, outcome: await shareText(listAsText(book, lines, side, sample, words)) });
+		setShared({ lines, outcome: await shareText(listAsText(book, lines, side, sample, i18n)) });
 
 	return (
 		<Card>
@@ -46,12 +46,12 @@ export const ListTotal = ({ lines, total }: Props): ReactElement => {
 					{t("gold.leavesOut", { names: total.unpriced.map(name).join(", ") })}
 				</Note>
 			)}
-			<Line
+			<FigureRow
 				label={t(`gold.total.${otherSide}`)}
 				value={money(total.value[otherSide], "TRY")}
 				testID="gold-other-side"
 			/>
-			<Line label={t("gold.fineAll")} value={gramsText(total.fineGrams, words)} testID="gold-fine" />
+			<FigureRow label={t("gold.fineAll")} value={gramsText(total.fineGrams, i18n)} testID="gold-fine" />
 			<ForeignWorth lira={total.value[side]} side={side} />
 			<QuoteAge always withSource codes={lines.map(pricedBy)} />
 			<LinkButton icon="share-outline" title={t("gold.share")} testID="gold-share" onPress={share} />

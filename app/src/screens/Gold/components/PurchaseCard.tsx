@@ -1,18 +1,18 @@
 import { coinPremium, formatChange, NO_FIGURE, type Purchase, writeDecimal } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card } from "../../../components/Card";
-import { Label } from "../../../components/Label";
-import { Line } from "../../../components/Line";
-import { Mark } from "../../../components/marks/Mark";
-import { Note } from "../../../components/Note";
-import { QuoteAge } from "../../../components/QuoteAge";
-import { useWords } from "../../../modules/words";
-import { useAppSelector } from "../../../store/hooks";
-import { RADII } from "../../../theme/metrics";
-import { fillOrWrap, themed, useLook } from "../../../theme/theme";
-import { selectBook } from "../../Markets/modules/selectors";
-import { gramsText } from "../modules/itemWords";
+import { QuoteAge } from "@/components/prices/QuoteAge";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
+import { RADII } from "@/theme/metrics";
+import { fillOrWrap, makeStyles, useTheme } from "@/theme/theme";
+import { Card } from "@/ui/layout/Card";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { Note } from "@/ui/text/Note";
+import { gramsText } from "../modules/itemText";
 
 interface Props {
 	code: string;
@@ -23,8 +23,8 @@ interface Props {
 /** What a budget buys of one coin. */
 export const PurchaseCard = ({ code, purchase, best }: Props): ReactElement => {
 	const styles = useStyles();
-	const words = useWords();
-	const { t, name, money, language } = words;
+	const i18n = useI18n();
+	const { t, name, money, language } = i18n;
 	const book = useAppSelector(selectBook);
 	const premium = formatChange(coinPremium(book, code, "sell")?.percent ?? null, language);
 	return (
@@ -32,26 +32,26 @@ export const PurchaseCard = ({ code, purchase, best }: Props): ReactElement => {
 			<View style={styles.head}>
 				<Mark code={code} />
 				<View style={styles.name}>
-					<Label bold>{name(code)}</Label>
+					<AppText bold>{name(code)}</AppText>
 					{best && (
-						<Label size="caption" bold tone="gold">
+						<AppText size="caption" bold tone="gold">
 							{t("gold.least")}
-						</Label>
+						</AppText>
 					)}
 				</View>
-				<Label size="amount" bold fit={useLook().innerWidth} testID={`budget-${code}-count`}>
+				<AppText size="amount" bold fit={useTheme().innerWidth} testID={`budget-${code}-count`}>
 					{purchase ? writeDecimal(purchase.count, language) : NO_FIGURE}
-				</Label>
+				</AppText>
 			</View>
 			{!purchase && <Note>{t("markets.noQuote")}</Note>}
 			{purchase?.shortfall && (
-				<Line label={t("gold.missing")} value={money(purchase.shortfall, "TRY")} tone="warning" />
+				<FigureRow label={t("gold.missing")} value={money(purchase.shortfall, "TRY")} tone="warning" />
 			)}
 			{purchase && !purchase.shortfall && (
 				<>
-					<Line label={t("gold.left")} value={money(purchase.change, "TRY")} />
-					<Line label={t("gold.fine")} value={gramsText(purchase.fineGrams, words)} />
-					<Line label={t("gold.premiumShort")} value={premium} />
+					<FigureRow label={t("gold.left")} value={money(purchase.change, "TRY")} />
+					<FigureRow label={t("gold.fine")} value={gramsText(purchase.fineGrams, i18n)} />
+					<FigureRow label={t("gold.premiumShort")} value={premium} />
 				</>
 			)}
 			<QuoteAge withSource codes={[code]} />
@@ -59,7 +59,7 @@ export const PurchaseCard = ({ code, purchase, best }: Props): ReactElement => {
 	);
 };
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	card: { borderRadius: RADII.row, marginVertical: 4, paddingVertical: 10, gap: 2 },
 	best: { borderWidth: 1, borderColor: theme.colors.goldFill },
 	head: {

@@ -1,7 +1,7 @@
 import { Exact, planBudget } from "@lira/core";
 import { memo, type ReactElement } from "react";
-import { useAppSelector } from "../../../store/hooks";
-import { selectBook } from "../../Markets/modules/selectors";
+import { useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
 import { PurchaseCard } from "./PurchaseCard";
 
 interface Props {

@@ -1,5 +1,5 @@
 import { type GoldLot, type Karat, readField, type TypedAmount } from "@lira/core";
-import type { GoldForm } from "./goldSlice";
+import type { GoldForm } from "@/store/gold/goldSlice";
 
 export type Jewelry = Extract<GoldLot, { kind: "jewelry" }>;
 

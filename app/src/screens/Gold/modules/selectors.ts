@@ -1,9 +1,10 @@
 import { budgetGrams, Exact, formatAmount, goldValue, readField } from "@lira/core";
 import { createSelector } from "@reduxjs/toolkit";
-import type { Select } from "../../../store/hooks";
-import { selectBook } from "../../Markets/modules/selectors";
-import { selectLanguage } from "../../Settings/modules/settings";
-import { type GoldForm, selectGoldSide } from "./goldSlice";
+import type { GoldForm } from "@/store/gold/goldSlice";
+import { selectGoldSide } from "@/store/gold/selectors";
+import { selectBook } from "@/store/prices/selectors";
+import { selectLanguage } from "@/store/settings/settingsSlice";
+import type { Select } from "@/store/types";
 import { lotIn } from "./items";
 
 const selectForm: Select<GoldForm> = ({ gold }) => gold.form;

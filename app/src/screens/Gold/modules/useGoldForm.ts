@@ -1,16 +1,17 @@
 import type { Book, Side } from "@lira/core";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { useTrailing } from "../../../store/useTrailing";
-import { selectBook } from "../../Markets/modules/selectors";
-import { formChanged, type GoldForm, selectGoldSide } from "./goldSlice";
+import { useDeferredValue } from "react";
+import { formChanged, type GoldForm } from "@/store/gold/goldSlice";
+import { selectGoldSide } from "@/store/gold/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectBook } from "@/store/prices/selectors";
 
-interface GoldDesk {
+interface GoldFormAccess {
 	change: (changes: Partial<GoldForm>) => void;
 	book: Book;
 	side: Side;
 }
 
-export const useGoldForm = (): GoldDesk => {
+export const useGoldForm = (): GoldFormAccess => {
 	const dispatch = useAppDispatch();
 	return {
 		change: (changes) => dispatch(formChanged(changes)),
@@ -24,5 +25,5 @@ export const useGoldField = <Name extends keyof GoldForm>(name: Name): GoldForm[
 	useAppSelector(({ gold }) => gold.form[name]);
 
 /** A field for the lesser figures, which follow the headline. */
-export const useTrailingField = <Name extends keyof GoldForm>(name: Name): GoldForm[Name] =>
-	useTrailing(({ gold }) => gold.form[name]);
+export const useDeferredField = <Name extends keyof GoldForm>(name: Name): GoldForm[Name] =>
+	useDeferredValue(useGoldField(name));

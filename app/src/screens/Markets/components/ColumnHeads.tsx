@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Caption } from "../../../components/Caption";
-import { useWords } from "../../../modules/words";
-import { GUTTER, TARGET } from "../../../theme/metrics";
-import { themed, useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { GUTTER, TARGET } from "@/theme/metrics";
+import { makeStyles, useTheme } from "@/theme/theme";
+import { Caption } from "@/ui/text/Caption";
 import { priceColumnWidth, ROW_PADDING } from "../modules/rowLayout";
 
 /** Absent where the rows are stacked, and name their own prices. */
 export const ColumnHeads = (): ReactElement | null => {
 	const styles = useStyles();
-	const { t } = useWords();
-	if (useLook().cramped) return null;
+	const { t } = useI18n();
+	if (useTheme().cramped) return null;
 	return (
 		<View aria-hidden style={styles.heads}>
 			<Caption size="caption" style={styles.name}>
@@ -25,7 +25,7 @@ export const ColumnHeads = (): ReactElement | null => {
 	);
 };
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	heads: {
 		flexDirection: "row",
 		gap: 4,

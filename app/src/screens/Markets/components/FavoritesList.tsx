@@ -1,19 +1,20 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
-import { ArrangeSheet } from "../../../components/ArrangeSheet";
-import { Disclaimer } from "../../../components/Disclaimer";
-import { Label } from "../../../components/Label";
-import { LinkButton } from "../../../components/LinkButton";
-import { tapLightly } from "../../../modules/haptics";
-import { moved } from "../../../modules/lists";
-import { useFirstScreenful } from "../../../modules/useFirstScreenful";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch } from "../../../store/hooks";
-import { GUTTER } from "../../../theme/metrics";
-import { favoritesReordered, unstarred } from "../modules/favoritesSlice";
+import { moved } from "@/modules/collections/lists";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { tapLightly } from "@/modules/platform/haptics";
+import { favoritesReordered, unstarred } from "@/store/favorites/favoritesSlice";
+import { useAppDispatch } from "@/store/hooks";
+import { GUTTER } from "@/theme/metrics";
+import { LinkButton } from "@/ui/buttons/LinkButton";
+import { useFirstScreenful } from "@/ui/layout/useFirstScreenful";
+import { ArrangeSheet } from "@/ui/sheets/ArrangeSheet";
+import { AppText } from "@/ui/text/AppText";
+import { Disclaimer } from "@/ui/text/Disclaimer";
 import type { PriceListProps } from "./PriceList";
 import { PriceRow } from "./PriceRow";
 import { usePull } from "./usePull";
@@ -23,7 +24,7 @@ const HOLD_TO_DRAG = 300;
 const CLICK_AFTER_DRAG = 300;
 
 export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactElement => {
-	const { t, name } = useWords();
+	const { t, name } = useI18n();
 	const dispatch = useAppDispatch();
 	const scroller = useAnimatedRef<Animated.ScrollView>();
 	const tapsIgnoredUntil = useRef(0);
@@ -44,6 +45,8 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 			>
 				{header}
 				<Sortable.Grid
+					// Its gestures stick once its tab has been frozen.
+					key={String(useIsFocused())}
 					data={mounted}
 					keyExtractor={(code) => code}
 					renderItem={({ item }) => <PriceRow code={item} onOpen={open} />}
@@ -65,9 +68,9 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 				/>
 				{codes.length > 1 && (
 					<View style={styles.hint}>
-						<Label size="caption" tone="secondary">
+						<AppText size="caption" tone="secondary">
 							{t("markets.dragHint")}
-						</Label>
+						</AppText>
 						<LinkButton
 							icon="swap-vertical"
 							title={t("markets.reorder")}

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet } from "react-native";
-import { RADII } from "../../../theme/metrics";
-import { useLook } from "../../../theme/theme";
+import { RADII } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
 
 const DURATION = 700;
 
@@ -11,7 +11,7 @@ interface Props {
 
 /** A tint that fades once, when it is mounted. */
 export const PriceFlash = ({ rose }: Props): ReactElement | null => {
-	const { colors } = useLook();
+	const { colors } = useTheme();
 	const [opacity] = useState(() => new Animated.Value(0.22));
 	const [faded, setFaded] = useState(false);
 

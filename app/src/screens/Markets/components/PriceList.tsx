@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { Disclaimer } from "../../../components/Disclaimer";
+import { Disclaimer } from "@/ui/text/Disclaimer";
 import { PriceRow } from "./PriceRow";
 import { usePull } from "./usePull";
 

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { ChangePill } from "../../../components/ChangePill";
-import { Label } from "../../../components/Label";
-import { Mark } from "../../../components/marks/Mark";
-import { Tap } from "../../../components/Tap";
-import { useLaterParts } from "../../../modules/later";
-import { useWords } from "../../../modules/words";
-import { TARGET } from "../../../theme/metrics";
-import { listRow, themed, useLook } from "../../../theme/theme";
-import { useReducedMotion } from "../../../theme/useReducedMotion";
+import { StarButton } from "@/components/prices/StarButton";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { TARGET } from "@/theme/metrics";
+import { listRow, makeStyles, useTheme } from "@/theme/theme";
+import { useReducedMotion } from "@/theme/useReducedMotion";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Mark } from "@/ui/marks/Mark";
+import { AppText } from "@/ui/text/AppText";
+import { ChangePill } from "@/ui/text/ChangePill";
 import { COLUMN_GAP, MARK_SIZE, priceColumnWidth, ROW_PADDING, rowContentWidth } from "../modules/rowLayout";
 import { usePriceMove } from "../modules/usePriceMove";
 import { useRowFacts } from "../modules/useRowFacts";
@@ -21,68 +21,66 @@ interface Props {
 
 export const PriceRow = memo(function PriceRow({ code, onOpen }: Props): ReactElement {
 	const styles = useStyles();
-	const theme = useLook();
-	const { t } = useWords();
+	const theme = useTheme();
+	const { t } = useI18n();
 	const { name, buy, sell, change, detail, age, frozen, level, sentence } = useRowFacts(code);
 	const move = usePriceMove(code, level);
 	const still = useReducedMotion();
-	const later = useLaterParts();
 	const { cramped } = theme;
 
 	const figure = (side: "buy" | "sell", text: string): ReactElement => (
-		<Label
+		<AppText
 			bold={side === "sell"}
 			align="right"
 			fit={cramped ? rowContentWidth(theme) : priceColumnWidth(theme) - 2}
 			style={cramped ? undefined : styles.column}
 		>
 			{text}
-		</Label>
+		</AppText>
 	);
 
 	return (
-		<View style={[styles.card, !later && styles.starless]} testID={`row-${code}`}>
+		<View style={styles.card} testID={`row-${code}`}>
 			{move && !still && <PriceFlash key={level} rose={move === "rose"} />}
-			<Tap aria-label={sentence} onPress={() => onOpen(code)} style={styles.body}>
+			<Touchable aria-label={sentence} onPress={() => onOpen(code)} style={styles.body}>
 				<Mark code={code} size={MARK_SIZE} />
 				<View style={styles.content}>
 					<View style={styles.line}>
-						<Label bold style={styles.name}>
+						<AppText bold style={styles.name}>
 							{name}
-						</Label>
+						</AppText>
 						{!cramped && figure("buy", buy)}
 						{!cramped && figure("sell", sell)}
 					</View>
 					{cramped &&
 						(["buy", "sell"] as const).map((side) => (
 							<View key={side} style={styles.wrapping}>
-								<Label size="caption" tone="secondary">
+								<AppText size="caption" tone="secondary">
 									{t(`side.${side}`)}
-								</Label>
+								</AppText>
 								{figure(side, side === "buy" ? buy : sell)}
 							</View>
 						))}
 					<View style={styles.wrapping}>
-						<Label size="caption" tone="secondary" style={styles.detail}>
+						<AppText size="caption" tone="secondary" style={styles.detail}>
 							{detail}
-						</Label>
+						</AppText>
 						<ChangePill percent={change} />
 					</View>
 					{age !== "" && (
-						<Label size="caption" tone={frozen ? "warning" : "secondary"}>
+						<AppText size="caption" tone={frozen ? "warning" : "secondary"}>
 							{age}
-						</Label>
+						</AppText>
 					)}
 				</View>
-			</Tap>
-			{later && <later.StarButton code={code} testID={`star-${code}`} />}
+			</Touchable>
+			<StarButton code={code} testID={`star-${code}`} />
 		</View>
 	);
 });
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	card: listRow(theme),
-	starless: { paddingRight: TARGET },
 	body: {
 		flex: 1,
 		minHeight: TARGET + 8,

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 import { type RefreshControlProps, StyleSheet, View } from "react-native";
-import { Icon } from "../../../components/Icon";
+import { Icon } from "@/ui/text/Icon";
 
 const TRIGGER_DISTANCE = 80;
 

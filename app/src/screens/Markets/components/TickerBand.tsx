@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../../components/IconButton";
-import { useWords } from "../../../modules/words";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { GUTTER, TARGET } from "../../../theme/metrics";
-import { themed } from "../../../theme/theme";
-import { useReducedMotion } from "../../../theme/useReducedMotion";
-import { settingsChanged } from "../../Settings/modules/settingsSlice";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { settingsChanged } from "@/store/settings/settingsSlice";
+import { GUTTER, TARGET } from "@/theme/metrics";
+import { makeStyles } from "@/theme/theme";
+import { useReducedMotion } from "@/theme/useReducedMotion";
+import { IconButton } from "@/ui/buttons/IconButton";
 import { TickerTape } from "./TickerTape";
 
 export const TickerBand = (): ReactElement => {
 	const styles = useStyles();
-	const { t } = useWords();
+	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const paused = useAppSelector(({ settings }) => settings.tickerPaused);
 	const still = useReducedMotion();
@@ -32,7 +32,7 @@ export const TickerBand = (): ReactElement => {
 	);
 };
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
 	band: { height: TARGET, flexDirection: "row", paddingRight: GUTTER, backgroundColor: colors.header },
 	tape: { flex: 1 },
 }));

@@ -1,19 +1,19 @@
 import { dailyChange, formatChange, shownSign } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Label } from "../../../components/Label";
-import { trendTone } from "../../../components/trend";
-import { useWords } from "../../../modules/words";
-import { CHROME_SCALE } from "../../../theme/type";
-import { ageNoteOf, selectBook } from "../modules/selectors";
-import { usePrices } from "../modules/usePrices";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { ageNoteOf, selectBook } from "@/store/prices/selectors";
+import { usePrices } from "@/store/prices/usePrices";
+import { CHROME_SCALE } from "@/theme/type";
+import { AppText } from "@/ui/text/AppText";
+import { trendTone } from "@/ui/text/trend";
 
 interface Props {
 	code: string;
 }
 
 export const TickerItem = ({ code }: Props): ReactElement | null => {
-	const { price, language, ago } = useWords();
+	const { price, language, ago } = useI18n();
 	const facts = usePrices((state) => {
 		const quote = selectBook(state)[code];
 		return quote && { sell: quote.sell, prevClose: quote.prevClose, age: ageNoteOf(state, [quote]).age };
@@ -24,15 +24,15 @@ export const TickerItem = ({ code }: Props): ReactElement | null => {
 	const small = { size: "caption", maxScale: CHROME_SCALE } as const;
 	return (
 		<View style={styles.item}>
-			<Label {...small} tone="secondary" bold>
+			<AppText {...small} tone="secondary" bold>
 				{code}
-			</Label>
-			<Label {...small} bold>
+			</AppText>
+			<AppText {...small} bold>
 				{price(facts.sell, code)}
-			</Label>
-			<Label {...small} tone={facts.age === null ? trendTone(shownSign(change)) : "warning"}>
+			</AppText>
+			<AppText {...small} tone={facts.age === null ? trendTone(shownSign(change)) : "warning"}>
 				{facts.age === null ? formatChange(change, language) : ago(facts.age)}
-			</Label>
+			</AppText>
 		</View>
 	);
 };

@@ -1,8 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { useInFront } from "../../../modules/inFront";
-import { useLook } from "../../../theme/theme";
+import { useTheme } from "@/theme/theme";
 import { TickerItem } from "./TickerItem";
 
 const CODES = ["USD", "EUR", "GRA", "GBP", "CEYREK", "ONS", "GUMUS", "XU100", "BTC", "ETH"];
@@ -16,8 +16,8 @@ interface Props {
 
 /** The animation runs on the UI thread, or the browser's compositor. The rows say the same, so a screen reader skips it. */
 export const TickerTape = ({ paused }: Props): ReactElement => {
-	const { width } = useLook();
-	const inFront = useInFront();
+	const { width } = useTheme();
+	const isFocused = useIsFocused();
 	return (
 		// A ScrollView, so that the tape may be as long as its text.
 		<ScrollView
@@ -35,7 +35,7 @@ export const TickerTape = ({ paused }: Props): ReactElement => {
 					animationDuration: LAP,
 					animationTimingFunction: "linear",
 					animationIterationCount: "infinite",
-					animationPlayState: paused || !inFront ? "paused" : "running",
+					animationPlayState: paused || !isFocused ? "paused" : "running",
 				}}
 			>
 				{["first", "second"].map((copy) => (

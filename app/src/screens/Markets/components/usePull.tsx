@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
 import type { RefreshControlProps } from "react-native";
-import { useAppDispatch } from "../../../store/hooks";
-import { useLook } from "../../../theme/theme";
-import { refreshPrices } from "../modules/refresh";
+import { useAppDispatch } from "@/store/hooks";
+import { refreshPrices } from "@/store/prices/refresh";
+import { useTheme } from "@/theme/theme";
 import { PullToRefresh } from "./PullToRefresh";
 
 /** A list's refreshControl. It spins only for a pull, never for a poll. */
 export const usePull = (): ReactElement<RefreshControlProps> => {
 	const dispatch = useAppDispatch();
-	const { accentIcon } = useLook().colors;
+	const { accentIcon } = useTheme().colors;
 	const [pulling, setPulling] = useState(false);
 
 	const refresh = (): void => {

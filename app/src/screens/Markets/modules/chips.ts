@@ -1,6 +1,6 @@
 import { codesIn } from "@lira/core";
-import type { AppState } from "../../../store/createStore";
-import type { MarketChip } from "../../Settings/modules/settingsSlice";
+import type { AppState } from "@/store/rootReducer";
+import type { MarketChip } from "@/store/settings/settingsSlice";
 
 /** Markets opens on Currency until there is a favorite, and then on the chip last used. */
 export const selectOpeningChip = ({ favorites, settings }: AppState): MarketChip =>

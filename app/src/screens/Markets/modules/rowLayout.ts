@@ -1,5 +1,5 @@
-import { GUTTER, TARGET } from "../../../theme/metrics";
-import type { Theme } from "../../../theme/theme";
+import { GUTTER, TARGET } from "@/theme/metrics";
+import type { Theme } from "@/theme/theme";
 
 export const ROW_PADDING = 10;
 export const MARK_SIZE = 32;

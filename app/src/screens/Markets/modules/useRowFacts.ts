@@ -1,8 +1,8 @@
 import { dailyChange, type Exact, formatChange, formatRate, instrumentOf } from "@lira/core";
-import { ageWords } from "../../../components/ageWords";
-import { useWords } from "../../../modules/words";
-import { ageNoteOf, selectBook } from "./selectors";
-import { usePrices } from "./usePrices";
+import { ageLabels } from "@/components/prices/ageLabels";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { ageNoteOf, selectBook } from "@/store/prices/selectors";
+import { usePrices } from "@/store/prices/usePrices";
 
 export interface RowFacts {
 	name: string;
@@ -21,17 +21,17 @@ export interface RowFacts {
 
 /** It selects only what a row shows, so a refresh that leaves those alone doesn't render the row again. */
 export const useRowFacts = (code: string): RowFacts => {
-	const words = useWords();
+	const i18n = useI18n();
 	const { buy, sell, prevClose, usdPrice, ...note } = usePrices((state) => {
 		const quote = selectBook(state)[code];
 		const { buy = null, sell = null, prevClose = null, usdPrice = null } = quote ?? {};
 		return { buy, sell, prevClose, usdPrice, ...ageNoteOf(state, quote ? [quote] : []) };
 	});
 
-	const { t, language, price } = words;
-	const name = words.name(code);
+	const { t, language, price } = i18n;
+	const name = i18n.name(code);
 	const change = sell === null ? null : dailyChange({ sell, prevClose });
-	const age = ageWords(note, words).join(" · ");
+	const age = ageLabels(note, i18n).join(" · ");
 	const remarks = [
 		sell === null && t("markets.noQuote"),
 		instrumentOf(code).quoteUnit === "USD" && t("markets.inDollars"),

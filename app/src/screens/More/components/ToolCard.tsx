@@ -1,12 +1,12 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, type IconName } from "../../../components/Icon";
-import { Label } from "../../../components/Label";
-import { Note } from "../../../components/Note";
-import { Tap } from "../../../components/Tap";
-import { RADII } from "../../../theme/metrics";
-import { surface, themed, useLook } from "../../../theme/theme";
+import { RADII } from "@/theme/metrics";
+import { makeStyles, surface, useTheme } from "@/theme/theme";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { AppText } from "@/ui/text/AppText";
+import { Icon, type IconName } from "@/ui/text/Icon";
+import { Note } from "@/ui/text/Note";
 
 interface Props {
 	icon: IconName;
@@ -20,9 +20,9 @@ interface Props {
 
 export const ToolCard = ({ icon, title, blurb, wide, ...rest }: Props): ReactElement => {
 	const styles = useStyles();
-	const { colors, cramped } = useLook();
+	const { colors, cramped } = useTheme();
 	return (
-		<Tap style={[styles.card, { flexBasis: wide || cramped ? "100%" : "40%" }]} {...rest}>
+		<Touchable style={[styles.card, { flexBasis: wide || cramped ? "100%" : "40%" }]} {...rest}>
 			<LinearGradient
 				colors={[wide ? colors.goldTint : colors.accentTint, colors.card]}
 				start={{ x: 0, y: 0 }}
@@ -36,16 +36,16 @@ export const ToolCard = ({ icon, title, blurb, wide, ...rest }: Props): ReactEle
 				<Icon name="arrow-forward" size={18} />
 			</View>
 			<View>
-				<Label size={wide ? "title" : "section"} bold>
+				<AppText size={wide ? "title" : "section"} bold>
 					{title}
-				</Label>
+				</AppText>
 				<Note>{blurb}</Note>
 			</View>
-		</Tap>
+		</Touchable>
 	);
 };
 
-const useStyles = themed((theme) => ({
+const useStyles = makeStyles((theme) => ({
 	card: {
 		...surface(theme, RADII.row),
 		flexGrow: 1,

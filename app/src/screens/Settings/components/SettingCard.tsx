@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../components/Card";
-import type { IconName } from "../../../components/Icon";
-import { IconTile } from "../../../components/IconTile";
-import { Label } from "../../../components/Label";
-import { RADII } from "../../../theme/metrics";
+import { RADII } from "@/theme/metrics";
+import { Card } from "@/ui/layout/Card";
+import { AppText } from "@/ui/text/AppText";
+import type { IconName } from "@/ui/text/Icon";
+import { IconTile } from "@/ui/text/IconTile";
 
 interface Props {
 	icon: IconName;
@@ -18,9 +18,9 @@ export const SettingCard = ({ icon, title, beside, children }: Props): ReactElem
 	<Card style={styles.card}>
 		<View style={styles.head}>
 			<IconTile icon={icon} size={34} />
-			<Label role="heading" bold style={styles.title}>
+			<AppText role="heading" bold style={styles.title}>
 				{title}
-			</Label>
+			</AppText>
 			{beside}
 		</View>
 		{children}

@@ -1,22 +1,22 @@
 import { formatChange, formatPercent, type GroupStatistics, shownSign } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { Label } from "../../../components/Label";
-import { Line } from "../../../components/Line";
-import { trendTone } from "../../../components/trend";
-import { useWords } from "../../../modules/words";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Card } from "@/ui/layout/Card";
+import { AppText } from "@/ui/text/AppText";
+import { FigureRow } from "@/ui/text/FigureRow";
+import { trendTone } from "@/ui/text/trend";
 
 export const GroupCard = ({ group, rising, falling, positiveRatio, averageChange }: GroupStatistics): ReactElement => {
-	const { t, language } = useWords();
+	const { t, language } = useI18n();
 	return (
 		<Card testID={`statistics-${group}`}>
-			<Label role="heading" size="section" bold>
+			<AppText role="heading" size="section" bold>
 				{t(`groups.${group}`)}
-			</Label>
-			<Line label={t("statistics.rising")} value={String(rising)} tone="rising" />
-			<Line label={t("statistics.falling")} value={String(falling)} tone="falling" />
-			<Line label={t("statistics.ratio")} value={formatPercent(positiveRatio, language)} />
-			<Line
+			</AppText>
+			<FigureRow label={t("statistics.rising")} value={String(rising)} tone="rising" />
+			<FigureRow label={t("statistics.falling")} value={String(falling)} tone="falling" />
+			<FigureRow label={t("statistics.ratio")} value={formatPercent(positiveRatio, language)} />
+			<FigureRow
 				label={t("statistics.average")}
 				value={formatChange(averageChange, language)}
 				tone={trendTone(shownSign(averageChange))}

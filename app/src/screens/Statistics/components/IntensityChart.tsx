@@ -2,10 +2,10 @@ import { INTENSITY_FLOORS, writeDecimal } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { Line } from "../../../components/Line";
-import { useWords } from "../../../modules/words";
-import { RADII } from "../../../theme/metrics";
-import { useLook } from "../../../theme/theme";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { RADII } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
+import { FigureRow } from "@/ui/text/FigureRow";
 
 const BAR_HEIGHT = 10;
 
@@ -15,8 +15,8 @@ interface Props {
 
 /** A bar for each size of move. */
 export const IntensityChart = ({ counts }: Props): ReactElement[] => {
-	const { colors, innerWidth } = useLook();
-	const { language } = useWords();
+	const { colors, innerWidth } = useTheme();
+	const { language } = useI18n();
 	const most = Math.max(1, ...counts);
 
 	return INTENSITY_FLOORS.map((floor, at) => {
@@ -26,7 +26,7 @@ export const IntensityChart = ({ counts }: Props): ReactElement[] => {
 		const count = counts[at] ?? 0;
 		return (
 			<View key={floor}>
-				<Line
+				<FigureRow
 					label={(language === "tr" ? `%${band}` : `${band}%`) + (at === counts.length - 1 ? "+" : "")}
 					value={String(count)}
 					testID={`intensity-${at}`}

@@ -1,9 +1,9 @@
 import type { Mover } from "@lira/core";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { ChangeRow } from "../../../components/ChangeRow";
-import { Note } from "../../../components/Note";
-import { useWords } from "../../../modules/words";
+import { ChangeRow } from "@/components/prices/ChangeRow";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { Card } from "@/ui/layout/Card";
+import { Note } from "@/ui/text/Note";
 
 interface Props {
 	movers: readonly Mover[];
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export const MoversCard = ({ movers, testID }: Props): ReactElement => {
-	const { t, name } = useWords();
+	const { t, name } = useI18n();
 	return (
 		<Card testID={testID}>
 			{movers.map(({ code, change }) => (

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { MessageCards } from "@/components/notices/MessageCards";
+import { AdSlot } from "./AdSlot";
+import { PageHeader, type PageHeaderProps } from "./PageHeader";
+
+export interface ScreenFrameProps extends PageHeaderProps {
+	/** Whether the free tier has its banner here. */
+	ad?: boolean;
+	children: ReactNode;
+}
+
+/** A screen's header over its content. Android draws edge to edge, so it too must make room for the keyboard. */
+export const ScreenFrame = ({ ad, children, ...header }: ScreenFrameProps): ReactElement => (
+	<KeyboardAvoidingView behavior="padding" style={styles.frame} testID="screen">
+		<PageHeader {...header} />
+		<MessageCards />
+		{children}
+		{ad && <AdSlot />}
+	</KeyboardAvoidingView>
+);
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,29 @@
+import type { PricePoint, Range } from "@lira/core";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { historyApi } from "@/store/history/historyApi";
+import { useAppSelector } from "@/store/hooks";
+import { ageSince, selectIsSample } from "@/store/prices/selectors";
+
+export interface HistoryLoad {
+	/** The saved ones until new ones come, or if they don't. Undefined without either. */
+	points: readonly PricePoint[] | undefined;
+	failed: boolean;
+	age: number;
+	retry: () => void;
+}
+
+/** Loads a history, and again with each refresh of the prices while its screen is in front. */
+export const useHistory = (code: string, range: Range): HistoryLoad => {
+	const isFocused = useIsFocused();
+	const sample = useAppSelector(selectIsSample);
+	const checkedAt = useAppSelector(({ connection }) => connection.checkedAt);
+	const { currentData: chart, isError, refetch } = historyApi.useChartQuery({ code, range, sample });
+	const age = useAppSelector((state) => (chart ? ageSince(state, chart.loadedAt) : 0));
+
+	useEffect(() => {
+		if (isFocused) void refetch();
+	}, [checkedAt, code, isFocused, range, refetch, sample]);
+
+	return { points: chart?.points, failed: isError, age, retry: () => void refetch() };
+};

@@ -1,1 +1,0 @@
-export const opensOnMarkets = (): boolean => /^\/(app\/?(markets\/?)?)?$/.test(window.location.pathname);

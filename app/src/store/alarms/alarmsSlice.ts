@@ -1,0 +1,112 @@
+import { type Alarm, alarmSchema, alarmsOverLimit, type Device } from "@lira/core";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import * as z from "zod/mini";
+import type { StoredFormat } from "@/store/persistence/storedFormat";
+
+const REMEMBERED_MESSAGES = 500;
+
+const schema = z.object({
+	items: z.array(alarmSchema),
+	/** The alarms that the server has yet to hear of, each with a count of its edits. One that isn't in `items` is deleted. */
+	queued: z.record(z.string(), z.int()),
+	summaryOn: z.boolean(),
+	summaryQueued: z.boolean(),
+	pushInterests: z.array(z.string()),
+	/** Null until the user has been asked. */
+	permission: z.nullable(z.enum(["granted", "denied"])),
+	/** So that a message whose acknowledgement was lost isn't shown again. */
+	shownMessages: z.array(z.string()),
+});
+type AlarmsState = z.infer<typeof schema>;
+
+export const alarmsFormat: StoredFormat<AlarmsState> = { key: "alarms", schema, migrations: [] };
+
+const initialState: AlarmsState = {
+	items: [],
+	queued: {},
+	summaryOn: false,
+	summaryQueued: false,
+	pushInterests: [],
+	permission: null,
+	shownMessages: [],
+};
+
+const enqueue = (state: AlarmsState, id: string): void => {
+	state.queued[id] = (state.queued[id] ?? 0) + 1;
+};
+
+const turn = (state: AlarmsState, alarm: Alarm, enabled: boolean): void => {
+	// `triggeredAt` stays: it tells the server which firing this re-arms.
+	Object.assign(alarm, { enabled, state: enabled ? "active" : alarm.state });
+	enqueue(state, alarm.id);
+};
+
+export const alarmsSlice = createSlice({
+	name: "alarms",
+	initialState,
+	reducers: {
+		alarmAdded(state, { payload }: PayloadAction<Alarm>) {
+			if (!state.items.some(({ id }) => id === payload.id)) state.items.push(payload);
+			enqueue(state, payload.id);
+		},
+		alarmTurned(state, { payload: { id, enabled } }: PayloadAction<{ id: string; enabled: boolean }>) {
+			const alarm = state.items.find((each) => each.id === id);
+			if (alarm) turn(state, alarm, enabled);
+		},
+		alarmDeleted(state, { payload }: PayloadAction<string>) {
+			state.items = state.items.filter(({ id }) => id !== payload);
+			enqueue(state, payload);
+		},
+		limitApplied(state, { payload: limit }: PayloadAction<number>) {
+			for (const alarm of alarmsOverLimit(state.items, limit)) turn(state, alarm, false);
+		},
+		/** An edit that was made while this one was on its way stays queued. */
+		editAccepted(
+			state,
+			{ payload: { id, edits, alarm } }: PayloadAction<{ id: string; edits: number; alarm?: Alarm }>,
+		) {
+			if (state.queued[id] !== edits) return;
+			delete state.queued[id];
+			state.items = state.items.map((each) => (each.id === id && alarm ? alarm : each));
+		},
+		/** What is queued wins over the server's list, and an alarm that the server has lost is queued again. */
+		serverListed(state, { payload }: PayloadAction<Alarm[]>) {
+			const listed = new Map(payload.map((alarm) => [alarm.id, alarm]));
+			const known = new Set([...state.items.map(({ id }) => id), ...Object.keys(state.queued)]);
+			const lost = state.items.filter(({ id }) => !listed.has(id) && !state.queued[id]);
+			state.items = [
+				...state.items.map((alarm) => (state.queued[alarm.id] ? alarm : (listed.get(alarm.id) ?? alarm))),
+				...payload.filter(({ id }) => !known.has(id)),
+			];
+			for (const { id } of lost) enqueue(state, id);
+			if (lost.length > 0 && state.summaryOn) state.summaryQueued = true;
+		},
+		summaryTurned(state, { payload }: PayloadAction<boolean>) {
+			state.summaryOn = payload;
+			state.summaryQueued = true;
+		},
+		deviceAccepted(state, { payload: { summaryOn, pushInterests } }: PayloadAction<Device>) {
+			state.summaryQueued = summaryOn !== state.summaryOn;
+			state.pushInterests = pushInterests;
+		},
+		permissionLearned(state, { payload }: PayloadAction<AlarmsState["permission"]>) {
+			state.permission = payload ?? state.permission;
+		},
+		messageShown(state, { payload }: PayloadAction<string>) {
+			state.shownMessages = [...state.shownMessages, payload].slice(-REMEMBERED_MESSAGES);
+		},
+	},
+});
+
+export const {
+	alarmAdded,
+	alarmTurned,
+	alarmDeleted,
+	limitApplied,
+	editAccepted,
+	serverListed,
+	summaryTurned,
+	deviceAccepted,
+	permissionLearned,
+	messageShown,
+} = alarmsSlice.actions;

@@ -1,0 +1,32 @@
+import { instrumentCodeSchema } from "@lira/core";
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import * as z from "zod/mini";
+import type { StoredFormat } from "@/store/persistence/storedFormat";
+
+const schema = z.object({ items: z.array(z.object({ code: instrumentCodeSchema, position: z.int() })) });
+type FavoritesState = z.infer<typeof schema>;
+
+export const favoritesFormat: StoredFormat<FavoritesState> = { key: "favorites", schema, migrations: [] };
+
+const codesOf = ({ items }: FavoritesState): string[] =>
+	[...items].sort((one, other) => one.position - other.position).map(({ code }) => code);
+
+const inOrder = (codes: string[]): FavoritesState => ({
+	items: [...new Set(codes)].map((code, position) => ({ code, position })),
+});
+
+export const favoritesSlice = createSlice({
+	name: "favorites",
+	initialState: inOrder([]),
+	reducers: {
+		starred: (state, { payload }: PayloadAction<string>) => inOrder([...codesOf(state), payload]),
+		unstarred: (state, { payload }: PayloadAction<string>) =>
+			inOrder(codesOf(state).filter((code) => code !== payload)),
+		// One that was starred elsewhere in the meantime keeps its place at the end.
+		favoritesReordered: (state, { payload }: PayloadAction<string[]>) => inOrder([...payload, ...codesOf(state)]),
+	},
+});
+
+export const { starred, unstarred, favoritesReordered } = favoritesSlice.actions;
+
+export const selectFavorites = createSelector(({ favorites }: { favorites: FavoritesState }) => favorites, codesOf);

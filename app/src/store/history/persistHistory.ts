@@ -1,0 +1,75 @@
+import { RANGES, toIso } from "@lira/core";
+import { addListener } from "@reduxjs/toolkit";
+import { REHYDRATE } from "redux-persist";
+import * as z from "zod/mini";
+import type { StoredFormat } from "@/store/persistence/storedFormat";
+import type { Vault } from "@/store/persistence/vault";
+import type { AppStore } from "@/store/types";
+import { type Chart, type ChartKey, historyApi } from "./historyApi";
+
+const MAX_KEPT = 16;
+
+const savedChartSchema = z.object({
+	code: z.string(),
+	range: z.enum(RANGES),
+	sample: z.boolean(),
+	loadedAt: z.number(),
+	// Two lists of numbers take a quarter of the room of a list of points.
+	times: z.array(z.number()),
+	closes: z.array(z.number()),
+});
+type SavedChart = z.infer<typeof savedChartSchema>;
+
+const schema = z.object({ items: z.array(savedChartSchema) });
+type SavedCharts = z.infer<typeof schema>;
+
+export const chartsFormat: StoredFormat<SavedCharts> = { key: "charts", schema, migrations: [] };
+
+const pack = (key: ChartKey, { points, loadedAt }: Chart): SavedChart => ({
+	...key,
+	loadedAt,
+	times: points.map(({ ts }) => Date.parse(ts)),
+	closes: points.map(({ close }) => close),
+});
+
+const unpack = ({ code, loadedAt, times, closes }: SavedChart): Chart => ({
+	loadedAt,
+	points: closes.map((close, at) => ({ code, close, ts: toIso(times[at] ?? 0) })),
+});
+
+const keyOf = ({ code, range, sample }: ChartKey): ChartKey => ({ code, range, sample });
+
+/** Fills the query cache from the device, and saves its latest charts there. */
+export const persistHistory = (store: AppStore, vault: Vault<SavedCharts>): void => {
+	const cached = (key: ChartKey): Chart | undefined =>
+		historyApi.endpoints.chart.select(keyOf(key))(store.getState()).data;
+
+	const restore = ({ items }: SavedCharts): void => {
+		const entries = items
+			.filter((saved) => !cached(saved))
+			.map((saved) => ({ endpointName: "chart" as const, arg: keyOf(saved), value: unpack(saved) }));
+		store.dispatch(historyApi.util.upsertQueryEntries(entries));
+	};
+
+	const save = (): Promise<void> => {
+		const items = historyApi.util
+			.selectCachedArgsForQuery(store.getState(), "chart")
+			.flatMap((key) => {
+				const chart = cached(key);
+				return chart ? { key, chart } : [];
+			})
+			.sort((one, other) => other.chart.loadedAt - one.chart.loadedAt)
+			.slice(0, MAX_KEPT)
+			.map(({ key, chart }) => pack(key, chart));
+		return vault.write({ items });
+	};
+
+	store.dispatch(
+		addListener({
+			predicate: ({ type, key, payload }) => type === REHYDRATE && key === chartsFormat.key && payload !== undefined,
+			effect: ({ payload }) => restore(payload as SavedCharts),
+		}),
+	);
+	store.dispatch(addListener({ matcher: historyApi.endpoints.chart.matchFulfilled, effect: save }));
+	void vault.read().then((payload) => store.dispatch({ type: REHYDRATE, key: chartsFormat.key, payload }));
+};

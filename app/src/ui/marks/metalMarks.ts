@@ -1,0 +1,47 @@
+import { COINS } from "@lira/core";
+import { METAL_SHADES } from "@/theme/colors";
+
+type Shades = (typeof METAL_SHADES)["gold"];
+
+const bar = ({ face, shine, edge }: Shades): string =>
+	`<g stroke="${edge}" stroke-linejoin="round"><path d="M11 10h10l2 4H9z" fill="${shine}"/><path d="M9 14h14l3 8H6z" fill="${face}"/></g>`;
+
+const coin = ({ face, shine, edge }: Shades): string =>
+	`<circle cx="16" cy="16" r="10.5" fill="${face}" stroke="${edge}"/><circle cx="16" cy="16" r="7.5" fill="${shine}" stroke="${edge}" stroke-dasharray="1 1.6"/>` +
+	`<path d="M16 11.6l1.3 2.9 3.1.3-2.4 2.1.7 3.1-2.7-1.6-2.7 1.6.7-3.1-2.4-2.1 3.1-.3z" fill="${edge}"/>`;
+
+const bracelet = ({ face, shine, edge }: Shades): string =>
+	[
+		[edge, 5, ""],
+		[face, 3.4, ""],
+		[shine, 1.4, "2 3"],
+	]
+		.map(
+			([stroke, width, dashes]) =>
+				`<ellipse cx="16" cy="16" rx="9.5" ry="7" transform="rotate(-25 16 16)" fill="none" stroke="${stroke}" stroke-width="${width}"${dashes && ` stroke-dasharray="${dashes}"`}/>`,
+		)
+		.join("");
+
+const chart = ({ edge }: Shades): string =>
+	`<path d="M7 22l6-7 4 4 8-9m-5 0h5v5" fill="none" stroke="${edge}" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round"/>`;
+
+const { gold, silver, platinum, palladium } = METAL_SHADES;
+const SHADES: Record<string, Shades> = {
+	GUMUS: silver,
+	XAG: silver,
+	PLATIN: platinum,
+	PALADYUM: palladium,
+	XU100: platinum,
+};
+
+const shapeOf = (code: string): ((shades: Shades) => string) => {
+	if (code === "XU100") return chart;
+	if (code.startsWith("AYAR")) return bracelet;
+	return COINS.some((each) => each.code === code) ? coin : bar;
+};
+
+/** Our own drawing for a gold form, a metal or the index. */
+export const metalMarkOf = (code: string): string => {
+	const shades = SHADES[code] ?? gold;
+	return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><path d="M0 0h32v32H0z" fill="${shades.ground}"/>${shapeOf(code)(shades)}</svg>`;
+};
