@@ -4,7 +4,7 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
-export const APP = fileURLToPath(new URL("../app", import.meta.url));
+const APP = fileURLToPath(new URL("../app", import.meta.url));
 
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 

@@ -87,7 +87,6 @@ export {
 export { budgetGrams, planBudget, type Purchase } from "./gold/budget";
 export {
 	COIN_CODES,
-	type CoinPremium,
 	coinPremium,
 	coinSchema,
 	fineGrams,

@@ -1,11 +1,8 @@
-import type { Kysely } from "kysely";
 import type { Logger } from "pino";
-import type { PushGateway } from "./alarms/pushGateway";
-import type { Tables } from "./database/tables";
+import type { Database } from "./database/tables";
+import type { PushGateway } from "./pushGateway";
 
-export type Database = Kysely<Tables>;
-
-/** What every part of the server is given. */
+/** The dependencies that the server's parts share. */
 export interface Context {
 	db: Database;
 	/** Whether the database locks single rows. SQLite has one writer at a time instead. */

@@ -1,4 +1,4 @@
-/** A problem that whoever runs the command can mend. Its message is printed without a stack. */
+/** An error that the operator can fix. Its message is printed without a stack. */
 export class OperatorError extends Error {}
 
 export const messageOf = (error: unknown): string =>
@@ -8,8 +8,8 @@ export const messageOf = (error: unknown): string =>
 export const codeOf = (error: unknown): string | undefined =>
 	error instanceof Error && "code" in error && typeof error.code === "string" ? error.code : undefined;
 
-/** A request that is turned down, with a message for its sender. */
-export class Refusal extends Error {
+/** An error whose status and message are sent to the client. */
+export class HttpError extends Error {
 	constructor(
 		readonly statusCode: number,
 		message: string,

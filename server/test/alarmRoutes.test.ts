@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
-import { interestOf, ownerOf } from "../src/alarms/pushGateway";
+import { interestOf, ownerOf } from "../src/alarms/interests";
 import { alarmOf, deviceOf, runMarket, storeAlarms } from "./support/device";
 import { connectTo, NOON } from "./support/harness";
 

@@ -16,9 +16,9 @@ export interface GroupStatistics {
 	averageChange: Exact | null;
 }
 
-export type Momentum = "strongUp" | "up" | "mixed" | "down" | "strongDown" | "flat";
+type Momentum = "strongUp" | "up" | "mixed" | "down" | "strongDown" | "flat";
 
-export interface MarketStatistics {
+interface MarketStatistics {
 	/** Every instrument whose daily change is known. The others stay out of all figures. */
 	movers: Mover[];
 	groups: GroupStatistics[];
@@ -50,7 +50,7 @@ const statisticsOf = (group: Group, movers: Mover[]): GroupStatistics => {
 	};
 };
 
-/** By the rising ones' share of all that moved. */
+/** Judged by the share of rising instruments among those that moved. */
 const momentumOf = (rising: number, falling: number): Momentum => {
 	if (rising + falling === 0) return "flat";
 	const share = (100 * rising) / (rising + falling);

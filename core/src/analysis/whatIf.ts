@@ -7,7 +7,7 @@ export const WHAT_IF_RIVALS = ["USD", "EUR", "GRA", "BTC"] as const;
 
 export type Histories = Readonly<Record<string, readonly PricePoint[] | undefined>>;
 
-export interface WhatIfResult {
+interface WhatIfResult {
 	/** The day of the price that was used: the one asked for, or the nearest before it. */
 	date: string;
 	priceThen: Exact;

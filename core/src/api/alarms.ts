@@ -4,14 +4,14 @@ import { instantSchema, instrumentCodeSchema, priceSchema } from "./quotes";
 export const DIRECTIONS = ["above", "below"] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
-/** Enabled or not, on one device. */
+/** The most alarms that one device can store, enabled or not. */
 export const MAX_ALARMS_KEPT = 500;
 
 export const alarmSchema = z.object({
 	id: z.guid(),
 	code: instrumentCodeSchema,
 	direction: z.enum(DIRECTIONS),
-	/** In the instrument's quote unit. It is held against the sell price. */
+	/** In the instrument's quote unit. It is compared with the sell price. */
 	level: priceSchema,
 	enabled: z.boolean(),
 	state: z.enum(["active", "triggered"]),

@@ -29,7 +29,7 @@ export const kindOf = (unit: string): HoldingKind => {
 export interface Standing {
 	value: Exact | null;
 	today: Exact | null;
-	/** Of what has both a cost and a price. */
+	/** Counts only holdings with both a cost and a price. */
 	cost: Exact | null;
 	profit: Exact | null;
 }
@@ -43,7 +43,7 @@ export const standingOf = (book: Book, { code, quantity, unitCostTry }: Holding)
 	const cost = value && unitCostTry !== null ? Exact.of(unitCostTry).times(quantity) : null;
 	return {
 		value,
-		// A previous close is a sell price, so it is held against today's sell price.
+		// A previous close is a sell price, so it is compared with today's sell price.
 		today: prevClose && (liraPrice(book, code, "sell")?.minus(prevClose).times(quantity) ?? null),
 		cost,
 		profit: cost && value && value.minus(cost),

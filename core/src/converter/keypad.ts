@@ -12,14 +12,14 @@ export type KeyRefusal = "tooManyDigits" | "tooManyDecimals" | "tooLong";
 /** Whether a key writes a number: a digit, or the decimal mark. */
 export const isFigureKey = (key: Key): boolean => key === "point" || DIGIT_KEYS.some((digit) => digit === key);
 
-export const MAX_OPERANDS = 30;
+const MAX_OPERANDS = 30;
 /** Bounds the exact fraction that a long chain of `=` builds up. */
 const MAX_CARRIED_LENGTH = 400;
 
 export const entrySchema = z.object({
-	/** A finished figure, kept exact, that `typed` goes on from. A digit replaces it. */
+	/** The exact result that `typed` continues from. Typing a digit replaces it. */
 	carried: z.nullable(z.string().check(z.regex(/^-?\d+(\.\d+)?(\/(?=.*[1-9])\d+(\.\d+)?)?$/))),
-	/** The keys since, such as "2+3*4.5". */
+	/** The keys pressed after it, such as "2+3*4.5". */
 	typed: z.string().check(z.regex(/^(\d+(\.\d*)?)?([-+*/]\d+(\.\d*)?)*[-+*/]?$/)),
 });
 export type Entry = z.infer<typeof entrySchema>;
@@ -58,11 +58,11 @@ export const entryValue = (entry: Entry): Exact | null => {
 	return value && value.sign >= 0 ? value : null;
 };
 
-/** Editing goes on from the digits on screen, unless they could not have been typed. */
+/** Editing continues from the displayed digits, unless they are past the input limits. */
 const editable = (shown: string): Entry =>
 	shown.startsWith("-") || limitProblem(shown) ? EMPTY_ENTRY : { carried: null, typed: shown };
 
-/** A carried figure shows whole if it could have been typed, and otherwise as any amount of its unit does. */
+/** A carried figure is shown in full if it is within the input limits, and otherwise rounded for its unit. */
 const shownCarried = (carried: string, unit: string): string => {
 	const value = Exact.of(carried);
 	const rounded = value.round(MAX_DECIMALS);
@@ -114,7 +114,7 @@ export const pressKey = (entry: Entry, key: Key, unit: string): Entry | KeyRefus
 	return typeInto(entry, key === "point" ? "." : key);
 };
 
-/** The entry that a key meets when the user turns to a converted figure: backspace edits the digits on screen. */
+/** The entry to start from when the user edits a converted figure. Backspace edits the displayed digits. */
 export const entryFromResult = (result: Exact | null, key: Key, unit: string): Entry => {
 	if (!result) return EMPTY_ENTRY;
 	return key === "back" ? editable(roundAmount(result, unit)) : entryOf(result);

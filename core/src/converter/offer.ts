@@ -14,7 +14,7 @@ export interface OfferVerdict {
 	outcome: "better" | "worse" | "same" | "unlikely";
 }
 
-/** Holds an offered figure against the market's. Null where the market's is zero. */
+/** Compares an offered figure with the market's. Null where the market's is zero. */
 export const judgeOffer = (offered: Exact, market: Exact, stance: Stance): OfferVerdict | null => {
 	if (market.sign === 0) return null;
 	const advantage = offered.compare(market) * (stance === "getting" ? 1 : -1);
@@ -26,7 +26,7 @@ export const judgeOffer = (offered: Exact, market: Exact, stance: Stance): Offer
 	};
 };
 
-/** A pair as a board at the counter writes it: in lira if that is one of the two, otherwise with a rate of 1 or more. */
+/** A pair as an exchange office quotes it: in lira if that is one of the two, otherwise with a rate of 1 or more. */
 export const boardPair = (book: Book, pair: Pair): Pair => {
 	if (pair.to === "TRY") return pair;
 	return pair.from === "TRY" || rateOf(book, pair, "sell")?.compare(1) === -1 ? reversed(pair) : pair;

@@ -7,11 +7,11 @@ export interface Purchase {
 	count: string;
 	change: Exact;
 	fineGrams: Exact;
-	/** What the budget lacks for one coin. Null if it buys any. */
+	/** How much more one coin would take. Null if the budget buys at least one. */
 	shortfall: Exact | null;
 }
 
-export interface BudgetPlan {
+interface BudgetPlan {
 	/** A purchase is null where the coin has no quote. */
 	coins: { code: string; purchase: Purchase | null }[];
 	/** Among the coins that the budget buys, the one with the least premium. */

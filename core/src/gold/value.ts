@@ -49,7 +49,7 @@ export const karatMarketValue = (book: Book, karat: Karat, grams: ExactLike, sid
 	return code ? (liraPrice(book, code, side)?.times(grams) ?? null) : null;
 };
 
-export interface CoinPremium {
+interface CoinPremium {
 	/** In lira, for one coin. */
 	amount: Exact;
 	percent: Exact;
@@ -69,7 +69,7 @@ export const roundTripCost = (book: Book, item: GoldLot): Exact | null => {
 };
 
 export const WORKMANSHIP_UNITS = ["lira", "milyem"] as const;
-export type WorkmanshipUnit = (typeof WORKMANSHIP_UNITS)[number];
+type WorkmanshipUnit = (typeof WORKMANSHIP_UNITS)[number];
 
 /** `rate` is lira per gram, or milyem: thousandths of a gram of fine gold per gram. */
 export const workmanshipCost = (book: Book, grams: string, rate: string, unit: WorkmanshipUnit): Exact | null => {

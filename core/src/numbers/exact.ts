@@ -98,7 +98,7 @@ export class Exact {
 		return Number(this.round(Math.max(0, significantDigits - 1 - this.magnitude)));
 	}
 
-	/** Loses nothing: `Exact.of` reads it back. */
+	/** A lossless form that `Exact.of` reads back. */
 	toString(): string {
 		return this.bottom.eq(1) ? this.top.toFixed() : `${this.top.toFixed()}/${this.bottom.toFixed()}`;
 	}

@@ -6,7 +6,7 @@ import { Exact } from "./exact";
 import { writeDecimal } from "./format";
 import { isGrouped, splitAtLastMark } from "./marks";
 
-export const MAX_WHOLE_DIGITS = 12;
+const MAX_WHOLE_DIGITS = 12;
 export const MAX_DECIMALS = 8;
 export const MAX_AMOUNT_LENGTH = 100;
 
@@ -18,7 +18,7 @@ export interface DecimalReading {
 
 export type AmountProblem =
 	"empty" | "notANumber" | "negative" | "several" | "marks" | "tooManyDigits" | "tooManyDecimals";
-export type AmountReading = (DecimalReading & { problem?: undefined }) | { problem: AmountProblem };
+type AmountReading = (DecimalReading & { problem?: undefined }) | { problem: AmountProblem };
 
 /** A field's text with the language it was typed in, so that a change of language cannot change its value. */
 export interface TypedAmount {
@@ -87,7 +87,7 @@ export const readAmount = (text: string, language: Language): AmountReading => {
 	if (/^\D*[-−–][^a-z]*\d/i.test(compact)) return { problem: "negative" };
 
 	const [, figure = "", multiple = ""] = PARTS.exec(compact.replace(/^\+/, "")) ?? [];
-	// A lone mark is the first key of ",5".
+	// A lone mark is an unfinished number, such as the start of ",5".
 	if (/^[.,]$/.test(compact)) return { problem: "empty" };
 	if (!/^[\d.,]+$/.test(figure)) return { problem: "notANumber" };
 	if (SEVERAL.test(text)) return { problem: "several" };
@@ -117,11 +117,11 @@ export const textIn = ({ text, language: typedIn }: TypedAmount, language: Langu
 	return reading.problem ? text : writeUnambiguous(reading.value, language);
 };
 
-export type FieldProblem = AmountProblem | "zero" | "notWhole";
-export type FieldReading = { value: string; problem?: undefined } | { value?: undefined; problem: FieldProblem };
+type FieldProblem = AmountProblem | "zero" | "notWhole";
+type FieldReading = { value: string; problem?: undefined } | { value?: undefined; problem: FieldProblem };
 export type FieldRule = "any" | "positive" | "count";
 
-/** Reads a form's field, and holds it to the field's rule. */
+/** Reads a form's field, and validates it against the field's rule. */
 export const readField = ({ text, language }: TypedAmount, rule: FieldRule): FieldReading => {
 	const reading = readAmount(text, language);
 	if (reading.problem) return reading;

@@ -17,7 +17,7 @@ export const legsOf = (code: string): string[] => {
 	return instrumentOf(code).quoteUnit === "USD" ? [code, "USD"] : [code];
 };
 
-/** The quotes at hand that figures in these units rest on. */
+/** The available quotes that figures in these units depend on. */
 export const quotesBehind = (book: Book, codes: readonly string[]): Quote[] =>
 	[...new Set(codes.flatMap(legsOf))].flatMap((leg) => book[leg] ?? []);
 

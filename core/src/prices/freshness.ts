@@ -9,7 +9,7 @@ const FROZEN_AFTER = 15 * MINUTE;
 export const isStale = ({ fetchedAt }: Pick<QuoteSnapshot, "fetchedAt">, now: number): boolean =>
 	now - Date.parse(fetchedAt) > STALE_AFTER;
 
-/** Whether a quote has fallen behind its market. The sample market never closes. */
+/** Whether a quote has stopped updating while its market was open. The sample market never closes. */
 export const isFrozen = (quote: Quote, now: number, sample: boolean): boolean => {
 	const updatedAt = Date.parse(quote.updatedAt);
 	if (now - updatedAt <= FROZEN_AFTER) return false;
@@ -17,8 +17,8 @@ export const isFrozen = (quote: Quote, now: number, sample: boolean): boolean =>
 	return sample || wasOpenLongerThan(FROZEN_AFTER, categoryOf(quote.code), updatedAt, now);
 };
 
-/** What a reader must know about the quotes behind a figure. */
-export interface Freshness {
+/** The age and state of the quotes behind a figure. */
+interface Freshness {
 	/** When the oldest of them was set. */
 	asOf: number;
 	frozen: boolean;

@@ -4,7 +4,7 @@ import { toBook } from "./book";
 
 const envelopeSchema = z.extend(snapshotSchema, { quotes: z.array(z.unknown()) });
 
-/** Keeps the good quotes of a reply, so that a bad or unknown one costs only itself. Null if there are none. */
+/** Keeps a reply's valid quotes, and drops bad or unknown ones singly. Null if none is valid. */
 export const readSnapshot = (body: unknown): QuoteSnapshot | null => {
 	const envelope = envelopeSchema.safeParse(body).data;
 	const quotes = envelope?.quotes.flatMap((quote) => quoteSchema.safeParse(quote).data ?? []) ?? [];
@@ -13,7 +13,7 @@ export const readSnapshot = (body: unknown): QuoteSnapshot | null => {
 
 const isSameKind = (one: QuoteSnapshot, other: QuoteSnapshot): boolean => !one.sample === !other.sample;
 
-/** Whether a reply is from before the saved snapshot. A saved time that lies in the future proves nothing. */
+/** Whether a reply is older than the saved snapshot. A saved time in the future is ignored. */
 export const isOlderThanSaved = (received: QuoteSnapshot, saved: QuoteSnapshot | null, now: number): boolean => {
 	if (!saved || !isSameKind(saved, received)) return false;
 	const savedAt = Date.parse(saved.fetchedAt);

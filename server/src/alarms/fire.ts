@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { type Direction, isFrozen, type Quote, type QuoteSnapshot, toIso } from "@lira/core";
 import { sql } from "kysely";
-import type { Context, Database } from "../context";
-import { interestOf } from "./pushGateway";
+import type { Context } from "../context";
+import type { Database } from "../database/tables";
+import { interestOf } from "./interests";
 
 /** Small enough that SQLite, which blocks the event loop, lets requests through between batches. */
 const BATCH = 100;
@@ -27,7 +28,7 @@ export const fireBatch = async (
 	const reached = db
 		.selectFrom("alarms")
 		.select(["owner", "id"])
-		// A literal, because a partial index is used only for one.
+		// The database uses the partial index only if this is a literal, not a parameter.
 		.where("enabled", "=", sql.lit(1 as const))
 		.where((where) => where.and({ code: quote.code, direction, ...one }))
 		.where("level", direction === "above" ? "<=" : ">=", quote.sell)

@@ -1,6 +1,8 @@
 import type { Message } from "@lira/core";
-import type { Context, Database } from "../context";
-import { interestOf, type PushGateway, SUMMARY_INTEREST } from "./pushGateway";
+import type { Context } from "../context";
+import type { Database } from "../database/tables";
+import type { PushGateway } from "../pushGateway";
+import { interestOf, SUMMARY_INTEREST } from "./interests";
 
 const MAX_MESSAGES_PER_CALL = 200;
 

@@ -1,17 +1,17 @@
 import { type Alarm, type Device, LIMITS, MAX_ALARMS_KEPT, type QuoteSnapshot, toIso } from "@lira/core";
 import { sql } from "kysely";
-import type { Context, Database } from "../context";
-import type { Tables } from "../database/tables";
-import { Refusal } from "../errors";
+import type { Context } from "../context";
+import type { Database, Tables } from "../database/tables";
+import { HttpError } from "../errors";
 import { currentQuotes, fireBatch } from "./fire";
+import { interestOf, SUMMARY_INTEREST } from "./interests";
 import { countWaiting } from "./mailbox";
-import { interestOf, SUMMARY_INTEREST } from "./pushGateway";
 
-/** Each firing leaves a row until it is acknowledged, so arming must stop somewhere. */
+/** Each firing stores a message until it is acknowledged. Past this many, no alarm can be enabled. */
 const MAX_MESSAGES_WAITING = 1000;
 
 type Row = Tables["alarms"];
-export type AlarmEdit = Omit<Alarm, "state">;
+type AlarmEdit = Omit<Alarm, "state">;
 
 const toAlarm = ({ id, code, direction, level, enabled, created_at, triggered_at }: Row): Alarm => ({
 	id,
@@ -43,7 +43,7 @@ const lockDevice = async (db: Database, owner: string): Promise<void> => {
 		.execute();
 };
 
-const refusePastLimits = async (db: Database, owner: string, { id, enabled }: AlarmEdit): Promise<void> => {
+const enforceLimits = async (db: Database, owner: string, { id, enabled }: AlarmEdit): Promise<void> => {
 	const others = await db
 		.selectFrom("alarms")
 		.select("enabled")
@@ -52,11 +52,11 @@ const refusePastLimits = async (db: Database, owner: string, { id, enabled }: Al
 		.execute();
 	const limit = LIMITS.pro.alarms;
 	if (enabled && others.filter((other) => other.enabled === 1).length >= limit)
-		throw new Refusal(409, `A device can have at most ${limit} enabled alarms`);
+		throw new HttpError(409, `A device can have at most ${limit} enabled alarms`);
 	if (others.length >= MAX_ALARMS_KEPT)
-		throw new Refusal(422, `A device can keep at most ${MAX_ALARMS_KEPT} alarms. Delete some first.`);
+		throw new HttpError(422, `A device can keep at most ${MAX_ALARMS_KEPT} alarms. Delete some first.`);
 	if (enabled && (await countWaiting(db, owner)) >= MAX_MESSAGES_WAITING)
-		throw new Refusal(422, `The device has ${MAX_MESSAGES_WAITING} messages waiting. Acknowledge some first.`);
+		throw new HttpError(422, `The device has ${MAX_MESSAGES_WAITING} messages waiting. Acknowledge some first.`);
 };
 
 /** Stores an alarm, and fires it at once if it is already true. Answers the alarm as it then stands. */
@@ -76,7 +76,7 @@ export const putAlarm = (
 		const seenFiring = triggeredAt === null ? null : Date.parse(triggeredAt);
 		if (stored && stored.triggered_at !== null && stored.triggered_at !== seenFiring) return toAlarm(stored);
 
-		await refusePastLimits(db, owner, edit);
+		await enforceLimits(db, owner, edit);
 		const fields = {
 			code,
 			direction,
@@ -100,7 +100,7 @@ export const saveDevice = async ({ db, now }: Context, owner: string, summaryOn:
 	await db
 		.insertInto("devices")
 		.values({ owner, summary_since: summaryOn ? now() : null })
-		// Saying "on" again keeps the first time, and with it any summary that is waiting.
+		// Turning it on again keeps the original time, so that a waiting summary is still delivered.
 		.onConflict((conflict) =>
 			conflict
 				.column("owner")

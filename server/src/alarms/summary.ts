@@ -12,13 +12,14 @@ import {
 	toIso,
 } from "@lira/core";
 import type { Context } from "../context";
-import { type Envelope, SUMMARY_INTEREST } from "./pushGateway";
+import type { Envelope } from "../pushGateway";
+import { SUMMARY_INTEREST } from "./interests";
 
 const SLOTS = [9 * HOUR, 12 * HOUR, 18 * HOUR];
 /** A server that was down at the hour still sends that summary, if it is back within this. */
 const CATCH_UP = HOUR;
 
-export interface DueSummary {
+interface DueSummary {
 	slot: number;
 	/** The next slot or midnight, so that Friday's never arrives on Saturday. */
 	expiresAt: number;

@@ -11,10 +11,10 @@ const TIMEOUT = 5 * SECOND;
 // Our bigints are times in milliseconds and counts, which all fit a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** A lost connection fails its query, which is where it is handled. Unheard, the event would end the process. */
+/** A lost connection is handled where its query fails. Without a listener, the error event would end the process. */
 const ignore = (): void => undefined;
 
-/** The polling role is an advisory lock on a connection of its own, so that it ends when its holder does. */
+/** Leadership is an advisory lock on a dedicated connection, so it is released when the leader's process ends. */
 const createLeadership = (connectionString: string): Pick<Connection, "leads" | "close"> => {
 	let client: pg.Client | null = null;
 	let held = false;
@@ -34,7 +34,7 @@ const createLeadership = (connectionString: string): Pick<Connection, "leads" | 
 					ignore,
 				);
 				await client.connect();
-				// A holder that hangs, or whose machine vanishes, stops asking. The database then frees the lock.
+				// If the leader hangs or its machine vanishes, its session times out and the database frees the lock.
 				await client.query("set idle_session_timeout = '20s'");
 			}
 			const { rows } = await client.query<{ held: boolean }>(

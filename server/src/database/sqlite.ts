@@ -19,7 +19,7 @@ export const openSqlite = async (dataDir: string): Promise<Connection> => {
 	database.pragma("journal_mode = WAL");
 	// An alarm that was acknowledged must survive a power cut.
 	database.pragma("synchronous = FULL");
-	// 2 MB, as SQLite has it. The driver's 16 MB would hold a second copy of what the system caches.
+	// SQLite's default cache of 2 MB. The driver's 16 MB would duplicate the system's file cache.
 	database.pragma("cache_size = -2000");
 	const dialect = new SqliteDialect({ database });
 	dialect.createAdapter = () => new TransactionalAdapter();

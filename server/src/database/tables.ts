@@ -1,3 +1,4 @@
+import type { Kysely } from "kysely";
 import type { Direction } from "@lira/core";
 
 /** Times are milliseconds since the epoch, and flags are 0 or 1, because SQLite binds neither dates nor booleans. */
@@ -23,3 +24,5 @@ export interface Tables {
 	/** `body` is a Message, as JSON. */
 	messages: { interest: string; id: string; body: string; sent_at: number; expires_at: number | null };
 }
+
+export type Database = Kysely<Tables>;

@@ -24,7 +24,7 @@ export const feedConfigSchema = z.strictObject({
 	scale: z.record(codeSchema, z.number().positive()).default({}),
 	trust: z.array(codeSchema).default([]),
 });
-export type FeedConfig = z.infer<typeof feedConfigSchema>;
+type FeedConfig = z.infer<typeof feedConfigSchema>;
 
 const feedListSchema = z
 	.array(feedConfigSchema, "must be a list of feeds")
@@ -40,7 +40,7 @@ const applyScale = (row: FeedRow, factor: number | undefined): FeedRow => {
 		buy: row.buy && times(row.buy),
 		sell: times(row.sell),
 		prevClose: row.prevClose && times(row.prevClose),
-		// It may or may not need the same factor, so it is worked out from the lira price.
+		// The dollar price may not need the same factor, so it is dropped and derived from the lira price.
 		usdPrice: undefined,
 	};
 };

@@ -7,7 +7,7 @@ import { FeedError } from "./reply";
 const MAX_BYTES = 5_000_000;
 const TOO_LARGE = "the reply is larger than 5 MB";
 const MAX_REDIRECTS = 5;
-export const FEED_TIMEOUT = 10 * SECOND;
+const FEED_TIMEOUT = 10 * SECOND;
 
 const retryAfterOf = ({ headers }: AxiosResponse): number => {
 	const value = String(headers["retry-after"]);

@@ -8,7 +8,7 @@ const MAX_RETRY_AFTER = 24 * HOUR;
 
 export type PollOutcome = FeedRow[] | FeedError;
 
-/** One failure costs one poll. From the second in a row, the wait doubles. */
+/** The wait is unchanged after one failure, and doubles with each further one in a row. */
 export const waitAfter = (interval: number, failures: number): number =>
 	Math.max(interval, Math.min(interval * Math.min(2 ** (failures - 1), MAX_BACKOFF_FACTOR), MAX_BACKOFF));
 

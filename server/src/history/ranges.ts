@@ -10,7 +10,7 @@ import {
 	SECOND,
 	yearBefore,
 } from "@lira/core";
-import type { Database } from "../context";
+import type { Database } from "../database/tables";
 import { sampleSell } from "../feeds/sample/prices";
 import { loadCloseBefore, loadPoints, type Point } from "./store";
 
@@ -24,8 +24,8 @@ const SPANS: Record<Range, { from: (now: number) => number; step: number }> = {
 	"1Y": { from: (now) => istanbulStartOf(yearBefore(istanbulDate(now))), step: DAY },
 };
 
-/** Evenly spaced in time. The first, the last, the highest and the lowest always stay. */
-export const thin = (points: Point[]): Point[] => {
+/** Downsamples to evenly spaced points, always keeping the first, last, highest and lowest. */
+const thin = (points: Point[]): Point[] => {
 	const [first, last] = [points[0], points.at(-1)];
 	if (!first || !last || points.length <= MAX_POINTS) return points;
 	const width = (last.ts - first.ts + 1) / (MAX_POINTS - 3);
@@ -35,14 +35,14 @@ export const thin = (points: Point[]): Point[] => {
 	return points.filter((point) => kept.has(point));
 };
 
-/** A year also has the close just before its start, for a first day that was a holiday. */
+/** The year range includes the close before its start, in case its first day was a holiday. */
 export const storedHistory = async (db: Database, code: string, range: Range, now: number): Promise<Point[]> => {
 	const { from, step } = SPANS[range];
 	const before = range === "1Y" ? await loadCloseBefore(db, code, from(now)) : undefined;
 	return thin([...(before ? [before] : []), ...(await loadPoints(db, code, step, from(now)))]);
 };
 
-/** Worked out, not stored: it is whole from the first start, and can never end up among real prices. */
+/** Sample history is computed, not stored, so it is complete at the first start and never mixes with real prices. */
 export const sampleHistory = ({ code, sell, updatedAt }: Quote, range: Range, now: number): Point[] => {
 	const step = Math.max(SPANS[range].step, 5 * MINUTE);
 	const from = SPANS[range].from(now) - (range === "1Y" ? DAY : 0);

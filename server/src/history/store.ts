@@ -1,5 +1,5 @@
 import { DAY, HOUR, ISTANBUL_OFFSET, MINUTE, type Quote, SECOND } from "@lira/core";
-import type { Database } from "../context";
+import type { Database } from "../database/tables";
 
 export interface Point {
 	ts: number;
@@ -18,7 +18,7 @@ const KEPT_FOR = new Map([
 ]);
 const ROWS_PER_INSERT = 1000;
 
-/** Days are Istanbul's. */
+/** Day buckets start at midnight in Istanbul. */
 const bucketOf = (ts: number, step: number): number => Math.floor((ts + ISTANBUL_OFFSET) / step);
 
 export const savePoints = async (

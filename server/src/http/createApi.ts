@@ -11,7 +11,7 @@ import * as z from "zod";
 import manifest from "../../../package.json" with { type: "json" };
 import type { Context } from "../context";
 import { messageOf, OperatorError } from "../errors";
-import type { Board } from "../quotes/board";
+import type { QuoteCache } from "../quotes/cache";
 import { healthOf } from "../quotes/health";
 import type { Api } from "./api";
 import { addDeviceRoutes } from "./deviceRoutes";
@@ -22,8 +22,8 @@ import { addWebApp } from "./webApp";
 
 const MAX_BODY_BYTES = 4096;
 
-export interface ApiSetup {
-	board: Board;
+interface ApiSetup {
+	cache: QuoteCache;
 	isPolling: () => boolean;
 	trustProxy?: string;
 	/** The folder of the exported web app. */
@@ -44,7 +44,7 @@ const createFastify = (trustProxy: string | undefined): Api => {
 
 export const createApi = async (
 	context: Context,
-	{ board, isPolling, trustProxy, webRoot }: ApiSetup,
+	{ cache, isPolling, trustProxy, webRoot }: ApiSetup,
 ): Promise<Api> => {
 	const api = createFastify(trustProxy);
 	api.setValidatorCompiler(validatorCompiler);
@@ -55,9 +55,9 @@ export const createApi = async (
 		transform: jsonSchemaTransform,
 	});
 
-	addQuotesRoute(api, context, board);
-	addHistoryRoute(api, context, board);
-	addDeviceRoutes(api, context, board);
+	addQuotesRoute(api, context, cache);
+	addHistoryRoute(api, context, cache);
+	addDeviceRoutes(api, context, cache);
 	api.get(
 		"/health",
 		{
@@ -67,7 +67,7 @@ export const createApi = async (
 			},
 		},
 		(_request, reply) => {
-			reply.header("cache-control", "no-store").send(healthOf(board.publication, context.now(), isPolling()));
+			reply.header("cache-control", "no-store").send(healthOf(cache.publication, context.now(), isPolling()));
 		},
 	);
 	api.get("/openapi.json", { schema: { hide: true } }, () => api.swagger());

@@ -1,13 +1,13 @@
 import { alarmSchema, deviceSchema, instantSchema, messageSchema, toIso } from "@lira/core";
 import * as z from "zod";
+import { ownerOf } from "../alarms/interests";
 import { acknowledge, waitingMessages } from "../alarms/mailbox";
-import { ownerOf } from "../alarms/pushGateway";
 import { deleteAlarm, listAlarms, putAlarm, saveDevice } from "../alarms/store";
 import type { Context } from "../context";
-import { Refusal } from "../errors";
-import type { Board } from "../quotes/board";
+import { HttpError } from "../errors";
+import { isPrice } from "../plausibility/rules";
+import type { QuoteCache } from "../quotes/cache";
 import { pricesForAlarms } from "../quotes/store";
-import { isPrice } from "../quotes/rules";
 import type { Api } from "./api";
 import { problems } from "./problems";
 import { limitWrites } from "./writeLimits";
@@ -18,21 +18,21 @@ const headers = z.object({
 		.describe("X-Install-Id: a random UUID that the device makes once. It is the only credential, so keep it secret."),
 });
 const params = z.object({ id: z.guid("must be a UUID") });
-const readRefusals = problems({
+const readErrors = problems({
 	400: "The message names the field that is wrong",
 	500: "The database failed. Try again.",
 });
-const refusals = { ...readRefusals, ...problems({ 429: "Too many writes. Retry-After gives the seconds to wait." }) };
-const bodyRefusals = { ...refusals, ...problems({ 413: "The body is over 4 KB", 415: "The body is not JSON" }) };
-const done = { 204: z.undefined().describe("Done, or there was none"), ...refusals };
+const writeErrors = { ...readErrors, ...problems({ 429: "Too many writes. Retry-After gives the seconds to wait." }) };
+const bodyErrors = { ...writeErrors, ...problems({ 413: "The body is over 4 KB", 415: "The body is not JSON" }) };
+const done = { 204: z.undefined().describe("Done, or there was none"), ...writeErrors };
 
-// A zone can push a time in the year 0 or 9999 out of what the replies can write.
+// A zone offset can move a time in the year 0 or 9999 outside the range that replies can serialize.
 const instant = instantSchema.check(
 	z.maxLength(40),
 	z.refine((text) => !/^(0000|9999)/.test(text), "is out of range"),
 );
 
-// What the server works out for itself may be left out.
+// Fields that the server derives are optional.
 const alarmBody = z.object({
 	...alarmSchema.shape,
 	id: z.guid().optional(),
@@ -45,7 +45,7 @@ const alarmBody = z.object({
 const ownerIn = (request: { headers: z.infer<typeof headers> }): string => ownerOf(request.headers["x-install-id"]);
 
 /** Everything here is confined to the device that X-Install-Id names. */
-export const addDeviceRoutes = (api: Api, context: Context, board: Board): void => {
+export const addDeviceRoutes = (api: Api, context: Context, cache: QuoteCache): void => {
 	api.register(async (scope: Api) => {
 		await limitWrites(scope);
 		scope.addHook("onRequest", async (request, reply) => {
@@ -60,7 +60,7 @@ export const addDeviceRoutes = (api: Api, context: Context, board: Board): void 
 				schema: {
 					summary: "The device's alarms",
 					headers,
-					response: { 200: z.array(alarmSchema).describe("Oldest first"), ...readRefusals },
+					response: { 200: z.array(alarmSchema).describe("Oldest first"), ...readErrors },
 				},
 			},
 			(request) => listAlarms(context, ownerIn(request)),
@@ -78,7 +78,7 @@ export const addDeviceRoutes = (api: Api, context: Context, board: Board): void 
 					body: alarmBody,
 					response: {
 						200: z.object(alarmSchema.shape).describe("The alarm as it now stands"),
-						...bodyRefusals,
+						...bodyErrors,
 						...problems({
 							409: "The device has 50 enabled alarms",
 							422: "The device has too many alarms, or too many messages waiting",
@@ -89,12 +89,12 @@ export const addDeviceRoutes = (api: Api, context: Context, board: Board): void 
 			(request) => {
 				const { id } = request.params;
 				const { id: given = id, createdAt = toIso(context.now()), triggeredAt = null, ...fields } = request.body;
-				if (given !== id) throw new Refusal(400, "body/id must be the id in the path");
+				if (given !== id) throw new HttpError(400, "body/id must be the id in the path");
 				return putAlarm(
 					context,
 					ownerIn(request),
 					{ ...fields, id, createdAt, triggeredAt },
-					pricesForAlarms(board.publication),
+					pricesForAlarms(cache.publication),
 				);
 			},
 		);
@@ -115,7 +115,7 @@ export const addDeviceRoutes = (api: Api, context: Context, board: Board): void 
 					summary: "Turn the summary on or off",
 					headers,
 					body: z.object({ summaryOn: z.boolean() }),
-					response: { 200: z.object(deviceSchema.shape).describe("The device's settings"), ...bodyRefusals },
+					response: { 200: z.object(deviceSchema.shape).describe("The device's settings"), ...bodyErrors },
 				},
 			},
 			(request) => saveDevice(context, ownerIn(request), request.body.summaryOn),
@@ -129,7 +129,7 @@ export const addDeviceRoutes = (api: Api, context: Context, board: Board): void 
 					headers,
 					response: {
 						200: z.array(messageSchema).describe("Up to 200 alarm messages, oldest first, then any summary"),
-						...readRefusals,
+						...readErrors,
 					},
 				},
 			},

@@ -3,7 +3,7 @@ import { historySchema, isInstrument, RANGES, toIso } from "@lira/core";
 import * as z from "zod";
 import type { Context } from "../context";
 import { sampleHistory, storedHistory } from "../history/ranges";
-import type { Board } from "../quotes/board";
+import type { QuoteCache } from "../quotes/cache";
 import type { Api } from "./api";
 import { problems } from "./problems";
 
@@ -23,11 +23,11 @@ const schema = {
 	},
 };
 
-export const addHistoryRoute = (api: Api, { db, now }: Context, board: Board): void => {
+export const addHistoryRoute = (api: Api, { db, now }: Context, cache: QuoteCache): void => {
 	api.register(async (scope: Api) => {
 		await scope.register(compress, { encodings: ["gzip"], globalDecompression: false });
 		scope.get("/history", { schema }, async ({ query: { code, range } }, reply) => {
-			const { snapshot } = board.publication;
+			const { snapshot } = cache.publication;
 			const sampleQuote = snapshot?.sample && snapshot.quotes.find((quote) => quote.code === code);
 			const points = sampleQuote
 				? sampleHistory(sampleQuote, range, now())

@@ -4,7 +4,7 @@ import { codeOf, OperatorError } from "../errors";
 import type { Settings } from "../settings";
 import type { Api } from "./api";
 
-const refusal =
+const explainListenError =
 	({ HOST, PORT }: Settings) =>
 	(error: unknown): never => {
 		const code = codeOf(error);
@@ -14,7 +14,7 @@ const refusal =
 
 export const requireFreePort = async (settings: Settings): Promise<void> => {
 	const probe = createServer((socket) => socket.destroy()).listen(settings.PORT, settings.HOST);
-	await once(probe, "listening").catch(refusal(settings));
+	await once(probe, "listening").catch(explainListenError(settings));
 	await once(probe.close(), "close");
 };
 
@@ -22,7 +22,7 @@ export const requireFreePort = async (settings: Settings): Promise<void> => {
 export const listen = async (api: Api, settings: Settings): Promise<string> => {
 	const { HOST, PORT } = settings;
 	await api.ready();
-	await api.listen({ host: HOST, port: PORT }).catch(refusal(settings));
+	await api.listen({ host: HOST, port: PORT }).catch(explainListenError(settings));
 	const host = ["0.0.0.0", "::"].includes(HOST) ? "127.0.0.1" : HOST.includes(":") ? `[${HOST}]` : HOST;
 	return `http://${host}:${(api.server.address() as AddressInfo).port}`;
 };

@@ -3,7 +3,7 @@ import { type Problem, problemSchema } from "@lira/core";
 import type { FastifyError, FastifyReply } from "fastify";
 import * as z from "zod";
 import type { Context } from "../context";
-import { Refusal } from "../errors";
+import { HttpError } from "../errors";
 import type { Api } from "./api";
 
 /** A route's errors for its schema, from what each status means there. */
@@ -22,8 +22,8 @@ export const answerProblems = (api: Api, { log }: Context): void => {
 	api.setNotFoundHandler((_request, reply) => sendProblem(reply, 404, "There is no such route"));
 	api.setErrorHandler((error: FastifyError, request, reply) => {
 		const { statusCode = 500, message } = error;
-		if (statusCode < 500 || error instanceof Refusal) return sendProblem(reply, statusCode, message);
-		// The route's pattern and the stack only: a request's headers hold its installId.
+		if (statusCode < 500 || error instanceof HttpError) return sendProblem(reply, statusCode, message);
+		// Log only the route's pattern and the stack, since a request's headers hold its installId.
 		log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);
 		return sendProblem(reply, 500, "The server could not finish the request. Try again.");
 	});

@@ -2,8 +2,8 @@ import { negotiate } from "@fastify/accept-negotiator";
 import { SECOND, snapshotSchema } from "@lira/core";
 import * as z from "zod";
 import type { Context } from "../context";
-import { Refusal } from "../errors";
-import type { Board, Encoding, PreparedReply } from "../quotes/board";
+import { HttpError } from "../errors";
+import type { QuoteCache, Encoding, PreparedReply } from "../quotes/cache";
 import type { Api } from "./api";
 import { problems } from "./problems";
 
@@ -33,7 +33,7 @@ const headersFor = ({ etag, bodies }: PreparedReply, second: number): HeaderList
 };
 
 /** The hot path. It writes prepared bytes straight to the socket, and no hook runs for it. */
-export const addQuotesRoute = (api: Api, { now }: Context, board: Board): void => {
+export const addQuotesRoute = (api: Api, { now }: Context, cache: QuoteCache): void => {
 	let made: { reply: PreparedReply; second: number; headers: HeaderLists } | undefined;
 
 	const schema = {
@@ -45,8 +45,8 @@ export const addQuotesRoute = (api: Api, { now }: Context, board: Board): void =
 		},
 	};
 	api.get("/quotes", { schema }, ({ headers }, response) => {
-		const { reply } = board;
-		if (!reply) throw new Refusal(503, "No feed has given prices yet. See /health.");
+		const { reply } = cache;
+		if (!reply) throw new HttpError(503, "No feed has given prices yet. See /health.");
 		const second = Math.floor(now() / SECOND);
 		if (made?.reply !== reply || made.second !== second) made = { reply, second, headers: headersFor(reply, second) };
 

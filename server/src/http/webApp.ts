@@ -9,7 +9,7 @@ const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}\./;
 export const addWebApp = (api: Api, root: string): void => {
 	api.register(async (scope) => {
 		await scope.register(helmet, {
-			// The app is also opened over plain HTTP on a local network. TLS is the proxy's business.
+			// The app is also opened over plain HTTP on a local network, so TLS is left to the proxy.
 			strictTransportSecurity: false,
 			contentSecurityPolicy: {
 				directives: { upgradeInsecureRequests: null, fontSrc: ["'self'"], styleSrc: ["'self'", "'unsafe-inline'"] },

@@ -1,7 +1,7 @@
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE } from "@lira/core";
 import type { FastifyRequest } from "fastify";
-import { Refusal } from "../errors";
+import { HttpError } from "../errors";
 import type { Api } from "./api";
 
 /** Enough for a device to send all its alarms again at once. */
@@ -24,7 +24,7 @@ export const limitWrites = async (scope: Api): Promise<void> => {
 			const usage = await limit(request);
 			if (usage.isAllowed || !usage.isExceeded) continue;
 			reply.header("retry-after", usage.ttlInSeconds);
-			throw new Refusal(429, `Over ${usage.max} writes in a minute. Try again in ${usage.ttlInSeconds} s.`);
+			throw new HttpError(429, `Over ${usage.max} writes in a minute. Try again in ${usage.ttlInSeconds} s.`);
 		}
 	});
 };

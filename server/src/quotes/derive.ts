@@ -1,8 +1,8 @@
 import { Exact, GRAMS_PER_OUNCE } from "@lira/core";
 import { scaled } from "../feeds/formats/values";
 import type { FeedRow } from "../feeds/reply";
+import { isPrice } from "../plausibility/rules";
 import type { GoodQuote } from "./feedState";
-import { isPrice } from "./rules";
 
 /** Each metal's ounce in dollars and its gram in lira. XPT and XPD are not instruments, only sources. */
 const METALS = [

@@ -1,4 +1,4 @@
-import type { Objection, Prices } from "./rules";
+import type { Rejection, Prices } from "../plausibility/rules";
 
 /** A quote that passed validation, as one feed gave it. Times are milliseconds since the epoch. */
 export interface GoodQuote extends Prices {
@@ -13,7 +13,7 @@ export interface GoodQuote extends Prices {
 	ownClose: number | null;
 }
 
-export interface Withheld extends Objection {
+export interface Withheld extends Rejection {
 	code: string;
 }
 

@@ -1,15 +1,15 @@
 import { MINUTE } from "@lira/core";
 import PQueue from "p-queue";
 import type { Context } from "../context";
+import { requireMarketKind } from "../database/marketKind";
 import { messageOf } from "../errors";
 import type { PollOutcome } from "../feeds/poller";
 import type { Feed } from "../feeds/reply";
 import { recordQuotes } from "../history/store";
-import type { Board } from "./board";
+import type { QuoteCache } from "./cache";
 import { combineFeeds, feedsAhead, type FeedStates, isStepBack, newestGoodQuote } from "./combine";
 import { type FeedState, NEW_FEED_STATE } from "./feedState";
 import { feedHealthOf } from "./health";
-import { requireKind } from "./marketKind";
 import { loadFeedStates, type Publication, saveFeedState, savePublication } from "./store";
 import { applyPoll } from "./validate";
 
@@ -19,7 +19,7 @@ const RACE = 5 * MINUTE;
 export interface MarketSetup {
 	feeds: readonly Feed[];
 	sample: boolean;
-	board: Board;
+	cache: QuoteCache;
 }
 
 /** Takes each poll through validation and the database to the prepared reply, one poll at a time. */
@@ -50,7 +50,7 @@ export class Market {
 	/** Answers whether the poll gave prices. */
 	record(feed: Feed, outcome: PollOutcome): Promise<boolean> {
 		return this.queue.add(async () => {
-			const { board, sample } = this.setup;
+			const { cache, sample } = this.setup;
 			const now = this.context.now();
 			const before = this.states.get(feed.name) ?? NEW_FEED_STATE;
 			const ahead = feedsAhead(this.states, feed.name);
@@ -66,14 +66,14 @@ export class Market {
 			this.states.set(feed.name, state);
 			this.report(feed.name, before, state);
 
-			const snapshot = combineFeeds(this.states, now, sample) ?? board.publication.snapshot;
+			const snapshot = combineFeeds(this.states, now, sample) ?? cache.publication.snapshot;
 			const publication = {
 				snapshot,
 				steppedBack: snapshot?.quotes.filter((quote) => isStepBack(this.states, quote)).map(({ code }) => code),
 				feeds: [...this.states].map(([name, each]) => feedHealthOf(name, each)),
 			};
 			await this.store(feed.name, state, publication);
-			await board.publish(publication);
+			await cache.publish(publication);
 			return state.delivered.length > 0;
 		});
 	}
@@ -82,7 +82,7 @@ export class Market {
 	private async store(name: string, state: FeedState, publication: Publication): Promise<void> {
 		try {
 			await this.context.db.transaction().execute(async (db) => {
-				await requireKind(db, this.setup.sample);
+				await requireMarketKind(db, this.setup.sample);
 				await saveFeedState(db, name, state);
 				await savePublication(db, publication);
 				if (!this.setup.sample) await recordQuotes(db, publication.snapshot?.quotes ?? [], this.context.now());

@@ -1,7 +1,7 @@
 import { categoryOf, DAY, Exact, isSameMagnitude, istanbulMidnight, wasOpenLongerThan } from "@lira/core";
 import type { FeedRow } from "../feeds/reply";
+import { isPrice } from "../plausibility/rules";
 import type { GoodQuote } from "./feedState";
-import { isPrice } from "./rules";
 
 const MIN_CLOSE_DIGITS = 6;
 
@@ -12,7 +12,7 @@ const closeFromChange = (sell: number, changePct: number | undefined): number | 
 	return Exact.of(sell).times(100).over(Exact.of(changePct).plus(100)).toNumber(Math.max(MIN_CLOSE_DIGITS, digits));
 };
 
-/** Our own last sell price before Istanbul's midnight. One from an earlier trading day would pass for a day's change. */
+/** The last sell price we saw before Istanbul's midnight. One from an earlier trading day would misstate the change. */
 export const ownCloseAt = (now: number, last: GoodQuote | undefined): number | null => {
 	if (!last) return null;
 	const midnight = istanbulMidnight(now);
@@ -20,7 +20,7 @@ export const ownCloseAt = (now: number, last: GoodQuote | undefined): number | n
 	return wasOpenLongerThan(DAY, categoryOf(last.code), last.updatedAt, midnight) ? null : last.sell;
 };
 
-/** The feed's close, then its % change, then our own close. One that is far from the price is passed over. */
+/** The first plausible one of: the feed's close, the close that its % change implies, and our own close. */
 export const previousClose = ({ sell, prevClose, changePct }: FeedRow, ownClose: number | null): number | null =>
 	[prevClose, closeFromChange(sell, changePct), ownClose].find(
 		(close) => isPrice(close) && isSameMagnitude(close, sell),

@@ -1,16 +1,16 @@
 import type { FeedHealth, QuoteSnapshot } from "@lira/core";
-import type { Database } from "../context";
+import type { Database } from "../database/tables";
 import type { FeedState } from "./feedState";
 
-/** What a poll leaves for every server to answer from. */
+/** The stored result of the latest poll, which every server serves from. */
 export interface Publication {
 	snapshot: QuoteSnapshot | null;
-	/** The codes whose quote stands in for a preferred feed's, and is older than that. */
+	/** The codes whose quote comes from a fallback feed and is older than the preferred feed's last. */
 	steppedBack?: string[];
 	feeds: FeedHealth[];
 }
 
-/** The prices that may fire alarms. Falling back to an older price is no move of the market. */
+/** The prices that may fire alarms. A fallback to an older price is left out, since the market didn't move. */
 export const pricesForAlarms = ({ snapshot, steppedBack = [] }: Publication): QuoteSnapshot | null =>
 	snapshot && { ...snapshot, quotes: snapshot.quotes.filter(({ code }) => !steppedBack.includes(code)) };
 

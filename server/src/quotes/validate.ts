@@ -1,9 +1,6 @@
 import { HOUR, isInstrument } from "@lira/core";
 import type { PollOutcome } from "../feeds/poller";
 import { FeedError, type FeedRow } from "../feeds/reply";
-import { deriveMetals } from "./derive";
-import type { FeedState, GoodQuote, Withheld } from "./feedState";
-import { ownCloseAt, previousClose } from "./previousClose";
 import {
 	checkForm,
 	checkMagnitude,
@@ -11,17 +8,20 @@ import {
 	impliedDollarRate,
 	isJump,
 	isPrice,
-	type Objection,
+	type Rejection,
 	type Prices,
 	roughPrice,
-} from "./rules";
+} from "../plausibility/rules";
+import { deriveMetals } from "./derive";
+import type { FeedState, GoodQuote, Withheld } from "./feedState";
+import { ownCloseAt, previousClose } from "./previousClose";
 
-export interface PollInput {
+interface PollInput {
 	state: FeedState;
 	trust: readonly string[];
 	/** The newest good quote from any feed, for an instrument that this feed hasn't given yet. */
 	elsewhere: (code: string) => GoodQuote | undefined;
-	/** The same, but for a lesser feed that merely won the race at the start. It may hold a price up, but not out. */
+	/** Like `elsewhere`, but ignoring less preferred feeds that only answered first at start-up. Used to check magnitude. */
 	settled?: (code: string) => GoodQuote | undefined;
 	/** The newest good quote from the feeds that are preferred to this one. */
 	preferred?: (code: string) => GoodQuote | undefined;
@@ -50,18 +50,18 @@ const judgeRows = (reply: readonly FeedRow[], input: PollInput): Verdicts => {
 		return other && (now - other.seenAt < HOUR || other.seenAt >= own.seenAt) ? other : own;
 	};
 
-	const checkSize = ({ code, sell, usdPrice }: FeedRow): Objection | undefined => {
+	const checkSize = ({ code, sell, usdPrice }: FeedRow): Rejection | undefined => {
 		const measure = measureFor(code);
 		if (measure) return checkMagnitude(sell, measure.sell, "its last good price");
 		const rough = roughPrice(code, dollarRate);
 		if (rough) return checkMagnitude(sell, rough, "its rough worth");
-		const objection =
+		const rejection =
 			isPrice(usdPrice) && checkMagnitude(sell, usdPrice * dollarRate, "the worth of its own dollar price");
 		// Either of the two prices may be the wrong one, so no scale is advised.
-		return objection ? { reason: objection.reason } : undefined;
+		return rejection ? { reason: rejection.reason } : undefined;
 	};
 
-	const checkLevel = (row: FeedRow & Prices, last: GoodQuote | undefined): Objection | undefined => {
+	const checkLevel = (row: FeedRow & Prices, last: GoodQuote | undefined): Rejection | undefined => {
 		const { code, buy, sell } = row;
 		const tooFar = !trust.includes(code) && checkSize(row);
 		if (tooFar) return tooFar;
@@ -76,9 +76,9 @@ const judgeRows = (reply: readonly FeedRow[], input: PollInput): Verdicts => {
 		const row = { ...given, buy: given.buy ?? given.sell };
 		const { code, buy, sell, usdPrice, updatedAt = now, daily } = row;
 		const last = lastGood(code);
-		const objection = checkForm(row) ?? checkLevel(row, last);
-		if (objection) {
-			withheld.push({ code, ...objection });
+		const rejection = checkForm(row) ?? checkLevel(row, last);
+		if (rejection) {
+			withheld.push({ code, ...rejection });
 			return;
 		}
 		const ownClose = ownCloseAt(now, last);

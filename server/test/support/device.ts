@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
-import { ownerOf } from "../../src/alarms/pushGateway";
+import { ownerOf } from "../../src/alarms/interests";
 import { PRICES } from "./feedServer";
 import { localFeed, NOON, runServer, SOON } from "./harness";
 

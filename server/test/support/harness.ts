@@ -77,7 +77,7 @@ export const feedsFile = (feeds) =>
 		})),
 	);
 
-export const clientOf = (url) => {
+const clientOf = (url) => {
 	const get = async (path) => (await fetch(url + path)).json();
 	const quote = async (code) => (await get("/quotes")).quotes?.find((each) => each.code === code);
 	return { url, get, quote };

@@ -1,5 +1,5 @@
 import { type Migration, Migrator } from "kysely";
-import type { Database } from "../../context";
+import type { Database } from "../tables";
 import { alarms } from "./alarms";
 import { history } from "./history";
 import { quotes } from "./quotes";

@@ -22,7 +22,7 @@ const CODES = new Map(
 	}),
 );
 
-/** A gold dealer's board: rows under `data`, each with its own time. Its `kapanis` closes the buy price, so it is not used. */
+/** A gold dealer's list: rows under `data`, each with its own time. `kapanis` is the buy price's close, so it is unused. */
 export const readDealerJson: FeedFormat = (text) => {
 	const { data, meta } = parseJson(text);
 	if (!isFields(data)) throw new FeedError('the reply has no "data" object');

@@ -5,7 +5,7 @@ import { readKeyedJson } from "./keyedJson";
 import { readSnapshotJson } from "./snapshot";
 
 export const FORMAT_NAMES = ["snapshot", "keyed-json", "dealer-json", "bank-xml"] as const;
-export type FormatName = (typeof FORMAT_NAMES)[number];
+type FormatName = (typeof FORMAT_NAMES)[number];
 
 export const FORMATS: Record<FormatName, FeedFormat> = {
 	snapshot: readSnapshotJson,

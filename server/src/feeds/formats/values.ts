@@ -28,11 +28,11 @@ export const numberOf = (value: unknown, marks: Language): number | undefined =>
 	return Number(sign + readDecimal(digits, marks)?.value);
 };
 
-/** Multiplies without a float's error. What isn't a number stays so, for validation to name. */
+/** Multiplies without floating-point error. NaN stays NaN, so that validation reports it. */
 export const scaled = (price: number, factor: Exact): number =>
 	Number.isFinite(price) ? factor.times(price).toNumber() : NaN;
 
-// The year must have four digits, since a feed can't be asked which end it is at.
+// The year must have four digits, since "26-03-19" could be year first or day first.
 const TIMESTAMP =
 	/^(\d{4}[-./]\d\d?[-./]\d\d?|\d\d?[-./]\d\d?[-./]\d{4})(?:[ T](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[-+]\d\d:?\d\d)?)?$/;
 

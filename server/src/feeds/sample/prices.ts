@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { categoryOf, DAY, GRAMS_PER_OUNCE, HOUR, MINUTE } from "@lira/core";
-import { ROUGH_GOLD_OUNCE, ROUGH_LIRA_PER_DOLLAR, roughDollars } from "../../quotes/roughWorth";
+import { ROUGH_GOLD_OUNCE, ROUGH_LIRA_PER_DOLLAR, roughDollars } from "../../plausibility/roughWorth";
 
 // Sample prices are a function of the time alone, so that history, restarts and several servers all agree.
 
@@ -29,7 +29,7 @@ const CRYPTO_DOLLARS: Record<string, number> = {
 const INDEX_LEVEL = 12_500;
 const TIED_TO_DOLLAR = ["USD", "AED", "SAR", "QAR", "OMR", "BHD", "JOD", "AZN", "HKD", "USDT", "USDC"];
 
-/** Each gold form's sell price in grams' sell prices, and its spread in percent. */
+/** Each gold form's sell price as a multiple of the gram's, and its spread in percent. */
 const GOLD_FORMS: Record<string, [grams: number, spread: number]> = {
 	GRA: [1, 0.01],
 	HAS: [0.995, 0.01],

@@ -3,7 +3,7 @@ import { OperatorError } from "../../errors";
 import { readDateCell } from "./dates";
 import { digitsOf, isBlank, isFigure, type Row, type Table } from "./table";
 
-// What a file leaves unsaid is settled from its own content. Where that can't be done, the user is asked.
+// Infers a file's price column, decimal mark and date order. Where one is ambiguous, the error asks for an option.
 
 export const DECIMAL_MARKS = { point: "en", comma: "tr" } as const satisfies Record<string, Language>;
 export type DecimalMark = keyof typeof DECIMAL_MARKS;
@@ -15,7 +15,7 @@ const PRICE_HEADERS = [
 	/^(price|fiyat|rate|kur|value|deger)\b/,
 ];
 
-/** Headers of figures that would pass for a close, but are none. */
+/** Headers of columns that look like a close but are not. */
 const OTHER_HEADERS =
 	/\b(buy|buying|bid|alis|open|acilis|high|yuksek|low|dusuk|volume|hacim|hac|change|fark)\b|\bdk [a-z]{3} a\b/;
 
@@ -89,7 +89,7 @@ export const chooseDecimalMark = (rows: Row[], column: number): DecimalMark => {
 	const marksIn = (cells: string[]): DecimalMark[] => [...new Set(cells.flatMap((cell) => markShownBy(cell) ?? []))];
 	const own = marksIn(rows.map(priceOf));
 	const [mark, rival] = own.length > 0 ? own : marksIn(rows.flatMap(({ cells }) => cells));
-	// Other columns may be text in another convention, so they can't make a price a thousand times larger.
+	// Other columns may use another convention, so they can't be the only evidence that the mark separates thousands.
 	const asDecimal = priceOf(doubtful).includes(",") ? "comma" : "point";
 	if (mark && !rival && (own.length > 0 || mark === asDecimal)) return mark;
 	throw new OperatorError(

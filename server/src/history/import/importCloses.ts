@@ -1,9 +1,9 @@
 import { DAY, isSameMagnitude, istanbulDate, istanbulStartOf, MAX_TIMES_OFF, SECOND } from "@lira/core";
-import type { Database } from "../../context";
+import { switchToRealPrices } from "../../database/marketKind";
+import type { Database } from "../../database/tables";
 import { OperatorError } from "../../errors";
-import { becomeReal } from "../../quotes/marketKind";
-import { ROUGH_LIRA_PER_DOLLAR, ROUGH_PERIOD } from "../../quotes/roughWorth";
-import { checkMagnitude, roughPrice } from "../../quotes/rules";
+import { ROUGH_LIRA_PER_DOLLAR, ROUGH_PERIOD } from "../../plausibility/roughWorth";
+import { checkMagnitude, roughPrice } from "../../plausibility/rules";
 import { dropDailyPoint, loadPoints, type Point, savePoints } from "../store";
 import type { DailyClose } from "./readCloses";
 
@@ -12,16 +12,16 @@ const ADVICE = "Check --code, and the file's unit. If the file is right, add --f
 
 interface Conflict {
 	stored: Point;
-	/** The file's last close by then. */
+	/** The file's last close at or before the stored one. */
 	given: Point;
 }
 
 /** Catches a file that is for another instrument, or in another unit, with no stored price to go by. */
-const refuseUnlikely = (code: string, closes: readonly DailyClose[]): void => {
+const rejectImplausible = (code: string, closes: readonly DailyClose[]): void => {
 	const known = closes.findLast(({ date }) => date >= ROUGH_PERIOD.from && date <= ROUGH_PERIOD.to);
 	const rough = roughPrice(code, ROUGH_LIRA_PER_DOLLAR);
-	const objection = known && rough && checkMagnitude(known.close, rough, `the rough worth of ${code}`);
-	if (objection) throw new OperatorError(`On ${known.date}, the file's ${objection.reason}. ${ADVICE}`);
+	const rejection = known && rough && checkMagnitude(known.close, rough, `the rough worth of ${code}`);
+	if (rejection) throw new OperatorError(`On ${known.date}, the file's ${rejection.reason}. ${ADVICE}`);
 };
 
 /** The stored closes that are too far off the file's: those in its span, and the first one after it. */
@@ -39,7 +39,7 @@ const findConflicts = async (db: Database, code: string, points: readonly Point[
 	return conflicts;
 };
 
-const refuseConflict = (code: string, { stored, given }: Conflict): never => {
+const rejectConflict = (code: string, { stored, given }: Conflict): never => {
 	throw new OperatorError(
 		`The file has ${given.close} on ${istanbulDate(given.ts)}, but ${code} stood at ${stored.close} on ${istanbulDate(stored.ts)}. ` +
 			`${ADVICE} That removes the stored closes in its span that are over ${MAX_TIMES_OFF} times off.`,
@@ -58,17 +58,17 @@ export const importCloses = (
 	force: boolean = false,
 ): Promise<number> =>
 	db.transaction().execute(async (inside) => {
-		// Today has not closed, so its row is dated first thing, and gives way to any live price.
+		// Today has no close yet, so its row is dated at midnight and any live price replaces it.
 		const points = closes.map(({ date, close }) => ({
 			code,
 			close,
 			ts: istanbulStartOf(date) + (date === today ? 0 : DAY - SECOND),
 		}));
-		await becomeReal(inside);
+		await switchToRealPrices(inside);
 		const conflicts = await findConflicts(inside, code, points);
 		if (!force) {
-			if (conflicts[0]) refuseConflict(code, conflicts[0]);
-			refuseUnlikely(code, closes);
+			if (conflicts[0]) rejectConflict(code, conflicts[0]);
+			rejectImplausible(code, closes);
 		}
 		const inSpan = conflicts.filter(({ stored }) => stored.ts <= (points.at(-1)?.ts ?? 0));
 		for (const { stored } of inSpan) await dropDailyPoint(inside, code, stored.ts);

@@ -1,6 +1,6 @@
 import { type DateOrder, isSameMagnitude, type Language, MAX_TIMES_OFF, readDecimal } from "@lira/core";
 import { OperatorError } from "../../errors";
-import { isPrice } from "../../quotes/rules";
+import { isPrice } from "../../plausibility/rules";
 import { chooseDateOrder, chooseDecimalMark, choosePriceColumn, DECIMAL_MARKS, type DecimalMark } from "./conventions";
 import { readDateCell } from "./dates";
 import { digitsOf, hasExponent, isBlank, isFigure, readTable, type Row } from "./table";
@@ -28,7 +28,7 @@ const refuse = ({ line }: Row, problem: string): never => {
 	throw new OperatorError(`Line ${line}: ${problem}.`);
 };
 
-const refuseBreaks = (closes: DailyClose[]): void => {
+const rejectUnitChanges = (closes: DailyClose[]): void => {
 	const at = closes.findLastIndex(({ close }, index) => !isSameMagnitude(close, closes[index - 1]?.close ?? close));
 	const [before, after] = [closes[at - 1], closes[at]];
 	if (!before || !after) return;
@@ -76,6 +76,6 @@ export const readCloses = (text: string, today: string, options: ReadOptions): D
 	const sorted = [...closes]
 		.map(([date, close]) => ({ date, close }))
 		.sort((one, other) => (one.date < other.date ? -1 : 1));
-	refuseBreaks(sorted);
+	rejectUnitChanges(sorted);
 	return sorted;
 };

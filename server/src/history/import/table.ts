@@ -16,7 +16,7 @@ export interface Table {
 	dateColumn: number;
 }
 
-/** The comma loses a tie, since it also occurs inside numbers and dates. */
+/** In a tie the comma is chosen last, since it also occurs inside numbers and dates. */
 const DELIMITERS = [";", "\t", "|", ","];
 /** Enough rows to get past any title. */
 const ROWS_TO_JUDGE = 200;
@@ -57,7 +57,7 @@ const countDatedRows = (text: string, delimiter: string): number => {
 	try {
 		return split(text, delimiter, ROWS_TO_JUDGE).filter((row) => datedColumnOf(row) >= 0).length;
 	} catch {
-		// Quotes make no sense with the wrong delimiter.
+		// The wrong delimiter can make quoted cells unparsable.
 		return 0;
 	}
 };

@@ -1,5 +1,4 @@
 import { categoryOf, Exact, instrumentOf, isInstrument, isSameMagnitude, percentChange } from "@lira/core";
-import type { FeedRow } from "../feeds/reply";
 import { ROUGH_LIRA_PER_DOLLAR, roughDollars } from "./roughWorth";
 
 const MAX_SPREAD_PERCENT = 50;
@@ -12,9 +11,9 @@ export interface Prices {
 }
 
 /** Why a quote is withheld. */
-export interface Objection {
+export interface Rejection {
 	reason: string;
-	/** The power of ten that would mend it. */
+	/** The power of ten that would correct the price. */
 	scale?: number;
 }
 
@@ -25,8 +24,8 @@ const timesOff = (price: number, reference: number): number => Math.max(price / 
 export const isPrice = (value: number | null | undefined): value is number =>
 	typeof value === "number" && value >= 1e-12 && value < 1e15;
 
-/** What is wrong with a row on its face. */
-export const checkForm = ({ buy, sell, updatedAt }: FeedRow & Prices): Objection | undefined => {
+/** The checks of a row that need no reference price. */
+export const checkForm = ({ buy, sell, updatedAt }: Prices & { updatedAt?: number }): Rejection | undefined => {
 	for (const [side, price] of Object.entries({ sell, buy })) {
 		if (price === 0) return { reason: `the ${side} price is zero` };
 		if (price < 0) return { reason: `the ${side} price is negative` };
@@ -40,7 +39,7 @@ export const checkForm = ({ buy, sell, updatedAt }: FeedRow & Prices): Objection
 };
 
 /** `what` names the reference, such as "its last good price". */
-export const checkMagnitude = (sell: number, reference: number, what: string): Objection | undefined => {
+export const checkMagnitude = (sell: number, reference: number, what: string): Rejection | undefined => {
 	if (isSameMagnitude(sell, reference)) return undefined;
 	const scale = Number(`1e${Math.round(Math.log10(reference / sell))}`);
 	return {
@@ -56,7 +55,7 @@ export const isJump = (code: string, from: Prices, to: Prices): boolean => {
 	);
 };
 
-export const describeJump = (from: Prices, to: Prices): Objection => ({
+export const describeJump = (from: Prices, to: Prices): Rejection => ({
 	reason: `a jump from ${show(from.buy)} / ${show(from.sell)} to ${show(to.buy)} / ${show(to.sell)} waits for the next poll to confirm it`,
 });
 
@@ -70,7 +69,7 @@ export const roughPrice = (code: string, liraPerDollar: number): number | undefi
  * The dollar rate that a reply implies as a whole. It is the median over its rows, so that a wrong USD row is caught
  * like any other, and inflation doesn't outdate the check. Our own rough figure breaks ties.
  */
-export const impliedDollarRate = (rows: readonly FeedRow[]): number => {
+export const impliedDollarRate = (rows: readonly { code: string; sell: number }[]): number => {
 	const votes = rows
 		.filter(({ code, sell }) => isInstrument(code) && isPrice(sell) && instrumentOf(code).quoteUnit === "TRY")
 		// In a feed that prices its coins in dollars, the pegged ones would agree on a rate of 1.

@@ -1,8 +1,8 @@
-import type { Database } from "../context";
 import { OperatorError } from "../errors";
+import type { Database } from "./tables";
 
-/** Makes this a database of real prices, for good, and clears its sample ones. Call it inside a transaction. */
-export const becomeReal = async (db: Database): Promise<void> => {
+/** Permanently marks the database as holding real prices, and clears sample ones. Call it inside a transaction. */
+export const switchToRealPrices = async (db: Database): Promise<void> => {
 	const { numUpdatedRows } = await db
 		.updateTable("market")
 		.set({ kind: "real", publication: null })
@@ -12,8 +12,8 @@ export const becomeReal = async (db: Database): Promise<void> => {
 	await db.deleteFrom("feed_states").execute();
 };
 
-/** Throws if the database holds the other kind of prices. Inside a transaction, it also holds that kind in place. */
-export const requireKind = async (db: Database, sample: boolean): Promise<void> => {
+/** Throws if the database holds the other kind of prices. Inside a transaction, it also locks the kind. */
+export const requireMarketKind = async (db: Database, sample: boolean): Promise<void> => {
 	const kind = sample ? "sample" : "real";
 	const { numUpdatedRows } = await db.updateTable("market").set({ kind }).where("kind", "=", kind).executeTakeFirst();
 	if (numUpdatedRows > 0n) return;

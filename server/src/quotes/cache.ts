@@ -14,12 +14,12 @@ export interface PreparedReply {
 const BROTLI = {
 	// The top quality would take longer than all the rest of a poll.
 	[constants.BROTLI_PARAM_QUALITY]: 6,
-	// 64 KB holds a whole snapshot. The default of 4 MB leaves its tables behind on every thread of the pool.
+	// A 64 KB window holds a whole snapshot. The default of 4 MB keeps memory allocated on every pool thread.
 	[constants.BROTLI_PARAM_LGWIN]: 16,
 };
 
-/** What this server answers from. The reply is compressed once per poll, not once per request. */
-export class Board {
+/** The latest quotes in memory. The reply is compressed once per poll, not once per request. */
+export class QuoteCache {
 	publication: Publication = { snapshot: null, feeds: [] };
 	reply: PreparedReply | null = null;
 

@@ -1,14 +1,5 @@
-import { createHash } from "node:crypto";
 import type { Message } from "@lira/core";
-import type { Database } from "../context";
-
-export const SUMMARY_INTEREST = "summary";
-
-/** What stands for a device in the database. The installId is a credential, so it is never stored. */
-export const ownerOf = (installId: string): string =>
-	createHash("sha256").update(installId.toLowerCase()).digest("hex").slice(0, 32);
-
-export const interestOf = (owner: string): string => `device-${owner}`;
+import type { Database } from "./database/tables";
 
 export interface Envelope {
 	interest: string;
@@ -18,7 +9,7 @@ export interface Envelope {
 	expiresAt: number | null;
 }
 
-/** How messages leave the server. */
+/** Delivers messages to devices. */
 export interface PushGateway {
 	/**
 	 * Runs inside the transaction that gives rise to the messages, and must take them only if that commits. A message
