@@ -13,8 +13,6 @@ const addServiceWorker = async (folder: string): Promise<void> => {
 		globPatterns: ["**/*"],
 		globIgnores: [],
 		maximumFileSizeToCacheInBytes: 10_000_000,
-		// Chromium compiles a script whole, ahead of its first use, only if it is cached under its own address.
-		dontCacheBustURLsMatching: /laterParts-[0-9a-f]{32}\.js$/,
 		swDest: join(folder, "sw.js"),
 		// Only the app's own links. The API is never answered from a cache.
 		navigateFallback: "/index.html",
