@@ -15,7 +15,7 @@ process.env.TZ = "Europe/Istanbul";
 const onPlatform = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
-	testMatch: ["<rootDir>/test/**/*.test.ts?(x)"],
+	testMatch: ["<rootDir>/test/*.test.ts"],
 	resolver: "react-native-worklets/jest/resolver.js",
 	setupFiles: ["react-native-gesture-handler/jestSetup"],
 	globals: { FONT_ADVANCES },
@@ -38,9 +38,16 @@ const onPlatform = (platform) => ({
 	},
 });
 
+const STORE = {
+	...onPlatform("ios"),
+	displayName: "store",
+	testMatch: ["<rootDir>/test/store/*.test.ts"],
+	setupFiles: ["<rootDir>/test/support/storeSetup.ts"],
+};
+
 // Without a cache, the first test waits for the whole app to be compiled.
 module.exports = {
-	projects: [onPlatform("ios"), onPlatform("android")],
+	projects: [onPlatform("ios"), onPlatform("android"), STORE],
 	testTimeout: 600_000,
 	workerIdleMemoryLimit: "1GB",
 };

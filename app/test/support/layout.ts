@@ -145,5 +145,5 @@ export const layOut = (root, window) => {
 	return [...boxes, ...sheets.flatMap((modal) => layOutSheet(modal, window))];
 };
 
-export const boxOf = (boxes, element) => boxes.find((box) => box.element === element);
+const boxOf = (boxes, element) => boxes.find((box) => box.element === element);
 export const frameOf = (boxes, element) => boxOf(boxes, element).frame;

@@ -90,6 +90,9 @@ const reactNativeModulesOf = (phone) => ({
 			done(true, "com.apple.UIKit.activity.Message");
 		},
 	},
+	RNCTimePicker: {},
+	RNCMaterialDatePicker: {},
+	RNCMaterialTimePicker: {},
 	RNCDatePicker: {
 		open: (options) => new Promise((answer) => (phone.dateDialog = { options, answer })),
 		dismiss: async () => false,

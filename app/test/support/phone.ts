@@ -7,7 +7,8 @@ import { startServer } from "./server";
 import { until } from "./until";
 
 const KEY_NAMES = { ".": "point", "+": "plus", "*": "times", "=": "equals", C: "clear", "<": "back" };
-const STEP = 5000;
+/** Less than a call may take. */
+const STEP = 9000;
 const cleanups = [];
 
 afterEach(() => {
@@ -21,7 +22,7 @@ const startClock = (now) =>
 
 const hostOf = (component) => component.find(({ type }) => typeof type === "string");
 
-export const textOf = (node) =>
+const textOf = (node) =>
 	typeof node === "string" ? node.replaceAll("\u00a0", " ") : node.children.map(textOf).join("");
 
 /** A phone: what its system holds, which outlasts the app, and what a user does with it. */

@@ -17,7 +17,7 @@ const renderedIn = (fiber) => {
 export const watchRenders = (phone) => {
 	let renders = null;
 	const onRender = () => {
-		let root = renders && phone.view.UNSAFE_root.unstable_fiber;
+		let root = renders && phone.view.UNSAFE_root._fiber;
 		if (!root) return;
 		while (root.return) root = root.return;
 		for (const fiber of renderedIn(root.stateNode.current))

@@ -9,7 +9,7 @@ import { START } from "../../../e2e/support/storedData";
 import { until } from "./until";
 
 /** Buy, sell and the previous close. */
-export const PRICES = {
+const PRICES = {
 	USD: [39.95, 40, 39.8],
 	EUR: [43.9, 44, 44],
 	GBP: [51, 51.2, 51],

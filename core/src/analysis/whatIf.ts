@@ -5,7 +5,7 @@ import { istanbulDate, yearBefore } from "../time";
 
 export const WHAT_IF_RIVALS = ["USD", "EUR", "GRA", "BTC"] as const;
 
-export type Histories = Readonly<Record<string, readonly PricePoint[] | undefined>>;
+type Histories = Readonly<Record<string, readonly PricePoint[] | undefined>>;
 
 interface WhatIfResult {
 	/** The day of the price that was used: the one asked for, or the nearest before it. */

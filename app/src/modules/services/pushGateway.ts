@@ -15,7 +15,10 @@ export interface PushGateway {
 
 const handlers = new Set<(message: Message) => void>();
 
-/** Lets a test deliver a message through the local version. */
+/**
+ * Lets a test or a demo deliver a message through the local version.
+ * @public
+ */
 export const emitLocally = (message: Message): void => handlers.forEach((handler) => handler(message));
 
 /** The local version has no push service behind it, so the app gets only the messages that it collects itself. */

@@ -8,7 +8,7 @@ export const MODES = ["quick", "multi"] as const;
 export type Mode = (typeof MODES)[number];
 export type End = keyof Pair;
 
-export const MAX_PINNED = 12;
+const MAX_PINNED = 12;
 export const MIN_UNITS = 2;
 const MAX_RECENT = 5;
 

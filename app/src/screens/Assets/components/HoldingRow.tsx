@@ -6,8 +6,8 @@ import { QuoteAge } from "@/components/prices/QuoteAge";
 import { formatDay } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { holdingDeleted } from "@/store/holdings/holdingsSlice";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useAppDispatch } from "@/store/hooks";
+import { useBook } from "@/store/prices/useBook";
 import { GUTTER, RADII } from "@/theme/metrics";
 import { listRow, makeStyles, useTheme } from "@/theme/theme";
 import { Touchable } from "@/ui/buttons/Touchable";
@@ -36,7 +36,7 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 	const dispatch = useAppDispatch();
 	// A browser sends a click when a swipe is let go.
 	const wasSwiped = useRef(false);
-	const standing = standingOf(useAppSelector(selectBook), holding);
+	const standing = standingOf(useBook([holding.code]), holding);
 	const { id, code, quantity, acquiredAt, note } = holding;
 
 	return (

@@ -15,7 +15,7 @@ import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { sessionChanged } from "@/store/converter/sessionSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { AmountField } from "@/ui/forms/AmountField";
 import { Card } from "@/ui/layout/Card";
 import { ScrollArea } from "@/ui/layout/ScrollArea";
@@ -32,8 +32,8 @@ interface Props {
 export const OfferSheet = ({ onClose }: Props): ReactElement => {
 	const { t, money, language } = useI18n();
 	const dispatch = useAppDispatch();
-	const book = useAppSelector(selectBook);
 	const pair = useAppSelector(({ converter }) => converter.pair);
+	const book = useBook([pair.from, pair.to]);
 	const { from } = useAppSelector(selectAmounts);
 	const kept = useAppSelector(({ converterSession: { offer } }) =>
 		offer?.pair.from === pair.from && offer.pair.to === pair.to ? offer : null,

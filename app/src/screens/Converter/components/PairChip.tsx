@@ -4,7 +4,8 @@ import { type ScrollView, View } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { pairChosen } from "@/store/converter/converterSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { ageNoteOf, selectBook, selectQuotesBehind, selectStaleReason } from "@/store/prices/selectors";
+import { ageNoteOf, selectQuotesBehind, selectStaleReason } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { usePrices } from "@/store/prices/usePrices";
 import { GUTTER, RADII } from "@/theme/metrics";
 import { makeStyles, surface } from "@/theme/theme";
@@ -25,7 +26,7 @@ export const PairChip = ({ pair, current, strip, onChosen }: Props): ReactElemen
 	const styles = useStyles();
 	const { t, language, ago } = useI18n();
 	const dispatch = useAppDispatch();
-	const book = useAppSelector(selectBook);
+	const book = useBook([pair.from, pair.to]);
 	const rate = rateOf(book, pair, useAppSelector(selectSide));
 	// Whenever the prices aren't live, a chip gives its age.
 	const { age } = usePrices((state) =>

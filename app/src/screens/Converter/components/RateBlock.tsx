@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { useTheme } from "@/theme/theme";
 import { TEXT_SIZES, textWidth } from "@/theme/type";
 import { AppText } from "@/ui/text/AppText";
@@ -16,9 +16,9 @@ import { ExchangeLine } from "./ExchangeLine";
 export const RateBlock = (): ReactElement => {
 	const { t, language } = useI18n();
 	const { innerWidth, fontScale } = useTheme();
-	const book = useAppSelector(selectBook);
 	const side = useAppSelector(selectSide);
 	const pair = useAppSelector(({ converter }) => converter.pair);
+	const book = useBook([pair.from, pair.to]);
 
 	const write = (direction: Pair): string =>
 		`1 ${direction.from} = ${formatRate(rateOf(book, direction, side), language)} ${direction.to}`;

@@ -2,8 +2,7 @@ import { convert, type Exact, type Side } from "@lira/core";
 import type { ReactElement } from "react";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { FigureRow } from "@/ui/text/FigureRow";
 
 interface Props {
@@ -14,7 +13,7 @@ interface Props {
 /** A lira figure in dollars and euros. */
 export const ForeignWorth = ({ lira, side }: Props): ReactElement => {
 	const { t, money } = useI18n();
-	const book = useAppSelector(selectBook);
+	const book = useBook(["USD", "EUR"]);
 	const worthIn = (to: string): string => money(convert(book, lira, { from: "TRY", to }, side), to);
 	return (
 		<>

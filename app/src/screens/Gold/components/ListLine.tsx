@@ -6,7 +6,7 @@ import { useI18n } from "@/modules/i18n/useI18n";
 import { lineRemoved } from "@/store/gold/goldSlice";
 import { selectGoldSide } from "@/store/gold/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { listRow, makeStyles, useTheme } from "@/theme/theme";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { Touchable } from "@/ui/buttons/Touchable";
@@ -26,7 +26,7 @@ export const ListLine = memo(function ListLine({ at, item, onEdit }: Props): Rea
 	const i18n = useI18n();
 	const { t, money } = i18n;
 	const dispatch = useAppDispatch();
-	const value = money(goldValue(useAppSelector(selectBook), item, useAppSelector(selectGoldSide)), "TRY");
+	const value = money(goldValue(useBook([pricedBy(item)]), item, useAppSelector(selectGoldSide)), "TRY");
 	const room = useTheme().innerWidth - 72;
 	const name = describeItem(item, i18n);
 	return (

@@ -4,7 +4,7 @@ import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { shareText } from "@/modules/platform/shareText";
 import { useAppSelector } from "@/store/hooks";
-import { selectIsSample } from "@/store/prices/selectors";
+import { selectBook, selectIsSample } from "@/store/prices/selectors";
 import { LinkButton } from "@/ui/buttons/LinkButton";
 import { Card } from "@/ui/layout/Card";
 import { FigureRow } from "@/ui/text/FigureRow";
@@ -22,7 +22,8 @@ interface Props {
 export const ListTotal = ({ lines, total }: Props): ReactElement => {
 	const i18n = useI18n();
 	const { t, money, name, language } = i18n;
-	const { book, side } = useGoldForm();
+	const { side } = useGoldForm();
+	const book = useAppSelector(selectBook);
 	const sample = useAppSelector(selectIsSample);
 	const [shared, setShared] = useState<{
 		lines: Props["lines"];

@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { RADII } from "@/theme/metrics";
 import { fillOrWrap, makeStyles, useTheme } from "@/theme/theme";
 import { Card } from "@/ui/layout/Card";
@@ -25,7 +24,7 @@ export const PurchaseCard = ({ code, purchase, best }: Props): ReactElement => {
 	const styles = useStyles();
 	const i18n = useI18n();
 	const { t, name, money, language } = i18n;
-	const book = useAppSelector(selectBook);
+	const book = useBook(["GRA", code]);
 	const premium = formatChange(coinPremium(book, code, "sell")?.percent ?? null, language);
 	return (
 		<Card style={[styles.card, best && styles.best]} testID={`budget-${code}`}>

@@ -1,7 +1,6 @@
-import { Exact, planBudget } from "@lira/core";
+import { COIN_CODES, Exact, planBudget } from "@lira/core";
 import { memo, type ReactElement } from "react";
-import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { PurchaseCard } from "./PurchaseCard";
 
 interface Props {
@@ -9,7 +8,7 @@ interface Props {
 }
 
 export const Purchases = memo(function Purchases({ budget }: Props): ReactElement[] {
-	const book = useAppSelector(selectBook);
+	const book = useBook(COIN_CODES);
 	const plan = budget ? planBudget(book, Exact.of(budget)) : null;
 	return (plan?.coins ?? []).map(({ code, purchase }) => (
 		<PurchaseCard key={code} code={code} purchase={purchase} best={code === plan?.best} />

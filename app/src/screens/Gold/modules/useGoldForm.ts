@@ -1,9 +1,9 @@
-import type { Book, Side } from "@lira/core";
+import { type Book, codesIn, type Side } from "@lira/core";
 import { useDeferredValue } from "react";
 import { formChanged, type GoldForm } from "@/store/gold/goldSlice";
 import { selectGoldSide } from "@/store/gold/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 
 interface GoldFormAccess {
 	change: (changes: Partial<GoldForm>) => void;
@@ -15,7 +15,7 @@ export const useGoldForm = (): GoldFormAccess => {
 	const dispatch = useAppDispatch();
 	return {
 		change: (changes) => dispatch(formChanged(changes)),
-		book: useAppSelector(selectBook),
+		book: useBook(codesIn("gold")),
 		side: useAppSelector(selectGoldSide),
 	};
 };

@@ -4,8 +4,7 @@ import { HistoryState } from "@/components/prices/HistoryState";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { formatDay } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { Card } from "@/ui/layout/Card";
 import { AppText } from "@/ui/text/AppText";
 import { ChangePill } from "@/ui/text/ChangePill";
@@ -23,7 +22,7 @@ interface Props {
 
 export const WhatIfResults = ({ code, stake }: Props): ReactElement | null => {
 	const { t, name, language } = useI18n();
-	const book = useAppSelector(selectBook);
+	const book = useBook([code]);
 	const { result, load } = useWhatIf(code, stake);
 	if (!stake) return null;
 	if (!load.points) return <HistoryState load={load} />;

@@ -1,7 +1,6 @@
 import { legsOf, whatIf } from "@lira/core";
 import { type HistoryLoad, useHistory } from "@/components/prices/useHistory";
-import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 
 export interface Stake {
 	date: string;
@@ -15,7 +14,7 @@ interface Outcome {
 
 /** What a stake in one instrument came to. A price in dollars needs the dollar's history too. */
 export const useWhatIf = (code: string, stake: Stake | null): Outcome => {
-	const book = useAppSelector(selectBook);
+	const book = useBook([code]);
 	const own = useHistory(code, "1Y");
 	const leg = legsOf(code).at(-1) ?? code;
 	const other = useHistory(leg, "1Y");
