@@ -3,7 +3,7 @@ export { alarmsOverLimit, isAlarmMet } from "./alarms/rules";
 export { type Indicator, INDICATOR_INPUTS, indicatorsOf } from "./analysis/indicators";
 export { type PeriodFigures, periodFigures } from "./analysis/period";
 export { type GroupStatistics, INTENSITY_FLOORS, marketStatistics, type Mover } from "./analysis/statistics";
-export { type Histories, WHAT_IF_RIVALS, whatIf, whatIfDateProblem } from "./analysis/whatIf";
+export { WHAT_IF_RIVALS, whatIf, whatIfDateProblem } from "./analysis/whatIf";
 export {
 	type Alarm,
 	alarmSchema,
@@ -164,9 +164,18 @@ export {
 	spreadPercent,
 	toBook,
 } from "./prices/book";
-export { freshnessOf, isFrozen, isStale, STALE_AFTER } from "./prices/freshness";
+export {
+	CLOCK_TOLERANCE,
+	freshnessOf,
+	FROZEN_AFTER,
+	isFrozen,
+	isSnapshotFrozen,
+	isStale,
+	newestPriceAt,
+	STALE_AFTER,
+} from "./prices/freshness";
 export { isSameMagnitude, MAX_TIMES_OFF } from "./prices/magnitude";
-export { BULLETIN_TIME, isMarketOpen, wasOpenLongerThan } from "./prices/marketHours";
+export { BULLETIN_TIME, type ClosedMarket, closedMarkets, isMarketOpen, wasOpenLongerThan } from "./prices/marketHours";
 export { isOlderThanSaved, mergeSnapshots, readSnapshot } from "./prices/snapshot";
 export {
 	DAY,

@@ -41,6 +41,7 @@ test("a period's figures", () => {
 });
 
 describe("statistics", () => {
+	const NOW = Date.parse("2027-01-06T09:00:00Z");
 	const moving = (changes) =>
 		toBook(
 			Object.entries(changes).map(([code, percent]) =>
@@ -49,7 +50,11 @@ describe("statistics", () => {
 		);
 
 	test("an unknown change stays out, and a flat one neither rises nor falls", () => {
-		const statistics = marketStatistics(moving({ USD: 1, EUR: -0.25, GBP: 0, CHF: null, CAD: 2.25, BTC: -6 }));
+		const statistics = marketStatistics(
+			moving({ USD: 1, EUR: -0.25, GBP: 0, CHF: null, CAD: 2.25, BTC: -6 }),
+			NOW,
+			false,
+		);
 		const [currency, gold] = statistics.groups;
 		expect([
 			currency.rising,
@@ -65,6 +70,27 @@ describe("statistics", () => {
 		expect([statistics.intensity, statistics.liveliest.group]).toEqual([[2, 0, 1, 1, 1], "crypto"]);
 	});
 
+	test("a frozen quote stays out, and on a Sunday Friday's moves are not today's", () => {
+		const risen = (code, sell, updatedAt) => quote(code, 1, sell, { prevClose: 100, updatedAt });
+		const sunday = "2027-01-10T09:00:00Z";
+		const quotes = [
+			risen("USD", 105, "2027-01-08T20:59:00Z"),
+			risen("ETH", 120, "2027-01-04T09:00:00Z"),
+			risen("BTC", 101, sunday),
+		];
+		const { movers, gainers, lastSession, intensity, liveliest } = marketStatistics(
+			toBook(quotes),
+			Date.parse(sunday),
+			false,
+		);
+		expect([movers, gainers, lastSession.gainers].map((list) => list.map(({ code }) => code))).toEqual([
+			["USD", "BTC"],
+			["BTC"],
+			["USD"],
+		]);
+		expect([intensity, liveliest.group]).toEqual([[0, 0, 1, 0, 0], "crypto"]);
+	});
+
 	test.each([
 		[5, "strongUp"],
 		[4, "strongUp"],
@@ -75,7 +101,7 @@ describe("statistics", () => {
 		const changes = Object.fromEntries(
 			["USD", "EUR", "GBP", "CHF", "CAD"].map((code, at) => [code, at < rising ? 1 : -1]),
 		);
-		expect(marketStatistics(moving(changes)).momentum).toBe(momentum);
+		expect(marketStatistics(moving(changes), NOW, false).momentum).toBe(momentum);
 	});
 });
 

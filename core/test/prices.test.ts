@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import {
+	closedMarkets,
 	codesIn,
 	freshnessOf,
 	GROUPS,
@@ -7,9 +8,11 @@ import {
 	isFrozen,
 	isMarketOpen,
 	isOlderThanSaved,
+	isSnapshotFrozen,
 	isStale,
 	isUnit,
 	mergeSnapshots,
+	newestPriceAt,
 	readSnapshot,
 	searchInstruments,
 	spreadPercent,
@@ -103,6 +106,71 @@ describe("age", () => {
 			frozen: true,
 		});
 		expect(freshnessOf([quoted("USD", "08T13:00")], at("08T12:00"), false).asOf).toBe(at("08T12:00"));
+	});
+});
+
+describe("a whole snapshot", () => {
+	test("nothing dated over a minute ahead is current, or has an age", () => {
+		const ahead = quoted("USD", "08T12:01");
+		const judge = (now) => [
+			isFrozen(ahead, now, false),
+			isStale({ fetchedAt: ahead.updatedAt }, now),
+			freshnessOf([ahead], now, false).ahead,
+			newestPriceAt({ quotes: [ahead] }, now),
+		];
+		expect(judge(at("08T12:00"))).toEqual([false, false, false, at("08T12:00")]);
+		expect(judge(at("08T12:00") - 1)).toEqual([true, true, true, null]);
+	});
+
+	test.each([
+		["one quote moves", { USD: "08T10:00", BTC: "08T12:00" }, "08T12:00", false],
+		["none moves", { USD: "08T10:00", BTC: "08T11:00" }, "08T12:00", true],
+		["the only open market stands still", { USD: "08T23:59", BTC: "09T11:00" }, "09T12:00", true],
+		["all closed on time", { USD: "08T23:59" }, "09T12:00", false],
+		["all stopped before the close", { USD: "07T12:00" }, "09T12:00", true],
+	])("where %s", (_name, times, now, frozen) => {
+		const quotes = Object.entries(times).map(([code, time]) => quoted(code, time));
+		expect(isSnapshotFrozen({ quotes }, at(now))).toBe(frozen);
+	});
+});
+
+describe("public holidays", () => {
+	const on = (time) => Date.parse(`${time}:00+03:00`);
+	const dated = (code, time, more) => quote(code, 1, 1, { updatedAt: new Date(on(time)).toISOString(), ...more });
+
+	test.each([
+		["index", "2027-01-01T12:00", false],
+		["index", "2026-05-27T12:00", false],
+		["index", "2028-02-28T12:00", false],
+		["index", "2027-03-08T12:39", true],
+		["index", "2027-03-08T12:40", false],
+		["index", "2030-10-28T13:00", false],
+		["currency", "2027-03-09T12:00", true],
+		["gold", "2027-03-09T12:00", true],
+	])("%s at %s is open: %s", (category, time, open) => {
+		expect(isMarketOpen(category, on(time))).toBe(open);
+	});
+
+	test("the index is closed and as old as its close, while a board that stands still is frozen", () => {
+		const now = on("2027-03-10T12:00");
+		expect(["XU100", "GRA"].map((code) => isFrozen(dated(code, "2027-03-08T12:40"), now, false))).toEqual([
+			false,
+			true,
+		]);
+		expect(freshnessOf([dated("XU100", "2027-03-10T12:00")], now, false)).toMatchObject({
+			asOf: on("2027-03-08T12:40") - 1,
+			closed: true,
+		});
+		expect(closedMarkets(["USD", "XU100"], now, false)).toEqual([{ category: "index", lastSession: "2027-03-08" }]);
+		expect(closedMarkets(["XU100"], now, true)).toEqual([]);
+	});
+
+	test("no bulletin is due on a half day or a holiday", () => {
+		const bulletin = dated("USD", "2027-03-05T15:30", { daily: true });
+		expect(["2027-03-12T15:29", "2027-03-12T15:31"].map((now) => isFrozen(bulletin, on(now), false))).toEqual([
+			false,
+			true,
+		]);
 	});
 });
 

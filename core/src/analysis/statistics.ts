@@ -1,6 +1,9 @@
-import { type Group, groupOf, GROUPS, INSTRUMENTS } from "../instruments/catalog";
+import { categoryOf, type Group, groupOf, GROUPS, INSTRUMENTS } from "../instruments/catalog";
 import { Exact } from "../numbers/exact";
 import { type Book, dailyChange } from "../prices/book";
+import { isFrozen } from "../prices/freshness";
+import { lastOpenAt } from "../prices/marketHours";
+import { istanbulMidnight } from "../time";
 
 export interface Mover {
 	code: string;
@@ -19,9 +22,13 @@ export interface GroupStatistics {
 type Momentum = "strongUp" | "up" | "mixed" | "down" | "strongDown" | "flat";
 
 interface MarketStatistics {
-	/** Every instrument whose daily change is known. The others stay out of all figures. */
+	/** Every instrument with a current quote and a known daily change. The others stay out of all figures. */
 	movers: Mover[];
 	groups: GroupStatistics[];
+	/** The furthest moves of markets that haven't opened today. */
+	lastSession: { gainers: Mover[]; losers: Mover[] };
+	/** The movers whose market has opened today. The figures below count only these. */
+	today: Mover[];
 	momentum: Momentum;
 	gainers: Mover[];
 	losers: Mover[];
@@ -59,28 +66,40 @@ const momentumOf = (rising: number, falling: number): Momentum => {
 	return "mixed";
 };
 
-export const marketStatistics = (book: Book): MarketStatistics => {
-	const movers = INSTRUMENTS.flatMap(({ code }) => {
-		const change = book[code] && dailyChange(book[code]);
-		return change ? { code, change } : [];
-	}).sort((one, other) => other.change.compare(one.change));
-	const [rising, falling] = [risingIn(movers), fallingIn(movers)];
-	const groups = GROUPS.map((group) =>
+const groupsOf = (movers: Mover[]): GroupStatistics[] =>
+	GROUPS.map((group) =>
 		statisticsOf(
 			group,
 			movers.filter(({ code }) => groupOf(code) === group),
 		),
 	);
+
+const leadersOf = (movers: Mover[]): Pick<MarketStatistics, "gainers" | "losers"> => ({
+	gainers: risingIn(movers).slice(0, TOP),
+	losers: fallingIn(movers).slice(-TOP).reverse(),
+});
+
+export const marketStatistics = (book: Book, now: number, sample: boolean): MarketStatistics => {
+	const movers = INSTRUMENTS.flatMap(({ code }) => {
+		const quote = book[code];
+		const change = quote && !isFrozen(quote, now, sample) && dailyChange(quote);
+		return change ? { code, change } : [];
+	}).sort((one, other) => other.change.compare(one.change));
+	const today = movers.filter(({ code }) => sample || lastOpenAt(categoryOf(code), now) >= istanbulMidnight(now));
 	const reach = ({ averageChange }: GroupStatistics): number => Math.abs(averageChange?.toNumber() ?? 0);
-	const bands = movers.map(({ change }) => INTENSITY_FLOORS.filter((floor) => change.abs().compare(floor) >= 0).at(-1));
+	const bands = today.map(({ change }) => INTENSITY_FLOORS.filter((floor) => change.abs().compare(floor) >= 0).at(-1));
 
 	return {
 		movers,
-		groups,
-		momentum: momentumOf(rising.length, falling.length),
-		gainers: rising.slice(0, TOP),
-		losers: falling.slice(-TOP).reverse(),
-		liveliest: groups.filter(reach).sort((one, other) => reach(other) - reach(one))[0] ?? null,
+		groups: groupsOf(movers),
+		lastSession: leadersOf(movers.filter((mover) => !today.includes(mover))),
+		today,
+		momentum: momentumOf(risingIn(today).length, fallingIn(today).length),
+		...leadersOf(today),
+		liveliest:
+			groupsOf(today)
+				.filter(reach)
+				.sort((one, other) => reach(other) - reach(one))[0] ?? null,
 		intensity: INTENSITY_FLOORS.map((floor) => bands.filter((band) => band === floor).length),
 	};
 };

@@ -5,7 +5,7 @@ import { ChangeRow } from "@/components/prices/ChangeRow";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { selectBook, selectIsSample, selectNow } from "@/store/prices/selectors";
 import { Card } from "@/ui/layout/Card";
 import { EmptyState } from "@/ui/layout/EmptyState";
 import { Headline } from "@/ui/text/Headline";
@@ -19,6 +19,8 @@ export const StatisticsScreen = (): ReactElement => {
 	const { t, name } = useI18n();
 	const { movers, groups, momentum, gainers, losers, liveliest, intensity } = marketStatistics(
 		useAppSelector(selectBook),
+		useAppSelector(selectNow),
+		useAppSelector(selectIsSample),
 	);
 	const [[gainer], [loser]] = [gainers, losers];
 
