@@ -1,7 +1,7 @@
 import { rmSync } from "node:fs";
 import { alarm, alarmsState, askServer, LIFETIME, several, startWith } from "./support/data";
-import { expect, shown, test } from "./support/fixtures";
-import { addAlarm, expectSaved, expectTexts, HOUR, passTime, pickUnit, syncNow, tap } from "./support/steps";
+import { expect, PRICES, shown, test } from "./support/fixtures";
+import { addAlarm, aged, expectSaved, expectTexts, HOUR, passTime, pickUnit, syncNow, tap } from "./support/steps";
 
 const WAITING = "Not yet active: waiting for the server";
 
@@ -195,4 +195,21 @@ test("an alarm set from Detail ends on the list, though the Paywall was left ope
 	await shown(page, "alarm-level").fill("45");
 	await tap(page, "alarm-save");
 	await expectTexts(page, { alarm: /EuroAbove: 45 TRYActive/ });
+});
+
+test.describe("on a frozen price", () => {
+	test.use({ prices: { ...PRICES, USD: [39.95, 40, 39.8, aged(HOUR)] } });
+
+	test("an alarm that is already true waits for a current price, and then fires", async ({ page, market }) => {
+		await startWith(page, {});
+		await page.goto("/app/alarms/new");
+		await expect(shown(page, "alarm-level")).toHaveValue("40");
+		await shown(page, "alarm-level").fill("39");
+		await expectTexts(page, { "alarm-waits": /waits for one/ });
+		await expect(shown(page, "alarm-hint")).toBeHidden();
+		await tap(page, "alarm-save");
+		await expectTexts(page, { "alarm-state": "Waiting for a current price" });
+		await market.setPrices({ USD: [40.05, 40.1, 39.8] });
+		await expectOnServer(market, [{ state: "triggered" }]);
+	});
 });

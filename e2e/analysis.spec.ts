@@ -1,6 +1,6 @@
 import { loadHistory } from "./support/data";
 import { expect, open, PRICES, shown, test } from "./support/fixtures";
-import { expectTexts, pickUnit, tap } from "./support/steps";
+import { aged, expectTexts, MINUTE, pickUnit, tap } from "./support/steps";
 
 test.use({ prices: { ...PRICES, GBP: [51.9, 52], XAG: [31, 31.25, 32], XU100: [10_000, 10_000, 9400] } });
 
@@ -38,6 +38,38 @@ test("Indicators follow the spec's formulas, on sell prices", async ({ page }) =
 		"indicator-premium-percent": "+2.91%",
 		"indicator-ounceInLira": "100,040.00",
 		"indicator-indexInDollars": "250.00",
+	});
+});
+
+test("on a Sunday, Friday's figures are neither live nor today's", async ({ page, market }) => {
+	market.setTime("2027-01-10T12:00:00+03:00");
+	const friday = { updatedAt: "2027-01-08T23:59:00+03:00" };
+	await market.setPrices({ USD: [40.1, 40.2, 40, friday], BTC: [4_000_000, 4_010_000, 3_900_000] });
+	await page.goto("/app/statistics");
+	await expectTexts(page, {
+		status: "Some markets closed",
+		"statistics-closed": /Closed: Currency.*Last session: 8 Jan 2027/,
+		"statistics-currency": /Closed: Currency\. Last session: 8 Jan 2027/,
+		"statistics-gainers": /^\W*Bitcoin\+[\d.]+%$/,
+		"statistics-last-session": /US Dollar\+/,
+	});
+	await page.goto("/app/indicators");
+	await expectTexts(page, {
+		status: "Markets closed",
+		"indicator-basket-closed": "Closed: Currency. Last session: 8 Jan 2027.",
+	});
+});
+
+test.describe("with a frozen and a missing price", () => {
+	test.use({ prices: { ...PRICES, GBP: [51.9, 52, 48, aged(40 * MINUTE)] } });
+
+	test("Statistics leaves the frozen one out, and a dash names the missing one", async ({ page }) => {
+		await open(page, "/app/statistics");
+		await expectTexts(page, { "statistics-highlights": /Bitcoin rose the most/ });
+		await open(page, "/app/indicators");
+		await expectTexts(page, { "indicator-goldSilver-missing": "No price has come for: Silver Ounce" });
+		await open(page, "/app/detail/XAG");
+		await expectTexts(page, { "detail-missing": "No price has come for: Silver Ounce" });
 	});
 });
 

@@ -1,10 +1,14 @@
-import { expect, open, PRICES, test } from "./support/fixtures";
-import { aged, expectStatus, HOUR, MINUTE } from "./support/steps";
+import { expect, open, PRICES, sending, snapshotOf, START, test } from "./support/fixtures";
+import { aged, expectStatus, expectTexts, HOUR, MINUTE } from "./support/steps";
 
 const rowOf = async (page, code) => {
 	await page.getByTestId("market-search").fill(code);
 	return page.getByTestId(`row-${code}`);
 };
+
+/** Ages are measured from the reply's Date, which would otherwise be the real one. */
+const sendingAtStart = (snapshot) => (request, response) =>
+	sending(snapshot)(request, response.setHeader("date", new Date(START).toUTCString()));
 
 test.describe("with quotes of every kind", () => {
 	test.use({
@@ -63,6 +67,41 @@ test("outside its hours only the index is closed", async ({ page, market }) => {
 	await open(page, "/");
 	await expect(page.getByTestId("row-USD")).not.toContainText(/closed|ago/);
 	await expect(await rowOf(page, "XU100")).toContainText("+1.01%Market closed");
+});
+
+test("on a public holiday the index is closed, and as old as its last session", async ({ page, market }) => {
+	market.setTime("2027-03-10T12:45:00+03:00");
+	await market.setPrices({ XU100: [10_000, 10_000, 9900], USD: [40.1, 40.2, 40] });
+	await open(page, "/");
+	await expect(await rowOf(page, "XU100")).toContainText("+1.01%Market closed");
+	await open(page, "/app/detail/XU100");
+	await expectTexts(page, { "detail-age": /2 days ago · Market closed/ });
+});
+
+test("months-old quotes in a fresh reply are stale, and the banner gives their age, offline too", async ({
+	page,
+	context,
+	standIn,
+}) => {
+	standIn.quotes = sendingAtStart({
+		...snapshotOf(PRICES, START - 185 * 24 * HOUR),
+		fetchedAt: new Date(START).toISOString(),
+	});
+	await page.goto(new URL("/", standIn.url).href);
+	await expectTexts(page, { status: "Stale", "age-banner": /stopped updating.*6 months ago \(5 Jul 2026/ });
+	await context.setOffline(true);
+	await expectTexts(page, { status: "Offline", "age-banner": /no internet.*6 months ago \(5 Jul 2026/ });
+});
+
+test("prices dated in the future are stale, and have no age", async ({ page, standIn }) => {
+	standIn.quotes = sendingAtStart(snapshotOf(PRICES, START + 400 * 24 * HOUR));
+	await page.goto(new URL("/", standIn.url).href);
+	await expectTexts(page, {
+		status: "Stale",
+		"age-banner": /dated in the future/,
+		"row-USD": /Age unknown/,
+		"last-update": /^10 Feb 2028 10:30/,
+	});
 });
 
 for (const hours of [5, -5]) {

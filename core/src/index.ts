@@ -2,7 +2,13 @@
 export { alarmsOverLimit, isAlarmMet } from "./alarms/rules";
 export { type Indicator, INDICATOR_INPUTS, indicatorsOf } from "./analysis/indicators";
 export { type PeriodFigures, periodFigures } from "./analysis/period";
-export { type GroupStatistics, INTENSITY_FLOORS, marketStatistics, type Mover } from "./analysis/statistics";
+export {
+	type GroupStatistics,
+	INTENSITY_FLOORS,
+	type MarketStatistics,
+	marketStatistics,
+	type Mover,
+} from "./analysis/statistics";
 export { WHAT_IF_RIVALS, whatIf, whatIfDateProblem } from "./analysis/whatIf";
 export {
 	type Alarm,
@@ -119,7 +125,7 @@ export {
 	UNIT_CODES,
 	UNITS,
 } from "./instruments/catalog";
-export { type Instrument } from "./instruments/instrument";
+export { CATEGORIES, type Category, type Instrument } from "./instruments/instrument";
 export { COINS, GRAMS_PER_OUNCE } from "./instruments/metals";
 export { foldText, searchInstruments } from "./instruments/search";
 export { type Language, LANGUAGES } from "./language";

@@ -21,7 +21,7 @@ export interface GroupStatistics {
 
 type Momentum = "strongUp" | "up" | "mixed" | "down" | "strongDown" | "flat";
 
-interface MarketStatistics {
+export interface MarketStatistics {
 	/** Every instrument with a current quote and a known daily change. The others stay out of all figures. */
 	movers: Mover[];
 	groups: GroupStatistics[];

@@ -2,7 +2,7 @@ import { DAY } from "@lira/core";
 import { formatDateTime } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
-import { ageSince, selectFetchedAt, selectStaleReason } from "@/store/prices/selectors";
+import { ageSince, selectPricedAt, selectStaleReason } from "@/store/prices/selectors";
 
 export interface AgeWarning {
 	cause: string;
@@ -16,12 +16,16 @@ export interface AgeWarning {
 export const useAgeWarning = (): AgeWarning | null => {
 	const { t, ago, language } = useI18n();
 	const reason = useAppSelector(selectStaleReason);
-	const fetchedAt = useAppSelector((state) => (selectStaleReason(state) ? selectFetchedAt(state) : null));
-	const age = useAppSelector((state) => (fetchedAt === null ? 0 : ageSince(state, fetchedAt)));
-	if (!reason || fetchedAt === null) return null;
+	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
+	const pricedAt = useAppSelector((state) => (selectStaleReason(state) ? selectPricedAt(state) : null));
+	const age = useAppSelector((state) => (pricedAt === null ? 0 : ageSince(state, pricedAt)));
+	if (!reason || !hasPrices) return null;
 
 	const passing = reason === "updating";
 	const urgent = age > DAY;
-	const text = t("banner.age", { age: ago(age), time: formatDateTime(fetchedAt, language) });
+	const text =
+		pricedAt === null
+			? t("banner.ahead")
+			: t("banner.age", { age: ago(age), time: formatDateTime(pricedAt, language) });
 	return { cause: t(`banner.${reason}`), text: urgent ? `${text} ${t("banner.overADay")}` : text, urgent, passing };
 };

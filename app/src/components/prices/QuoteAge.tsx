@@ -22,7 +22,7 @@ export const QuoteAge = ({ codes, always, withSource, ...rest }: Props): ReactEl
 		const names = withSource ? [...new Set(quotes.flatMap(({ source }) => source ?? []))].join(", ") : "";
 		return { ...ageNoteOf(state, quotes, always), sources: names, sample: selectIsSample(state) };
 	});
-	if (note.age === null) return null;
+	if (note.age === null && !note.ahead) return null;
 
 	const { t } = i18n;
 	const age = t(sample ? "age.samplePrices" : "age.prices", { age: ageLabels(note, i18n).join(" · ") });

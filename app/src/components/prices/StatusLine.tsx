@@ -1,17 +1,25 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { View } from "react-native";
-import { formatClock } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
-import { selectIsSample, selectLastUpdate, selectStatus, type Status } from "@/store/prices/selectors";
+import { type Closure, selectIsSample, selectStatusOf, type Status } from "@/store/prices/selectors";
 import type { Tone } from "@/theme/colors";
 import { GUTTER, RADII } from "@/theme/metrics";
 import { makeStyles, useTheme } from "@/theme/theme";
 import { CHROME_SCALE } from "@/theme/type";
 import { AppText } from "@/ui/text/AppText";
+import { LastUpdate } from "./LastUpdate";
+import { ShownCodes } from "./shownCodes";
 
-const TONES: Record<Status, Tone> = { live: "rising", refreshing: "secondary", stale: "warning", offline: "falling" };
+const TONES: Record<Status | Closure, Tone> = {
+	live: "rising",
+	refreshing: "secondary",
+	stale: "warning",
+	offline: "falling",
+	closed: "secondary",
+	partlyClosed: "secondary",
+};
 
 interface Props {
 	/** A button at its end. */
@@ -23,9 +31,9 @@ export const StatusLine = ({ children }: Props): ReactElement => {
 	const styles = useStyles();
 	const { colors } = useTheme();
 	const { t } = useI18n();
-	const status = useAppSelector(selectStatus);
+	const codes = useContext(ShownCodes);
+	const status = useAppSelector((state) => selectStatusOf(state, codes));
 	const sample = useAppSelector(selectIsSample);
-	const updatedAt = useAppSelector(selectLastUpdate);
 	const isFocused = useIsFocused();
 	const id = (testID: string): string | undefined => (isFocused ? testID : undefined);
 	const small = { size: "caption", maxScale: CHROME_SCALE } as const;
@@ -37,11 +45,7 @@ export const StatusLine = ({ children }: Props): ReactElement => {
 				<AppText {...small} bold tone={TONES[status]} testID={id("status")}>
 					{t(`status.${status}`) + (sample ? ` · ${t("status.sample")}` : "")}
 				</AppText>
-				{updatedAt !== null && (
-					<AppText {...small} tone="secondary" testID={id("last-update")} style={styles.time}>
-						{formatClock(updatedAt)}
-					</AppText>
-				)}
+				<LastUpdate {...small} tone="secondary" testID={id("last-update")} style={styles.time} />
 				{sample && (
 					<AppText {...small} size="caps" bold tone="warning" testID={id("sample-badge")} style={styles.badge}>
 						{t("status.sampleBadge")}

@@ -10,6 +10,9 @@ const localeOf = (language: Language): Locale => (language === "tr" ? tr : enUS)
 
 export const formatClock = (at: number): string => lightFormat(at, "HH:mm:ss");
 
+export const isSameLocalDay = (one: number, other: number): boolean =>
+	lightFormat(one, "yyyy-MM-dd") === lightFormat(other, "yyyy-MM-dd");
+
 export const formatDateTime = (at: number, language: Language): string =>
 	format(at, "d MMM yyyy HH:mm:ss", { locale: localeOf(language) });
 

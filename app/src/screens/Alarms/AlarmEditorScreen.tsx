@@ -24,7 +24,8 @@ import { alarmAdded } from "@/store/alarms/alarmsSlice";
 import { askPermission } from "@/store/alarms/messages";
 import { selectCanEnableAlarm } from "@/store/alarms/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { selectHasCurrentQuote } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { MainButton } from "@/ui/buttons/MainButton";
 import { AmountField } from "@/ui/forms/AmountField";
 import { Card } from "@/ui/layout/Card";
@@ -39,7 +40,8 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 	const canEnable = useAppSelector(selectCanEnableAlarm);
 	const isFull = useAppSelector(({ alarms }) => alarms.items.length >= MAX_ALARMS_KEPT);
 	const code = route.params?.code && isInstrument(route.params.code) ? route.params.code : "USD";
-	const sell = useAppSelector(selectBook)[code]?.sell;
+	const sell = useBook([code])[code]?.sell;
+	const isCurrent = useAppSelector((state) => selectHasCurrentQuote(state, code));
 	const [direction, setDirection] = useState<Direction>("above");
 	// Until the user enters the field, the level follows the price.
 	const [typed, setTyped] = useState<{ code: string; level: TypedAmount } | null>(null);
@@ -97,8 +99,13 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 					onFocus={() => setTyped({ code, level: amount })}
 					testID="alarm-level"
 				/>
-				{(isSame || isTrue) && (
+				{(isSame || (isTrue && isCurrent)) && (
 					<Note testID="alarm-hint">{t(isSame ? "alarms.sameAsPrice" : "alarms.alreadyTrue")}</Note>
+				)}
+				{!isCurrent && (
+					<Note warning testID="alarm-waits">
+						{t("alarms.waits")}
+					</Note>
 				)}
 				<Note testID="alarm-late">{t("alarms.late")}</Note>
 				{isFull && <Note warning>{t("alarms.tooMany", { max: MAX_ALARMS_KEPT })}</Note>}

@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNewAlarm } from "@/components/alarms/useNewAlarm";
 import { Page } from "@/components/page/Page";
+import { MissingPrices } from "@/components/prices/MissingPrices";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { StarButton } from "@/components/prices/StarButton";
 import { useI18n } from "@/modules/i18n/useI18n";
 import type { ScreenProps } from "@/modules/navigation/params";
-import { useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { useBook } from "@/store/prices/useBook";
 import { GUTTER } from "@/theme/metrics";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { MainButton } from "@/ui/buttons/MainButton";
@@ -26,7 +26,7 @@ export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => 
 	const navigation = useNavigation();
 	const newAlarm = useNewAlarm();
 	const code = route.params.code.toUpperCase();
-	const quote = useAppSelector(selectBook)[code];
+	const quote = useBook(isInstrument(code) ? [code] : [])[code];
 
 	if (!isInstrument(code)) {
 		return (
@@ -64,6 +64,7 @@ export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => 
 						testID="detail-usd"
 					/>
 				)}
+				<MissingPrices codes={[code]} testID="detail-missing" />
 				<QuoteAge always withSource codes={[code]} testID="detail-age" />
 			</Card>
 			<PeriodCard code={code} quote={quote} />

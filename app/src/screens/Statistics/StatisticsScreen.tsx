@@ -1,68 +1,72 @@
-import { marketStatistics } from "@lira/core";
+import { codesIn, marketStatistics } from "@lira/core";
 import type { ReactElement } from "react";
 import { Page } from "@/components/page/Page";
-import { ChangeRow } from "@/components/prices/ChangeRow";
-import { QuoteAge } from "@/components/prices/QuoteAge";
+import { ClosedMarkets } from "@/components/prices/ClosedMarkets";
+import { ShownCodes } from "@/components/prices/shownCodes";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
 import { selectBook, selectIsSample, selectNow } from "@/store/prices/selectors";
 import { Card } from "@/ui/layout/Card";
 import { EmptyState } from "@/ui/layout/EmptyState";
-import { Headline } from "@/ui/text/Headline";
 import { Note } from "@/ui/text/Note";
 import { SectionHeader } from "@/ui/text/SectionHeader";
 import { GroupCard } from "./components/GroupCard";
 import { IntensityChart } from "./components/IntensityChart";
 import { MoversCard } from "./components/MoversCard";
+import { TodayHighlights } from "./components/TodayHighlights";
 
 export const StatisticsScreen = (): ReactElement => {
-	const { t, name } = useI18n();
-	const { movers, groups, momentum, gainers, losers, liveliest, intensity } = marketStatistics(
+	const { t } = useI18n();
+	const statistics = marketStatistics(
 		useAppSelector(selectBook),
 		useAppSelector(selectNow),
 		useAppSelector(selectIsSample),
 	);
-	const [[gainer], [loser]] = [gainers, losers];
+	const { movers, today, groups, gainers, losers, intensity, lastSession } = statistics;
+	const codes = movers.map(({ code }) => code);
+	const earlier = [...lastSession.gainers, ...lastSession.losers];
 
 	return (
-		<Page back priced title={t("statistics.title")}>
-			{movers.length === 0 ? (
-				<EmptyState icon="bar-chart-outline" title={t("statistics.empty")} hint={t("statistics.emptyHint")} />
-			) : (
-				<>
-					<Card testID="statistics-highlights">
-						<Headline
-							label={t("statistics.momentum")}
-							figure={t(`statistics.moods.${momentum}`)}
-							size="amount"
-							testID="statistics-momentum"
+		<ShownCodes value={codes}>
+			<Page back priced title={t("statistics.title")}>
+				{movers.length === 0 && (
+					<EmptyState icon="bar-chart-outline" title={t("statistics.empty")} hint={t("statistics.emptyHint")} />
+				)}
+				{today.length < movers.length && (
+					<Card testID="statistics-closed">
+						<ClosedMarkets codes={codes} />
+						<Note>{t("statistics.closedHint")}</Note>
+					</Card>
+				)}
+				{today.length > 0 && <TodayHighlights {...statistics} />}
+				{movers.length > 0 &&
+					groups.map((group) => (
+						<GroupCard
+							key={group.group}
+							{...group}
+							codes={codesIn(group.group).filter((code) => codes.includes(code))}
 						/>
-						{gainer && (
-							<ChangeRow title={t("statistics.topGainer", { name: name(gainer.code) })} change={gainer.change} />
-						)}
-						{loser && <ChangeRow title={t("statistics.topLoser", { name: name(loser.code) })} change={loser.change} />}
-						{liveliest && (
-							<ChangeRow
-								title={t("statistics.liveliest", { name: t(`groups.${liveliest.group}`) })}
-								change={liveliest.averageChange}
-							/>
-						)}
-						<QuoteAge codes={movers.map(({ code }) => code)} />
-					</Card>
-					{groups.map((group) => (
-						<GroupCard key={group.group} {...group} />
 					))}
-					<SectionHeader icon="pulse" title={t("statistics.intensity")} />
-					<Card>
-						<Note>{t("statistics.intensityHint")}</Note>
-						<IntensityChart counts={intensity} />
-					</Card>
-					<SectionHeader icon="trending-up" title={t("statistics.gainers")} />
-					<MoversCard movers={gainers} testID="statistics-gainers" />
-					<SectionHeader icon="trending-down" title={t("statistics.losers")} />
-					<MoversCard movers={losers} testID="statistics-losers" />
-				</>
-			)}
-		</Page>
+				{today.length > 0 && (
+					<>
+						<SectionHeader icon="pulse" title={t("statistics.intensity")} />
+						<Card>
+							<Note>{t("statistics.intensityHint")}</Note>
+							<IntensityChart counts={intensity} />
+						</Card>
+						<SectionHeader icon="trending-up" title={t("statistics.gainers")} />
+						<MoversCard movers={gainers} testID="statistics-gainers" />
+						<SectionHeader icon="trending-down" title={t("statistics.losers")} />
+						<MoversCard movers={losers} testID="statistics-losers" />
+					</>
+				)}
+				{earlier.length > 0 && (
+					<>
+						<SectionHeader icon="time-outline" title={t("statistics.lastSession")} />
+						<MoversCard movers={earlier} testID="statistics-last-session" />
+					</>
+				)}
+			</Page>
+		</ShownCodes>
 	);
 };

@@ -7,6 +7,7 @@ import { useI18n } from "@/modules/i18n/useI18n";
 import { alarmDeleted, alarmTurned } from "@/store/alarms/alarmsSlice";
 import { selectCanEnableAlarm } from "@/store/alarms/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectHasCurrentQuote } from "@/store/prices/selectors";
 import { listRow, makeStyles, type Theme, useTheme } from "@/theme/theme";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { Toggle } from "@/ui/buttons/Toggle";
@@ -18,6 +19,7 @@ const TONES = {
 	active: "rising",
 	triggered: "accent",
 	off: "secondary",
+	waiting: "warning",
 	queued: "warning",
 	leaving: "warning",
 } as const;
@@ -41,12 +43,13 @@ export const AlarmRow = ({
 	const dispatch = useAppDispatch();
 	const navigation = useNavigation();
 	const isQueued = useAppSelector(({ alarms }) => id in alarms.queued);
+	const armed = useAppSelector((app) => (selectHasCurrentQuote(app, code) ? "active" : "waiting"));
 	const canEnable = useAppSelector(selectCanEnableAlarm);
 
 	const room = wordsWidth(useTheme());
 
 	const standing =
-		state === "triggered" ? state : enabled ? (isQueued ? "queued" : "active") : isQueued ? "leaving" : "off";
+		state === "triggered" ? state : enabled ? (isQueued ? "queued" : armed) : isQueued ? "leaving" : "off";
 	// The level as it was typed, since a rounded one could seem to have fired early or late.
 	const condition = `${t(`alarms.directions.${direction}`)}: ${writeDecimal(Exact.of(level).toString(), language)} ${instrumentOf(code).quoteUnit}`;
 	const whole = `${name(code)}, ${condition}`;

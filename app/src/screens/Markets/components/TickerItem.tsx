@@ -13,14 +13,15 @@ interface Props {
 }
 
 export const TickerItem = ({ code }: Props): ReactElement | null => {
-	const { price, language, ago } = useI18n();
+	const { t, price, language, ago } = useI18n();
 	const facts = usePrices((state) => {
 		const quote = selectBook(state)[code];
-		return quote && { sell: quote.sell, prevClose: quote.prevClose, age: ageNoteOf(state, [quote]).age };
+		return quote && { sell: quote.sell, prevClose: quote.prevClose, ...ageNoteOf(state, [quote]) };
 	});
 	if (!facts) return null;
 
 	const change = dailyChange(facts);
+	const warning = facts.ahead ? t("age.ahead") : facts.age === null ? null : ago(facts.age);
 	const small = { size: "caption", maxScale: CHROME_SCALE } as const;
 	return (
 		<View style={styles.item}>
@@ -30,8 +31,8 @@ export const TickerItem = ({ code }: Props): ReactElement | null => {
 			<AppText {...small} bold>
 				{price(facts.sell, code)}
 			</AppText>
-			<AppText {...small} tone={facts.age === null ? trendTone(shownSign(change)) : "warning"}>
-				{facts.age === null ? formatChange(change, language) : ago(facts.age)}
+			<AppText {...small} tone={warning === null ? trendTone(shownSign(change)) : "warning"}>
+				{warning ?? formatChange(change, language)}
 			</AppText>
 		</View>
 	);

@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { formatClock, formatDateTime, isSameLocalDay } from "@/modules/i18n/dates";
+import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectLastUpdate, selectNow } from "@/store/prices/selectors";
+import { AppText, type AppTextProps } from "@/ui/text/AppText";
+
+/** The time of the last update, with its date if that isn't today's. */
+export const LastUpdate = (props: AppTextProps): ReactElement | null => {
+	const { language } = useI18n();
+	const at = useAppSelector(selectLastUpdate);
+	const isToday = useAppSelector((state) => at !== null && isSameLocalDay(at, selectNow(state)));
+	return at === null ? null : <AppText {...props}>{isToday ? formatClock(at) : formatDateTime(at, language)}</AppText>;
+};
