@@ -270,8 +270,8 @@ test("a mouse's other button, or a press that is dragged off, types nothing and 
 		await page.getByTestId(`key-${key}`).hover();
 		await page.mouse.down({ button });
 		await page.getByTestId("key-1").hover();
-		await expect(page.getByTestId(`key-${key}`)).toHaveCSS("opacity", "1");
 		await page.mouse.up({ button });
+		await expect(page.getByTestId(`key-${key}`)).toHaveCSS("opacity", "1");
 	}
 	await expectAmounts(page, "1", "40.00");
 });

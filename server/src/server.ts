@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@lira/core";
 import { type Logger, pino } from "pino";
 import { mailboxGateway } from "./alarms/mailbox";
-import { switchToRealPrices, requireMarketKind } from "./database/marketKind";
+import { requireMarketKind, switchToRealPrices } from "./database/marketKind";
 import { openDatabase } from "./database/open";
 import { loadFeeds } from "./feeds/config";
 import { createSampleFeed } from "./feeds/sample/feed";

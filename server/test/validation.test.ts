@@ -1,39 +1,53 @@
-import { DAY, HOUR, INSTRUMENTS, MINUTE, quoteSchema } from "@lira/core";
+import { DAY, HOUR, INSTRUMENTS, isFrozen, MINUTE, quoteSchema } from "@lira/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { FORMATS } from "../src/feeds/formats";
 import { FeedError } from "../src/feeds/reply";
-import { combineFeeds } from "../src/quotes/combine";
-import { NEW_FEED_STATE } from "../src/quotes/feedState";
-import { applyPoll } from "../src/quotes/validate";
+import { applyPoll } from "../src/quotes/pipeline";
+import { publicationOf } from "../src/quotes/publication";
+import { newMarketState } from "../src/quotes/state";
 import { NOON } from "./support/harness";
 
 const USUAL = { USD: [39.95, 40], EUR: [43.9, 44], GBP: [51, 51.2], GRA: [3300, 3310], BTC: [4e6, 4e6] };
 
-/** One feed, polled by hand on a frozen clock. */
+/** Feeds that are polled by hand on a frozen clock. The function polls the first, and `.backup` the second. */
 const scenario = (trust = []) => {
-	let state = NEW_FEED_STATE;
-	const pollRows = (rows, now) => {
-		state = applyPoll(rows, { state, trust, elsewhere: () => undefined, now });
-		const quotes = combineFeeds(new Map([["main", state]]), now, false)?.quotes ?? [];
+	let state = newMarketState(["main", "backup"]);
+	const pollRows = (outcome, now, name = "main") => {
+		const result = applyPoll(state, { feed: { name, trust }, outcome, now, sample: false });
+		state = result.state;
+		const { snapshot, feeds, ...rest } = publicationOf(result, false);
+		const { ok, withheld, lastError } = feeds.find((feed) => feed.name === name);
+		const quotes = snapshot?.quotes ?? [];
 		return {
+			...rest,
 			quotes,
 			served: Object.fromEntries(quotes.map((quote) => [quote.code, quote])),
-			reasons: Object.fromEntries(state.withheld.map(({ code, reason }) => [code, reason])),
+			reasons: Object.fromEntries(withheld.map(({ code, reason }) => [code, reason])),
+			withheld: state.feeds.get(name).withheld,
+			failure: ok ? null : lastError.message,
+			wantsRecheck: result.wantsRecheck,
 		};
 	};
-	const poll = (changes = {}, now = NOON) =>
-		pollRows(
-			Object.entries({ ...USUAL, ...changes }).map(([code, [buy, sell, more]]) => ({
-				code,
-				buy,
-				sell,
-				updatedAt: now,
-				...more,
-			})),
-			now,
-		);
-	return Object.assign(poll, { rows: pollRows });
+	const pollOf =
+		(name) =>
+		(changes = {}, now = NOON) =>
+			pollRows(
+				Object.entries({ ...USUAL, ...changes }).map(([code, [buy, sell, more]]) => ({
+					code,
+					buy,
+					sell,
+					updatedAt: now,
+					...more,
+				})),
+				now,
+				name,
+			);
+	return Object.assign(pollOf("main"), {
+		backup: pollOf("backup"),
+		rows: pollRows,
+		fail: (now = NOON) => pollRows(new FeedError("502"), now),
+	});
 };
 
 describe("a bad quote is withheld, and costs no other", () => {
@@ -78,14 +92,9 @@ describe("a bad quote is withheld, and costs no other", () => {
 			sell,
 			usdPrice: sell,
 		}));
-		const { withheld } = applyPoll(rows, { state: NEW_FEED_STATE, trust: [], elsewhere: () => undefined, now: NOON });
+		const { withheld } = scenario().rows(rows, NOON);
 		expect(withheld.map(({ code }) => code)).toEqual(["USDT", "USDC", "BTC"]);
-		const [cut] = applyPoll([{ code: "BTC", sell: 4_800_000, usdPrice: 100 }], {
-			state: NEW_FEED_STATE,
-			trust: [],
-			elsewhere: () => undefined,
-			now: NOON,
-		}).withheld;
+		const [cut] = scenario().rows([{ code: "BTC", sell: 4_800_000, usdPrice: 100 }], NOON).withheld;
 		expect(cut).toEqual({ code: "BTC", reason: expect.stringContaining("its own dollar price") });
 	});
 
@@ -129,28 +138,114 @@ describe("a bad quote is withheld, and costs no other", () => {
 	});
 });
 
-describe("a jump", () => {
-	test("of over 20% is served once the next poll confirms it", () => {
+describe("relations within a reply", () => {
+	test("an ounce that is 2.5 times too low is withheld, also as a first price beside one gram", () => {
+		const rows = Object.entries({ USD: 48.83, GRA: 6448, ONS: 1631 }).map(([code, sell]) => ({ code, sell }));
+		expect(scenario().rows(rows, NOON).reasons).toEqual({
+			ONS: "it comes to 2561 for a gram of fine gold, where its other forms give 6448",
+		});
+	});
+
+	test.each([
+		[{ CEYREK: [10_700, 10_900], YARIM: [5350, 5450] }, ["CEYREK", "YARIM"]],
+		[{ GUMUS: [49, 50], XAG: [99, 100] }, ["XAG"]],
+		[{ USDT: [40, 40], USDC: [80, 80] }, ["USDC"]],
+		[{ AYAR14: [1830, 2470], CEYREK: [5350, 5450] }, []],
+	])("with %j, %j are withheld", (prices, codes) => {
+		expect(Object.keys(scenario()(prices).reasons)).toEqual(codes);
+	});
+
+	test("rows that slip by one are a failed poll, however often they repeat", () => {
+		const poll = scenario();
+		poll({ JPY: [0.25, 0.26] });
+		const slipped = { USD: [0.25, 0.26], EUR: USUAL.USD, GBP: USUAL.EUR, GRA: USUAL.GBP, BTC: USUAL.GRA };
+		for (const _ of [1, 2, 3])
+			expect(poll(slipped)).toMatchObject({
+				failure: expect.stringContaining("slipped"),
+				served: { EUR: { sell: 44 } },
+			});
+	});
+});
+
+describe("a move", () => {
+	test("of over 3% has the feeds asked again, and is served once it repeats", () => {
 		const poll = scenario();
 		poll();
-		expect(poll({ USD: [49.9, 50] })).toMatchObject({
+		expect(poll({ USD: [41.2, 41.25] })).toMatchObject({
 			served: { USD: { sell: 40 } },
 			reasons: { USD: expect.stringContaining("next poll") },
+			wantsRecheck: true,
 		});
-		expect(poll({ USD: [50.1, 50.2] }).served.USD.sell).toBe(50.2);
+		expect(poll({ USD: [41.25, 41.3] })).toMatchObject({ served: { USD: { sell: 41.3 } }, wantsRecheck: false });
 	});
 
 	test("that doesn't last is never served", () => {
 		const poll = scenario();
-		const sells = [40, 60, 40, 60, 25, 40].map((sell) => poll({ USD: [sell, sell] }).served.USD.sell);
+		const sells = [40, 43.6, 40, 60, 25, 40].map((sell) => poll({ USD: [sell, sell] }).served.USD.sell);
 		expect(sells).toEqual([40, 40, 40, 40, 40, 40]);
 	});
 
-	test("of exactly 20%, or of 50% in crypto, is served at once", () => {
+	test("of exactly 3%, or of 8% in crypto, is served at once", () => {
 		const poll = scenario();
 		poll();
-		expect(poll({ USD: [47.9, 48], BTC: [6e6, 6e6] }).reasons).toEqual({});
+		expect(poll({ USD: [41, 41.2], BTC: [4.32e6, 4.32e6] }).reasons).toEqual({});
 	});
+
+	test("waits for another live feed, even one that always stands apart, and is served once that moves too", () => {
+		const poll = scenario();
+		poll();
+		poll.backup({ USD: [41.5, 41.6] });
+		poll({ USD: [49.9, 50] });
+		expect(poll({ USD: [49.9, 50] })).toMatchObject({
+			served: { USD: { sell: 40 } },
+			reasons: { USD: expect.stringContaining("another feed") },
+		});
+		expect(poll.backup({ USD: [51.9, 52] }).served.USD).toMatchObject({ sell: 50, source: "main" });
+	});
+});
+
+describe("a change of feed", () => {
+	const HIGH = { USD: [45.9, 46] };
+
+	test("is at once within 1%, and otherwise when the served quote is 3 minutes old, skipping the levels between", () => {
+		const poll = scenario();
+		poll();
+		expect(poll.backup(HIGH).disagreements).toEqual([
+			{ code: "USD", source: "main", served: 40, feed: "backup", sell: 46 },
+		]);
+		expect(poll.fail().served).toMatchObject({ USD: { sell: 40, source: "main" }, EUR: { source: "backup" } });
+		expect(poll.backup(HIGH, NOON + 3 * MINUTE - 1).served.USD.source).toBe("main");
+		for (const minutes of [3, 4])
+			expect(poll.backup(HIGH, NOON + minutes * MINUTE)).toMatchObject({
+				served: { USD: { sell: 46 } },
+				skipped: { USD: { from: 40, to: 46 } },
+			});
+		// A real rise of 2% reaches the levels up to 40.80.
+		expect(poll.backup({ USD: [46.8, 46.92] }, NOON + 5 * MINUTE).skipped.USD.from).toBeCloseTo(40.8);
+		expect(poll({ USD: [40.7, 40.8] }, NOON + 6 * MINUTE).served.USD).toMatchObject({ sell: 40.8, source: "main" });
+		expect(poll({ USD: [40.7, 40.8] }, NOON + 7 * MINUTE).skipped.USD).toBeUndefined();
+	});
+
+	test("follows when one group sticks while crypto moves", () => {
+		const poll = scenario();
+		poll();
+		poll.backup();
+		const later = NOON + 16 * MINUTE;
+		expect(poll({ BTC: [4.01e6, 4.01e6] }, later).served.USD.updatedAt).toBe("2027-01-06T09:00:00Z");
+		expect(poll.backup({ USD: [40.05, 40.1] }, later).served).toMatchObject({
+			USD: { sell: 40.1, source: "backup" },
+			BTC: { source: "main" },
+		});
+	});
+});
+
+test("after the clock is set back, nothing that was dated ahead counts as current, until a poll confirms it", () => {
+	const poll = scenario();
+	poll({}, NOON + DAY);
+	expect(poll.fail().quotes.every((quote) => isFrozen(quote, NOON, false) && Date.parse(quote.updatedAt) < NOON)).toBe(
+		true,
+	);
+	expect(poll()).toMatchObject({ served: { USD: { updatedAt: "2027-01-06T09:00:00Z" } }, clockSetBacks: 1 });
 });
 
 describe("the previous close", () => {
@@ -175,6 +270,15 @@ describe("the previous close", () => {
 		expect(poll({ USD: [42, 43.05] }, NOON + DAY).served.USD).toMatchObject({ prevClose: 41, changePct: 5 });
 	});
 
+	test("or follows from another feed's change today", () => {
+		const poll = scenario();
+		poll();
+		expect(poll.backup({ USD: [40.1, 40.2, { changePct: 0.5 }] }).served.USD).toMatchObject({
+			source: "main",
+			changePct: 0.5,
+		});
+	});
+
 	test("is Friday's on Monday, but never last week's", () => {
 		const poll = scenario();
 		poll({}, NOON + 2 * DAY);
@@ -184,11 +288,18 @@ describe("the previous close", () => {
 });
 
 describe("a quote's time", () => {
-	test("is its feed's last change while every price stands still", () => {
+	test("is its group's last change while all of that stands still", () => {
 		const poll = scenario();
 		poll({}, NOON);
 		expect(poll({}, NOON + HOUR).served.USD.updatedAt).toBe("2027-01-06T09:00:00Z");
 		expect(poll({ EUR: [44, 44.1] }, NOON + 2 * HOUR).served.USD.updatedAt).toBe("2027-01-06T11:00:00Z");
+	});
+
+	test("of the ounce and of Bitcoin is their own last change", () => {
+		const poll = scenario();
+		poll({ ONS: [2500, 2501] });
+		const { GRA, ONS } = poll({ ONS: [2500, 2501], GRA: [3301, 3311] }, NOON + HOUR).served;
+		expect([GRA.updatedAt, ONS.updatedAt]).toEqual(["2027-01-06T10:00:00Z", "2027-01-06T09:00:00Z"]);
 	});
 
 	test("is never in the future", () => {

@@ -13,7 +13,7 @@ export type FeedHealth = z.infer<typeof feedHealthSchema>;
 
 export const healthSchema = z.object({
 	status: z.enum(["ok", "stale"]),
-	/** No feed has answered for 3 minutes, or every quote is frozen. */
+	/** No feed has answered for 3 minutes, or every quote of an open market is frozen. */
 	stale: z.boolean(),
 	sample: z.boolean(),
 	/** Whether this server is the one that polls the feeds. */
@@ -21,6 +21,8 @@ export const healthSchema = z.object({
 	fetchedAt: z.nullable(instantSchema),
 	quotes: z.number(),
 	frozen: z.array(z.string()),
+	/** Feeds that stand over 5% from the served price. */
+	disagreements: z.array(z.object({ code: z.string(), source: z.string(), served: z.number(), feed: z.string(), sell: z.number() })),
 	feeds: z.array(feedHealthSchema),
 });
 export type Health = z.infer<typeof healthSchema>;

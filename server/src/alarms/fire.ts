@@ -4,6 +4,8 @@ import { type Direction, isFrozen, type Quote, type QuoteSnapshot, toIso } from 
 import { sql } from "kysely";
 import type { Context } from "../context";
 import type { Database } from "../database/tables";
+import { pricesForAlarms, type Publication } from "../quotes/publication";
+import type { SkippedLevels } from "../quotes/state";
 import { interestOf } from "./interests";
 
 /** Small enough that SQLite, which blocks the event loop, lets requests through between batches. */
@@ -13,6 +15,7 @@ interface Trigger {
 	quote: Quote;
 	direction: Direction;
 	sample: boolean;
+	skipped?: SkippedLevels;
 }
 
 /** Only a current quote can fire an alarm. */
@@ -22,16 +25,23 @@ export const currentQuotes = (snapshot: QuoteSnapshot | null, now: number): Quot
 /** Marks a batch of the alarms that a quote reaches, or only `one`, and sends their messages. Call it inside a transaction. */
 export const fireBatch = async (
 	{ db, locksRows, now, push }: Context,
-	{ quote, direction, sample }: Trigger,
+	{ quote, direction, sample, skipped }: Trigger,
 	one?: { owner: string; id: string },
 ): Promise<number> => {
+	const reach = direction === "above" ? "<=" : ">=";
 	const reached = db
 		.selectFrom("alarms")
 		.select(["owner", "id"])
 		// The database uses the partial index only if this is a literal, not a parameter.
 		.where("enabled", "=", sql.lit(1 as const))
 		.where((where) => where.and({ code: quote.code, direction, ...one }))
-		.where("level", direction === "above" ? "<=" : ">=", quote.sell)
+		.where("level", reach, quote.sell)
+		// Levels that lie between two feeds' prices were reached by a change of feed, not by the market.
+		.$if(skipped !== undefined, (query) =>
+			query.where(({ or, eb }) =>
+				or([eb("level", reach, skipped?.from ?? 0), eb("level", direction === "above" ? ">" : "<", skipped?.to ?? 0)]),
+			),
+		)
 		.limit(BATCH);
 	// PostgreSQL must lock the rows, so that one which another server changes meanwhile is judged again.
 	const claimed = locksRows ? reached.forUpdate() : reached;
@@ -80,7 +90,8 @@ const findReached = async (db: Database, quotes: Quote[]): Promise<{ code: strin
 };
 
 /** Fires every alarm that a snapshot reaches. A batch and its messages commit together, so a crash neither loses nor repeats one. */
-export const fireAlarms = async (context: Context, snapshot: QuoteSnapshot, signal?: AbortSignal): Promise<number> => {
+export const fireAlarms = async (context: Context, publication: Publication, signal?: AbortSignal): Promise<number> => {
+	const snapshot = pricesForAlarms(publication);
 	const quotes = currentQuotes(snapshot, context.now());
 	let total = 0;
 	for (const { code, direction } of quotes.length > 0 ? await findReached(context.db, quotes) : []) {
@@ -88,7 +99,12 @@ export const fireAlarms = async (context: Context, snapshot: QuoteSnapshot, sign
 		for (let fired = Infinity; quote && fired > 0 && !signal?.aborted; total += fired) {
 			fired = await context.db
 				.transaction()
-				.execute((db) => fireBatch({ ...context, db }, { quote, direction, sample: snapshot.sample === true }));
+				.execute((db) =>
+					fireBatch(
+						{ ...context, db },
+						{ quote, direction, sample: snapshot?.sample === true, skipped: publication.skipped?.[code] },
+					),
+				);
 			await nextTurn();
 		}
 	}

@@ -1,4 +1,4 @@
-import type { Message } from "@lira/core";
+import { CLOCK_TOLERANCE, type Message } from "@lira/core";
 import type { Context } from "../context";
 import type { Database } from "../database/tables";
 import type { PushGateway } from "../pushGateway";
@@ -36,13 +36,14 @@ export const waitingMessages = async ({ db, now }: Context, owner: string): Prom
 		.execute();
 	const summaries = await db
 		.selectFrom("messages")
-		.innerJoin("devices", (join) => join.on("owner", "=", owner).onRef("summary_since", "<=", "sent_at"))
+		.innerJoin("devices", (join) => join.on("owner", "=", owner))
 		.select("body")
 		.where("interest", "=", SUMMARY_INTEREST)
+		.where("sent_at", "<=", now() + CLOCK_TOLERANCE)
 		.where("expires_at", ">", now())
-		.where((where) =>
-			where.or([where("collected_summary", "is", null), where("collected_summary", "<", where.ref("id"))]),
-		)
+		// A time in the future is from a clock that ran ahead.
+		.where(({ or, eb, ref }) => or([eb("summary_since", "<=", ref("sent_at")), eb("summary_since", ">", now())]))
+		.where(({ or, eb, ref }) => or([eb("collected_summary", "is", null), eb("collected_summary", "!=", ref("id"))]))
 		.execute();
 	return [...own, ...summaries].map(({ body }) => JSON.parse(body) as Message);
 };

@@ -20,22 +20,28 @@ const SLOTS = [9 * HOUR, 12 * HOUR, 18 * HOUR];
 const CATCH_UP = HOUR;
 
 interface DueSummary {
+	/** From its slot, so that a restart or another server can't send it again. */
+	id: string;
 	slot: number;
 	/** The next slot or midnight, so that Friday's never arrives on Saturday. */
 	expiresAt: number;
 }
 
-export const dueSummary = (now: number): DueSummary | null => {
+/** One that was sent while the clock ran ahead must not stand for the real one, so a set-back changes the id. */
+export const dueSummary = (now: number, clockSetBacks: number = 0): DueSummary | null => {
 	const midnight = istanbulMidnight(now);
 	const slot = SLOTS.find((time) => now >= midnight + time && now < midnight + time + CATCH_UP);
 	if (slot === undefined || isIstanbulWeekend(now)) return null;
-	return { slot: midnight + slot, expiresAt: midnight + (SLOTS.find((time) => time > slot) ?? DAY) };
+	return {
+		id: `summary-${midnight + slot}${clockSetBacks > 0 ? `-${clockSetBacks}` : ""}`,
+		slot: midnight + slot,
+		expiresAt: midnight + (SLOTS.find((time) => time > slot) ?? DAY),
+	};
 };
 
-/** Its id comes from its slot, so that a restart or another server can't send it again. */
 export const sendSummary = async (
 	{ db, push, now }: Context,
-	{ slot, expiresAt }: DueSummary,
+	{ id, slot, expiresAt }: DueSummary,
 	snapshot: QuoteSnapshot,
 ): Promise<void> => {
 	const sentAt = now();
@@ -47,7 +53,7 @@ export const sendSummary = async (
 	const envelope: Envelope = {
 		interest: SUMMARY_INTEREST,
 		message: {
-			id: `summary-${slot}`,
+			id,
 			kind: "summary",
 			slot: toIso(slot),
 			quotes: quotes.map(({ code, sell, prevClose, updatedAt }) => ({ code, sell, prevClose, updatedAt })),
@@ -58,11 +64,7 @@ export const sendSummary = async (
 		expiresAt,
 	};
 	await db.transaction().execute(async (inside) => {
-		await inside
-			.deleteFrom("messages")
-			.where("interest", "=", SUMMARY_INTEREST)
-			.where("expires_at", "<=", sentAt)
-			.execute();
+		await inside.deleteFrom("messages").where("interest", "=", SUMMARY_INTEREST).where("id", "!=", id).execute();
 		await push.send(inside, [envelope]);
 	});
 };

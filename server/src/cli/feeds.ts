@@ -1,13 +1,13 @@
 import { pathToFileURL } from "node:url";
-import { Exact, formatChange, dailyChange, INSTRUMENTS, isFrozen, type Quote } from "@lira/core";
+import { dailyChange, Exact, formatChange, INSTRUMENTS, isFrozen, type Quote } from "@lira/core";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { OperatorError } from "../errors";
 import { createFeed, feedConfigSchema } from "../feeds/config";
 import { FORMAT_NAMES } from "../feeds/formats";
 import { pollOnce } from "../feeds/poller";
-import { combineFeeds } from "../quotes/combine";
-import { NEW_FEED_STATE, type Withheld } from "../quotes/feedState";
-import { applyPoll } from "../quotes/validate";
+import { applyPoll } from "../quotes/pipeline";
+import { publicationOf } from "../quotes/publication";
+import { NEW_FEED_STATE, newMarketState, type Withheld } from "../quotes/state";
 
 interface CheckOptions {
 	format: string;
@@ -48,13 +48,13 @@ const checkReply = async (
 		throw new OperatorError(error.issues.map(({ path, message }) => `${path.join(" ")}: ${message}`).join("\n"));
 
 	const outcome = await pollOnce(createFeed(config, pathToFileURL("./")), new AbortController().signal);
-	const now = Date.now();
-	const state = applyPoll(outcome, { state: NEW_FEED_STATE, trust: config.trust, elsewhere: () => undefined, now });
-	const { withheld, lastError } = state;
+	const result = applyPoll(newMarketState([config.name]), { feed: config, outcome, now: Date.now(), sample: false });
+	const { withheld, lastError } = result.state.feeds.get(config.name) ?? NEW_FEED_STATE;
 	if (lastError && withheld.length === 0)
 		throw new OperatorError(`No prices as ${config.format}: ${lastError.message}.`);
+	if (lastError) console.error(`The poll would fail: ${lastError.message}.`);
 
-	const quotes = combineFeeds(new Map([[config.name, state]]), now, false)?.quotes ?? [];
+	const quotes = publicationOf(result, false).snapshot?.quotes ?? [];
 	const given = new Set([...quotes, ...withheld].map(({ code }) => code));
 	return { quotes, withheld, missing: INSTRUMENTS.map(({ code }) => code).filter((code) => !given.has(code)) };
 };

@@ -5,7 +5,7 @@ import type { Database } from "./tables";
 export const switchToRealPrices = async (db: Database): Promise<void> => {
 	const { numUpdatedRows } = await db
 		.updateTable("market")
-		.set({ kind: "real", publication: null })
+		.set({ kind: "real", publication: null, state: null })
 		.where("kind", "=", "sample")
 		.executeTakeFirst();
 	if (numUpdatedRows === 0n) return;

@@ -1,10 +1,10 @@
-import type { Kysely } from "kysely";
 import type { Direction } from "@lira/core";
+import type { Kysely } from "kysely";
 
 /** Times are milliseconds since the epoch, and flags are 0 or 1, because SQLite binds neither dates nor booleans. */
 export interface Tables {
-	/** One row. `publication` is a Publication, as JSON. */
-	market: { kind: "sample" | "real"; publication: string | null };
+	/** One row. `publication` is a Publication and `state` a MarketState without its feeds, as JSON. */
+	market: { kind: "sample" | "real"; publication: string | null; state: string | null };
 	/** `state` is a FeedState, as JSON. */
 	feed_states: { name: string; state: string };
 	/** The last sell price in each `bucket` of `step` milliseconds. */

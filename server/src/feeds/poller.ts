@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR, MINUTE, SECOND } from "@lira/core";
+import type { Recheck } from "./recheck";
 import { type Feed, FeedError, type FeedRow } from "./reply";
 
 const MAX_BACKOFF_FACTOR = 8;
@@ -21,10 +22,16 @@ export const pollOnce = (feed: Feed, signal: AbortSignal): Promise<PollOutcome> 
 export const keepPolling = async (
 	feed: Feed,
 	record: (outcome: PollOutcome) => Promise<boolean>,
+	recheck: Recheck,
 	signal: AbortSignal,
 ): Promise<void> => {
 	let failures = 0;
 	while (!signal.aborted) {
+		const round = new AbortController();
+		const endRound = (): void => round.abort();
+		signal.addEventListener("abort", endRound, { signal: round.signal });
+		const recheckDue = recheck.due(round.signal);
+
 		const started = performance.now();
 		const outcome = await pollOnce(feed, signal);
 		if (signal.aborted) return;
@@ -32,6 +39,9 @@ export const keepPolling = async (
 
 		const untilNext = waitAfter(feed.everySeconds * SECOND, failures) - (performance.now() - started);
 		const asked = outcome instanceof FeedError ? Math.min(outcome.retryAfterMs, MAX_RETRY_AFTER) : 0;
-		await sleep(Math.max(untilNext, asked), undefined, { signal }).catch(() => undefined);
+		const nextDue = sleep(Math.max(untilNext, asked), undefined, { signal: round.signal }).catch(() => undefined);
+		// A feed that is failing keeps to its back-off.
+		await (failures > 0 ? nextDue : Promise.race([nextDue, recheckDue]));
+		endRound();
 	}
 };

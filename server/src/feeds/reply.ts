@@ -33,3 +33,5 @@ export interface Feed {
 	trust: readonly string[];
 	read: (signal: AbortSignal) => Promise<FeedRow[]>;
 }
+
+export type PricedRow = FeedRow & { buy: number };

@@ -1,4 +1,5 @@
 import {
+	CLOCK_TOLERANCE,
 	DAY,
 	HOUR,
 	ISTANBUL_OFFSET,
@@ -39,7 +40,8 @@ const thin = (points: Point[]): Point[] => {
 export const storedHistory = async (db: Database, code: string, range: Range, now: number): Promise<Point[]> => {
 	const { from, step } = SPANS[range];
 	const before = range === "1Y" ? await loadCloseBefore(db, code, from(now)) : undefined;
-	return thin([...(before ? [before] : []), ...(await loadPoints(db, code, step, from(now)))]);
+	const points = (await loadPoints(db, code, step, from(now))).filter(({ ts }) => ts <= now + CLOCK_TOLERANCE);
+	return thin([...(before ? [before] : []), ...points]);
 };
 
 /** Sample history is computed, not stored, so it is complete at the first start and never mixes with real prices. */

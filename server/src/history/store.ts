@@ -25,6 +25,7 @@ export const savePoints = async (
 	db: Database,
 	step: number,
 	points: readonly (Point & { code: string })[],
+	now: number = Number.MAX_SAFE_INTEGER,
 ): Promise<void> => {
 	for (let at = 0; at < points.length; at += ROWS_PER_INSERT) {
 		await db
@@ -38,7 +39,10 @@ export const savePoints = async (
 				conflict
 					.columns(["step", "code", "bucket"])
 					.doUpdateSet(({ ref }) => ({ ts: ref("excluded.ts"), close: ref("excluded.close") }))
-					.whereRef("excluded.ts", ">=", "price_points.ts"),
+					// A point that was stored while the clock ran ahead gives way.
+					.where(({ or, eb, ref }) =>
+						or([eb(ref("excluded.ts"), ">=", ref("price_points.ts")), eb("price_points.ts", ">", now)]),
+					),
 			)
 			.execute();
 	}
@@ -57,7 +61,7 @@ export const recordQuotes = async (db: Database, quotes: readonly Quote[], now: 
 	const points = quotes.map(({ code, updatedAt, sell }) => ({ code, ts: Date.parse(updatedAt), close: sell }));
 	const codes = quotes.map(({ code }) => code);
 	for (const [step, keptFor] of KEPT_FOR) {
-		await savePoints(db, step, points);
+		await savePoints(db, step, points, now);
 		if (keptFor === Infinity) continue;
 		await db
 			.deleteFrom("price_points")
@@ -98,3 +102,8 @@ export const loadCloseBefore = (db: Database, code: string, at: number): Promise
 		.orderBy("bucket", "desc")
 		.limit(1)
 		.executeTakeFirst();
+
+/** After the clock was set back. Coarser points stay, in case it is the clock that is now wrong, and are overwritten in time. */
+export const dropFinePointsAfter = async (db: Database, now: number): Promise<void> => {
+	await db.deleteFrom("price_points").where("step", "in", [SECOND, MINUTE]).where("ts", ">", now).execute();
+};

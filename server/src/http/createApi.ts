@@ -1,5 +1,5 @@
-import { healthSchema, SECOND } from "@lira/core";
 import swagger from "@fastify/swagger";
+import { healthSchema, SECOND } from "@lira/core";
 import Fastify from "fastify";
 import {
 	jsonSchemaTransform,

@@ -3,7 +3,7 @@ import { SECOND, snapshotSchema } from "@lira/core";
 import * as z from "zod";
 import type { Context } from "../context";
 import { HttpError } from "../errors";
-import type { QuoteCache, Encoding, PreparedReply } from "../quotes/cache";
+import type { Encoding, PreparedReply, QuoteCache } from "../quotes/cache";
 import type { Api } from "./api";
 import { problems } from "./problems";
 

@@ -1,12 +1,16 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@lira/core";
 import PQueue from "p-queue";
 import { fireAlarms } from "../alarms/fire";
 import { dueSummary, sendSummary } from "../alarms/summary";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
 import { keepPolling, type PollOutcome } from "../feeds/poller";
+import { Recheck } from "../feeds/recheck";
 import type { Feed } from "../feeds/reply";
 import { Market, type MarketSetup } from "../quotes/market";
-import { pricesForAlarms } from "../quotes/store";
+
+const FIRST_POLL_WAIT = SECOND;
 
 /** Runs while this server leads: it polls the feeds, fires the alarms and sends the summaries. */
 export class Leader {
@@ -15,7 +19,8 @@ export class Leader {
 	private readonly firing = new PQueue({ concurrency: 1 });
 	private readonly unpolledFeeds: Set<Feed>;
 	private readonly polls: Promise<void>[];
-	private lastSlot: number | undefined;
+	private readonly recheck = new Recheck();
+	private lastSummary: string | undefined;
 
 	private constructor(
 		private readonly context: Context,
@@ -24,7 +29,7 @@ export class Leader {
 	) {
 		this.unpolledFeeds = new Set(setup.feeds);
 		this.polls = setup.feeds.map((feed) =>
-			keepPolling(feed, (outcome) => this.record(feed, outcome), this.stopped.signal),
+			keepPolling(feed, (outcome) => this.record(feed, outcome), this.recheck, this.stopped.signal),
 		);
 	}
 
@@ -34,11 +39,11 @@ export class Leader {
 
 	/** Sends a summary that is due. After a start it first waits for each feed's poll, so as not to send stored prices. */
 	async sendDueSummary(): Promise<void> {
-		const due = dueSummary(this.context.now());
-		const { snapshot } = this.setup.cache.publication;
-		if (!due || due.slot === this.lastSlot || !snapshot || this.unpolledFeeds.size > 0) return;
+		const { snapshot, clockSetBacks } = this.setup.cache.publication;
+		const due = dueSummary(this.context.now(), clockSetBacks);
+		if (!due || due.id === this.lastSummary || !snapshot || this.unpolledFeeds.size > 0) return;
 		await sendSummary(this.context, due, snapshot);
-		this.lastSlot = due.slot;
+		this.lastSummary = due.id;
 	}
 
 	async stop(): Promise<void> {
@@ -47,17 +52,25 @@ export class Leader {
 		await this.firing.onIdle();
 	}
 
+	/** At the start, a later feed's prices must not be served just for having come a moment sooner. */
+	private async waitForPreferred(feed: Feed): Promise<void> {
+		const preferred = this.setup.feeds.slice(0, this.setup.feeds.indexOf(feed));
+		const deadline = performance.now() + FIRST_POLL_WAIT;
+		while (preferred.some((each) => this.unpolledFeeds.has(each)) && performance.now() < deadline) await sleep(10);
+	}
+
 	private async record(feed: Feed, outcome: PollOutcome): Promise<boolean> {
-		const gavePrices = await this.market.record(feed, outcome);
+		if (this.unpolledFeeds.has(feed)) await this.waitForPreferred(feed);
+		const { gavePrices, wantsRecheck } = await this.market.record(feed, outcome);
 		this.unpolledFeeds.delete(feed);
-		const snapshot = pricesForAlarms(this.setup.cache.publication);
-		if (snapshot) {
-			this.firing
-				.add(() => fireAlarms(this.context, snapshot, this.stopped.signal))
-				.catch((error: unknown) =>
-					this.context.log.error(`Alarms could not be fired, and wait for the next poll: ${messageOf(error)}`),
-				);
-		}
+		if (wantsRecheck) this.recheck.request(performance.now());
+
+		const { publication } = this.setup.cache;
+		this.firing
+			.add(() => fireAlarms(this.context, publication, this.stopped.signal))
+			.catch((error: unknown) =>
+				this.context.log.error(`Alarms could not be fired, and wait for the next poll: ${messageOf(error)}`),
+			);
 		return gavePrices;
 	}
 }

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
-import type { Publication } from "./store";
+import type { Publication } from "./publication";
 
 export type Encoding = "br" | "gzip" | "identity";
 

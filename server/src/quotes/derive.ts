@@ -1,8 +1,8 @@
 import { Exact, GRAMS_PER_OUNCE } from "@lira/core";
 import { scaled } from "../feeds/formats/values";
-import type { FeedRow } from "../feeds/reply";
-import { isPrice } from "../plausibility/rules";
-import type { GoodQuote } from "./feedState";
+import type { FeedRow, PricedRow } from "../feeds/reply";
+import type { Prices } from "../plausibility/prices";
+import { feedCloseOf } from "./previousClose";
 
 /** Each metal's ounce in dollars and its gram in lira. XPT and XPD are not instruments, only sources. */
 const METALS = [
@@ -12,20 +12,21 @@ const METALS = [
 ];
 const DERIVED_DIGITS = 7;
 
-type Source = Pick<FeedRow, "buy" | "sell" | "updatedAt" | "daily"> & { prevClose?: number | null };
+type Source = Omit<FeedRow, "prevClose" | "usdPrice"> & { prevClose?: number | null };
 
-const follow = (code: string, source: Source, dollar: GoodQuote, toGram: boolean): FeedRow => {
+const follow = (code: string, source: Source, dollar: Source & Prices, toGram: boolean): FeedRow => {
 	const through = (price: number, dollarRate: number): number => {
 		const perGram = Exact.of(dollarRate).over(GRAMS_PER_OUNCE);
 		return Number(scaled(price, toGram ? perGram : Exact.of(1).over(perGram)).toPrecision(DERIVED_DIGITS));
 	};
+	const [close, dollarClose] = [source, dollar].map(feedCloseOf);
 	return {
 		code,
 		// Dividing each side by its own dollar rate could put buy above sell, so towards the ounce both use the sell rate.
 		buy: source.buy && through(source.buy, toGram ? dollar.buy : dollar.sell),
 		sell: through(source.sell, dollar.sell),
-		prevClose: isPrice(source.prevClose) && dollar.prevClose ? through(source.prevClose, dollar.prevClose) : undefined,
-		updatedAt: Math.min(source.updatedAt ?? Infinity, dollar.updatedAt),
+		prevClose: close && dollarClose ? through(close, dollarClose) : undefined,
+		updatedAt: Math.min(source.updatedAt ?? Infinity, dollar.updatedAt ?? Infinity),
 		daily: source.daily ?? dollar.daily,
 	};
 };
@@ -33,9 +34,10 @@ const follow = (code: string, source: Source, dollar: GoodQuote, toGram: boolean
 /** Rows for the metals that a reply gives in only one of their two forms. */
 export const deriveMetals = (
 	rows: ReadonlyMap<string, FeedRow>,
-	accepted: ReadonlyMap<string, GoodQuote>,
-	dollar: GoodQuote,
+	accepted: ReadonlyMap<string, PricedRow>,
+	dollar: (Source & Prices) | undefined,
 ): FeedRow[] => {
+	if (!dollar) return [];
 	const derived = METALS.flatMap(({ ounce, gram }) => {
 		const source = ounce === "XAG" ? accepted.get(ounce) : rows.get(ounce);
 		return source && !rows.has(gram) ? follow(gram, source, dollar, true) : [];

@@ -1,20 +1,16 @@
-import { MINUTE } from "@lira/core";
+import type { FeedHealth } from "@lira/core";
 import PQueue from "p-queue";
 import type { Context } from "../context";
 import { requireMarketKind } from "../database/marketKind";
 import { messageOf } from "../errors";
 import type { PollOutcome } from "../feeds/poller";
 import type { Feed } from "../feeds/reply";
-import { recordQuotes } from "../history/store";
+import { dropFinePointsAfter, recordQuotes } from "../history/store";
 import type { QuoteCache } from "./cache";
-import { combineFeeds, feedsAhead, type FeedStates, isStepBack, newestGoodQuote } from "./combine";
-import { type FeedState, NEW_FEED_STATE } from "./feedState";
-import { feedHealthOf } from "./health";
-import { loadFeedStates, type Publication, saveFeedState, savePublication } from "./store";
-import { applyPoll } from "./validate";
-
-/** How long after the start a feed may take to give its first reply, without being held to a lesser feed's prices. */
-const RACE = 5 * MINUTE;
+import { applyPoll } from "./pipeline";
+import { type Publication, publicationOf } from "./publication";
+import type { MarketState } from "./state";
+import { loadMarketState, saveMarket } from "./store";
 
 export interface MarketSetup {
 	feeds: readonly Feed[];
@@ -22,85 +18,79 @@ export interface MarketSetup {
 	cache: QuoteCache;
 }
 
-/** Takes each poll through validation and the database to the prepared reply, one poll at a time. */
+export interface RecordedPoll {
+	gavePrices: boolean;
+	wantsRecheck: boolean;
+}
+
+/** Takes each poll through the pipeline and the database to the prepared reply, one poll at a time. */
 export class Market {
 	private readonly queue = new PQueue({ concurrency: 1 });
-	private readonly reported = new Set<string>();
-	private readonly statesAtStart: FeedStates;
-	private readonly startedAt: number;
+	/** The withheld codes that the log has been told of, by feed. */
+	private readonly reported = new Map<string, string[]>();
 
 	private constructor(
 		private readonly context: Context,
 		private readonly setup: MarketSetup,
-		private readonly states: Map<string, FeedState>,
-	) {
-		this.statesAtStart = new Map(states);
-		this.startedAt = context.now();
-	}
+		private state: MarketState,
+	) {}
 
 	static async load(context: Context, setup: MarketSetup): Promise<Market> {
-		const stored = await loadFeedStates(context.db);
 		return new Market(
 			context,
 			setup,
-			new Map(setup.feeds.map(({ name }) => [name, stored.get(name) ?? NEW_FEED_STATE])),
+			await loadMarketState(
+				context.db,
+				setup.feeds.map(({ name }) => name),
+			),
 		);
 	}
 
-	/** Answers whether the poll gave prices. */
-	record(feed: Feed, outcome: PollOutcome): Promise<boolean> {
+	record(feed: Feed, outcome: PollOutcome): Promise<RecordedPoll> {
 		return this.queue.add(async () => {
 			const { cache, sample } = this.setup;
-			const now = this.context.now();
-			const before = this.states.get(feed.name) ?? NEW_FEED_STATE;
-			const ahead = feedsAhead(this.states, feed.name);
-			const settled = now - this.startedAt < RACE ? new Map([...this.statesAtStart, ...ahead]) : this.states;
-			const state = applyPoll(outcome, {
-				state: before,
-				trust: feed.trust,
-				elsewhere: (code) => newestGoodQuote(this.states, code),
-				settled: (code) => newestGoodQuote(settled, code),
-				preferred: (code) => newestGoodQuote(ahead, code),
-				now,
-			});
-			this.states.set(feed.name, state);
-			this.report(feed.name, before, state);
+			const before = this.state;
+			const result = applyPoll(before, { feed, outcome, now: this.context.now(), sample });
+			this.state = result.state;
 
-			const snapshot = combineFeeds(this.states, now, sample) ?? cache.publication.snapshot;
-			const publication = {
-				snapshot,
-				steppedBack: snapshot?.quotes.filter((quote) => isStepBack(this.states, quote)).map(({ code }) => code),
-				feeds: [...this.states].map(([name, each]) => feedHealthOf(name, each)),
-			};
-			await this.store(feed.name, state, publication);
+			const made = publicationOf(result, sample);
+			const publication = { ...made, snapshot: made.snapshot ?? cache.publication.snapshot };
+			const health = publication.feeds.find(({ name }) => name === feed.name);
+			if (health) this.report(health, before.feeds.get(feed.name)?.delivered.length === 0);
+			await this.store(before, publication);
 			await cache.publish(publication);
-			return state.delivered.length > 0;
+			return { gavePrices: health?.ok === true, wantsRecheck: result.wantsRecheck };
 		});
 	}
 
 	/** A database that is full or away must not stop good prices from being served. */
-	private async store(name: string, state: FeedState, publication: Publication): Promise<void> {
+	private async store(before: MarketState, publication: Publication): Promise<void> {
+		const { state } = this;
+		const changedFeeds = [...state.feeds.keys()].filter((name) => state.feeds.get(name) !== before.feeds.get(name));
 		try {
 			await this.context.db.transaction().execute(async (db) => {
 				await requireMarketKind(db, this.setup.sample);
-				await saveFeedState(db, name, state);
-				await savePublication(db, publication);
-				if (!this.setup.sample) await recordQuotes(db, publication.snapshot?.quotes ?? [], this.context.now());
+				await saveMarket(db, state, changedFeeds, publication);
+				if (this.setup.sample) return;
+				const isSetBack = state.clockSetBacks > before.clockSetBacks;
+				if (isSetBack) await dropFinePointsAfter(db, state.polledAt);
+				await recordQuotes(db, publication.snapshot?.quotes ?? [], state.polledAt);
 			});
 		} catch (error) {
-			this.context.log.error({ feed: name }, `The poll could not be stored: ${messageOf(error)}`);
+			this.context.log.error({ feed: changedFeeds[0] }, `The poll could not be stored: ${messageOf(error)}`);
 		}
 	}
 
-	private report(feed: string, before: FeedState, state: FeedState): void {
+	private report({ name: feed, ok, lastError, withheld }: FeedHealth, wasFailing: boolean): void {
 		const { log } = this.context;
-		if (state.delivered.length === 0) log.warn({ feed }, `The poll failed: ${state.lastError?.message}`);
-		else if (before.delivered.length === 0) log.info({ feed }, `The feed gives ${state.delivered.length} quotes`);
-		for (const { code, reason } of state.withheld) {
-			// A lasting fault is logged when it starts and after a restart, not on every poll.
-			const isKnown = this.reported.has(feed) && before.withheld.some((known) => known.code === code);
-			if (!isKnown) log.warn({ feed, code }, `${code} is withheld: ${reason}`);
-		}
-		this.reported.add(feed);
+		if (!ok) log.warn({ feed }, `The poll failed: ${lastError?.message}`);
+		else if (wasFailing) log.info({ feed }, `The feed gives ${this.state.feeds.get(feed)?.delivered.length} quotes`);
+		// A lasting fault is logged when it starts and after a restart, not on every poll.
+		for (const { code, reason } of withheld)
+			if (!this.reported.get(feed)?.includes(code)) log.warn({ feed, code }, `${code} is withheld: ${reason}`);
+		this.reported.set(
+			feed,
+			withheld.map(({ code }) => code),
+		);
 	}
 }

@@ -1,7 +1,6 @@
 import { categoryOf, DAY, Exact, isSameMagnitude, istanbulMidnight, wasOpenLongerThan } from "@lira/core";
-import type { FeedRow } from "../feeds/reply";
-import { isPrice } from "../plausibility/rules";
-import type { GoodQuote } from "./feedState";
+import { isPrice } from "../plausibility/prices";
+import type { Reading, ServedQuote } from "./state";
 
 const MIN_CLOSE_DIGITS = 6;
 
@@ -13,15 +12,37 @@ const closeFromChange = (sell: number, changePct: number | undefined): number | 
 };
 
 /** The last sell price we saw before Istanbul's midnight. One from an earlier trading day would misstate the change. */
-export const ownCloseAt = (now: number, last: GoodQuote | undefined): number | null => {
+export const ownCloseAt = (now: number, last: ServedQuote | undefined): number | null => {
 	if (!last) return null;
 	const midnight = istanbulMidnight(now);
 	if (last.seenAt >= midnight) return last.ownClose;
 	return wasOpenLongerThan(DAY, categoryOf(last.code), last.updatedAt, midnight) ? null : last.sell;
 };
 
-/** The first plausible one of: the feed's close, the close that its % change implies, and our own close. */
-export const previousClose = ({ sell, prevClose, changePct }: FeedRow, ownClose: number | null): number | null =>
-	[prevClose, closeFromChange(sell, changePct), ownClose].find(
-		(close) => isPrice(close) && isSameMagnitude(close, sell),
-	) ?? null;
+/** The feed's close, or else what its % change implies. One that is far from the price is passed over. */
+export const feedCloseOf = ({
+	sell,
+	prevClose,
+	changePct,
+}: {
+	sell: number;
+	prevClose?: number | null;
+	changePct?: number;
+}): number | null =>
+	[prevClose, closeFromChange(sell, changePct)].find((close) => isPrice(close) && isSameMagnitude(close, sell)) ?? null;
+
+/** The feed's close, then our own, then what another feed's change today implies. */
+export const previousCloseOf = (served: ServedQuote, others: readonly Reading[]): number | null => {
+	const { sell, prevClose, ownClose, updatedAt, daily } = served;
+	const known = prevClose ?? (ownClose && isSameMagnitude(ownClose, sell) ? ownClose : null);
+	if (known || daily) return known;
+	const other = others.find(
+		(each) => each.prevClose && istanbulMidnight(each.updatedAt) === istanbulMidnight(updatedAt),
+	);
+	return other?.prevClose
+		? Exact.of(sell)
+				.times(other.prevClose)
+				.over(other.sell)
+				.toNumber(MIN_CLOSE_DIGITS + 1)
+		: null;
+};

@@ -1,4 +1,4 @@
-import { Exact, type Language, readDate, readDecimal, SECOND } from "@lira/core";
+import { type Exact, type Language, readDate, readDecimal, SECOND } from "@lira/core";
 import { FeedError } from "../reply";
 
 export type Fields = Record<string, unknown>;

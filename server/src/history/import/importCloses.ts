@@ -3,7 +3,7 @@ import { switchToRealPrices } from "../../database/marketKind";
 import type { Database } from "../../database/tables";
 import { OperatorError } from "../../errors";
 import { ROUGH_LIRA_PER_DOLLAR, ROUGH_PERIOD } from "../../plausibility/roughWorth";
-import { checkMagnitude, roughPrice } from "../../plausibility/rules";
+import { checkMagnitude, roughPrice } from "../../plausibility/worth";
 import { dropDailyPoint, loadPoints, type Point, savePoints } from "../store";
 import type { DailyClose } from "./readCloses";
 

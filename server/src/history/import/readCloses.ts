@@ -1,6 +1,6 @@
 import { type DateOrder, isSameMagnitude, type Language, MAX_TIMES_OFF, readDecimal } from "@lira/core";
 import { OperatorError } from "../../errors";
-import { isPrice } from "../../plausibility/rules";
+import { isPrice } from "../../plausibility/prices";
 import { chooseDateOrder, chooseDecimalMark, choosePriceColumn, DECIMAL_MARKS, type DecimalMark } from "./conventions";
 import { readDateCell } from "./dates";
 import { digitsOf, hasExponent, isBlank, isFigure, readTable, type Row } from "./table";

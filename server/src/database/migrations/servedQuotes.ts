@@ -1,0 +1,5 @@
+import type { Migration } from "kysely";
+
+export const servedQuotes: Migration = {
+	up: ({ schema }) => schema.alterTable("market").addColumn("state", "text").execute(),
+};
