@@ -32,6 +32,7 @@ export {
 	type QuoteSnapshot,
 	snapshotSchema,
 } from "./api/quotes";
+export { type DayRates, dayRatesSchema, RATE_SOURCES, type RateSource } from "./api/rates";
 export {
 	type Holding,
 	HOLDING_KINDS,
