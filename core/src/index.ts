@@ -127,7 +127,7 @@ export {
 	UNITS,
 } from "./instruments/catalog";
 export { CATEGORIES, type Category, type Instrument } from "./instruments/instrument";
-export { COINS, GRAMS_PER_OUNCE } from "./instruments/metals";
+export { COINS, GRAMS_PER_OUNCE, isOldDated, OLD_DATED } from "./instruments/metals";
 export { foldText, searchInstruments } from "./instruments/search";
 export { type Language, LANGUAGES } from "./language";
 export { Exact, type ExactLike, percentChange } from "./numbers/exact";

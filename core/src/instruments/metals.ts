@@ -25,10 +25,27 @@ export const COINS: Instrument[] = [
 	gold("BESLI", "Beşli Altın", "5x Gold Coin", 36.08, COIN_PURITY, "beşi bir yerde beşibiryerde beşlik"),
 ];
 
+/** The old-dated coin of each new one that has one. Dealers pay a little less for it, and few feeds quote it. */
+export const OLD_DATED: Readonly<Record<string, string>> = {
+	CEYREK: "CEYREK_ESKI",
+	YARIM: "YARIM_ESKI",
+	TAM: "TAM_ESKI",
+	ATA: "ATA_ESKI",
+	GREMSE: "GREMSE_ESKI",
+	BESLI: "BESLI_ESKI",
+};
+
+export const isOldDated = (code: string): boolean => Object.values(OLD_DATED).includes(code);
+
+const withOldDated = (coin: Instrument): Instrument[] => {
+	const code = OLD_DATED[coin.code];
+	return code ? [coin, { ...coin, code, nameTr: `Eski ${coin.nameTr}`, nameEn: `Old-dated ${coin.nameEn}` }] : [coin];
+};
+
 export const GOLD: Instrument[] = [
 	gold("GRA", "Gram Altın", "Gram Gold", 1, 1, "külçe 24 ayar bullion"),
 	gold("HAS", "Has Altın", "Pure Gold", 1, 0.995, "saf fine"),
-	...COINS,
+	...COINS.flatMap(withOldDated),
 	gold("AYAR22", "22 Ayar Bilezik", "22K Gold Bracelet", 1, 0.916, "altın karat"),
 	gold("AYAR18", "18 Ayar Altın", "18K Gold", 1, 0.75, "karat"),
 	gold("AYAR14", "14 Ayar Altın", "14K Gold", 1, 0.585, "karat"),
