@@ -25,9 +25,9 @@ const quoted = (code, dayAndTime, more) =>
 	quote(code, 1, 1, { updatedAt: new Date(at(dayAndTime)).toISOString(), ...more });
 
 describe("instruments", () => {
-	test("there are 106, each with its own code", () => {
-		expect(new Set(INSTRUMENTS.map(({ code }) => code)).size).toBe(106);
-		expect(GROUPS.map((group) => codesIn(group).length)).toEqual([63, 16, 5, 22]);
+	test("there are 112, each with its own code", () => {
+		expect(new Set(INSTRUMENTS.map(({ code }) => code)).size).toBe(112);
+		expect(GROUPS.map((group) => codesIn(group).length)).toEqual([63, 22, 5, 22]);
 	});
 
 	test("the lira is a unit and the index is not", () => {

@@ -23,11 +23,11 @@ const rawGet = async (url, headers) => {
 };
 
 describe("the sample market", () => {
-	test("has all 106 instruments, marked as samples and consistent with each other", async () => {
+	test("has all 112 instruments, marked as samples and consistent with each other", async () => {
 		const server = await runServer();
 		const snapshot = snapshotSchema.parse(await server.get("/quotes"));
 		const { USD, ONS, GRA, CEYREK, BTC } = toBook(snapshot.quotes);
-		expect([snapshot.quotes.length, snapshot.sample]).toEqual([106, true]);
+		expect([snapshot.quotes.length, snapshot.sample]).toEqual([112, true]);
 		expect(GRA.sell / ((ONS.sell * USD.sell) / 31.1035)).toBeCloseTo(1, 2);
 		expect(CEYREK.sell / GRA.sell).toBeCloseTo(1.636, 3);
 		expect((BTC.usdPrice * USD.sell) / BTC.sell).toBeCloseTo(1, 4);
@@ -69,7 +69,7 @@ describe("GET /quotes", () => {
 			expect(body.length + JSON.stringify(headers).length).toBeLessThan(3500);
 		}
 		const plain = await rawGet(url, {});
-		expect(JSON.parse(plain.body).quotes).toHaveLength(106);
+		expect(JSON.parse(plain.body).quotes).toHaveLength(112);
 		const again = await rawGet(url, { "if-none-match": plain.headers.etag });
 		expect([again.status, again.body.length, typeof again.headers.date]).toEqual([304, 0, "string"]);
 	});

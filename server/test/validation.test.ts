@@ -1,7 +1,7 @@
 import { DAY, HOUR, INSTRUMENTS, isFrozen, MINUTE, quoteSchema } from "@lira/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { FORMATS } from "../src/feeds/formats";
+import { keyedJson } from "../src/feeds/formats/keyedJson";
 import { FeedError } from "../src/feeds/reply";
 import { applyPoll } from "../src/quotes/pipeline";
 import { publicationOf } from "../src/quotes/publication";
@@ -129,7 +129,7 @@ describe("a bad quote is withheld, and costs no other", () => {
 			fc.property(fc.array(reply, { minLength: 1, maxLength: 3 }), (replies) => {
 				const poll = scenario();
 				for (const each of replies) {
-					const { quotes } = poll.rows(FORMATS["keyed-json"](JSON.stringify({ USD: { Selling: 40 }, ...each })), NOON);
+					const { quotes } = poll.rows(keyedJson.read({ json: { USD: { Selling: 40 }, ...each } }), NOON);
 					expect(quotes.filter((quote) => !quoteSchema.safeParse(quote).success)).toEqual([]);
 				}
 			}),

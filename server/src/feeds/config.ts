@@ -3,8 +3,9 @@ import { pathToFileURL } from "node:url";
 import { Exact, isInstrument } from "@lira/core";
 import * as z from "zod";
 import { codeOf, OperatorError } from "../errors";
+import { archivePatternSchema, createArchive } from "./archive";
 import { download } from "./download";
-import { FORMAT_NAMES, FORMATS } from "./formats";
+import { FORMAT_NAMES, readReply } from "./formats";
 import { scaled } from "./formats/values";
 import type { Feed, FeedRow } from "./reply";
 
@@ -18,21 +19,28 @@ export const feedConfigSchema = z.strictObject({
 		.string()
 		.trim()
 		.refine((url) => /^(https?|file):/i.test(url) && URL.canParse(url), "must be an http:, https: or file: address"),
-	format: z.string().trim().toLowerCase().pipe(z.enum(FORMAT_NAMES)),
+	format: z.string().trim().toLowerCase().pipe(z.enum(FORMAT_NAMES)).optional(),
 	everySeconds: z.number().min(1).max(86_400).default(60),
 	headers: z.record(z.string().regex(/^[\w-]+$/), z.string().regex(/^[ -~]*$/, "must be printable ASCII")).default({}),
 	scale: z.record(codeSchema, z.number().positive()).default({}),
 	trust: z.array(codeSchema).default([]),
+	archive: archivePatternSchema.optional(),
 });
-type FeedConfig = z.infer<typeof feedConfigSchema>;
+export type FeedConfig = z.infer<typeof feedConfigSchema>;
 
 const feedListSchema = z
-	.array(feedConfigSchema, "must be a list of feeds")
+	.array(
+		feedConfigSchema.refine(({ archive, format = "bank-xml" }) => !archive || format === "bank-xml", {
+			path: ["archive"],
+			error: "is only for a bank-xml feed",
+		}),
+		"must be a list of feeds",
+	)
 	.min(1, "lists no feed")
 	.max(MAX_FEEDS)
 	.refine((feeds) => new Set(feeds.map(({ name }) => name)).size === feeds.length, "has two feeds of one name");
 
-const applyScale = (row: FeedRow, factor: number | undefined): FeedRow => {
+export const applyScale = (row: FeedRow, factor: number | undefined): FeedRow => {
 	if (factor === undefined) return row;
 	const times = (price: number): number => scaled(price, Exact.of(factor));
 	return {
@@ -47,17 +55,20 @@ const applyScale = (row: FeedRow, factor: number | undefined): FeedRow => {
 
 /** `base` is what a relative file: address starts from. */
 export const createFeed = (
-	{ name, url, format, everySeconds, headers, scale, trust }: FeedConfig,
+	{ name, url, format, everySeconds, headers, scale, trust, archive }: FeedConfig,
 	base?: URL,
 ): Feed => ({
 	name,
 	everySeconds,
 	trust,
+	archive: archive ? createArchive(archive, headers, (row) => applyScale(row, scale[row.code])) : undefined,
 	read: async (signal) =>
-		FORMATS[format](await download(new URL(url, base), headers, signal)).map((row) => applyScale(row, scale[row.code])),
+		readReply(await download(new URL(url, base), headers, signal), format).rows.map((row) =>
+			applyScale(row, scale[row.code]),
+		),
 });
 
-const readJsonFile = async (path: string): Promise<unknown> => {
+export const readJsonFile = async (path: string): Promise<unknown> => {
 	try {
 		return JSON.parse(new TextDecoder().decode(await readFile(path)));
 	} catch (error) {
@@ -67,12 +78,15 @@ const readJsonFile = async (path: string): Promise<unknown> => {
 	}
 };
 
-export const loadFeeds = async (path: string): Promise<Feed[]> => {
-	const { data, error } = feedListSchema.safeParse(await readJsonFile(path));
+export const parseFeedList = (list: unknown): FeedConfig[] => {
+	const { data, error } = feedListSchema.safeParse(list);
 	if (error) {
 		throw new OperatorError(
 			error.issues.map((issue) => `FEEDS${z.core.toDotPath(issue.path)}: ${issue.message}`).join("\n"),
 		);
 	}
-	return data.map((config) => createFeed(config, pathToFileURL(path)));
+	return data;
 };
+
+export const loadFeeds = async (path: string): Promise<Feed[]> =>
+	parseFeedList(await readJsonFile(path)).map((config) => createFeed(config, pathToFileURL(path)));

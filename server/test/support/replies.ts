@@ -55,3 +55,23 @@ export const BANK = `<?xml version="1.0" encoding="ISO-8859-9"?>
 	<Currency Kod="JPY"><Unit>100</Unit><Isim>JAPON YENÝ</Isim><ForexBuying>27.5012</ForexBuying><ForexSelling>27.6833</ForexSelling></Currency>
 	<Currency Kod="XDR"><Unit>1</Unit><ForexBuying>59.1</ForexBuying><ForexSelling/></Currency>
 </Tarih_Date>`;
+
+export const boardOf = (rows) =>
+	rows.map(([Kod, Alis, Satis]) => ({ Kod, Alis, Satis, GuncellenmeZamani: "04.03.2026 14:20:01" }));
+
+export const EXCHANGE_TIME = Date.parse("2026-03-04T11:20:01Z");
+
+export const EXCHANGE = {
+	data: [
+		{ pair: "BTCTRY", bid: 4_330_000, ask: 4_331_000, last: 4_330_500, dailyPercent: 3.5, timestamp: EXCHANGE_TIME },
+		{ pair: "ETHUSDT", bid: 3000, ask: 3001, timestamp: EXCHANGE_TIME },
+		{ pair: "EURTRY", bid: 50, ask: 51, timestamp: EXCHANGE_TIME },
+		{ pair: "DOTTRY", bid: 0, ask: 0, last: 120, timestamp: EXCHANGE_TIME },
+		{ pair: "UNITRY", bid: 250, ask: 251, timestamp: EXCHANGE_TIME - 90 * 86_400_000 },
+	],
+};
+
+export const EURO_RATES = `<?xml version="1.0" encoding="UTF-8"?>
+<gesmes:Envelope xmlns:gesmes="urn:example"><Cube><Cube time='2026-03-04'>
+	<Cube currency='USD' rate='1.160'/><Cube currency='JPY' rate='180.00'/><Cube currency='TRY' rate='50.4000'/>
+</Cube></Cube></gesmes:Envelope>`;

@@ -1,27 +1,16 @@
 import { BULLETIN_TIME, Exact, istanbulMidnight } from "@lira/core";
-import { XMLParser } from "fast-xml-parser";
-import { FeedError, type FeedFormat } from "../reply";
-import { type Fields, fieldsOf, instantOf, numberOf, scaled } from "./values";
-
-const parser = new XMLParser({ ignoreAttributes: false, parseTagValue: false, processEntities: false });
-
-const parseXml = (text: string): Fields => {
-	try {
-		return fieldsOf(parser.parse(text, true));
-	} catch {
-		throw new FeedError("the reply is not whole XML");
-	}
-};
+import { FeedError } from "../reply";
+import type { Adapter } from "./adapter";
+import { fieldsOf, instantOf, numberOf, rowsOf, scaled } from "./values";
 
 /** A central bank's daily bulletin. Only its ASCII parts are read, so its declared encoding doesn't matter. */
-export const readBankXml: FeedFormat = (text) => {
-	const bulletin = fieldsOf(parseXml(text.trimStart()).Tarih_Date);
-	const day = instantOf(bulletin["@_Tarih"]);
-	if (!day) throw new FeedError("the reply is not a dated Tarih_Date bulletin");
-	return [bulletin.Currency]
-		.flat()
-		.map(fieldsOf)
-		.map((row) => {
+export const bankXml: Adapter = {
+	matches: ({ xml }) => xml?.Tarih_Date !== undefined,
+	read: ({ xml }) => {
+		const bulletin = fieldsOf(xml?.Tarih_Date);
+		const day = instantOf(bulletin["@_Tarih"]);
+		if (!day) throw new FeedError("the reply is not a dated Tarih_Date bulletin");
+		return rowsOf(bulletin.Currency).map((row) => {
 			const unit = numberOf(row.Unit, "en") ?? 1;
 			const perUnit = (value: unknown): number | undefined => {
 				const price = numberOf(value, "en");
@@ -33,6 +22,8 @@ export const readBankXml: FeedFormat = (text) => {
 				sell: perUnit(row.ForexSelling) ?? NaN,
 				updatedAt: istanbulMidnight(day) + BULLETIN_TIME,
 				daily: true,
+				bulletin: true,
 			};
 		});
+	},
 };

@@ -1,5 +1,5 @@
-import { FeedError, type FeedFormat } from "../reply";
-import { fieldsOf, instantOf, isFields, numberOf, parseJson } from "./values";
+import type { Adapter } from "./adapter";
+import { fieldsOf, instantOf, isFields, numberOf } from "./values";
 
 // The dealer's own PLATIN and PALADYUM are not gram prices, so ours follow from its ounce prices.
 const CODES = new Map(
@@ -29,18 +29,23 @@ const CODES = new Map(
 );
 
 /** A gold dealer's list: rows under `data`, each with its own time. `kapanis` is the buy price's close, so it is unused. */
-export const readDealerJson: FeedFormat = (text) => {
-	const { data, meta } = parseJson(text);
-	if (!isFields(data)) throw new FeedError('the reply has no "data" object');
-	return Object.entries(data).flatMap(([key, value]) => {
-		const code = CODES.get(key) ?? /^(.+)TRY$/.exec(key)?.[1];
-		if (!code) return [];
-		const row = fieldsOf(value);
-		return {
-			code,
-			buy: numberOf(row.alis, "en"),
-			sell: numberOf(row.satis, "en") ?? NaN,
-			updatedAt: instantOf(row.tarih) ?? instantOf(fieldsOf(meta).tarih),
-		};
-	});
+export const dealerJson: Adapter = {
+	matches: ({ json }) => {
+		const { data } = fieldsOf(json);
+		return isFields(data) && Object.values(data).some((row) => "satis" in fieldsOf(row));
+	},
+	read: ({ json }) => {
+		const { data, meta } = fieldsOf(json);
+		return Object.entries(fieldsOf(data)).flatMap(([key, value]) => {
+			const code = CODES.get(key) ?? /^(.+)TRY$/.exec(key)?.[1];
+			if (!code) return [];
+			const row = fieldsOf(value);
+			return {
+				code,
+				buy: numberOf(row.alis, "en"),
+				sell: numberOf(row.satis, "en") ?? NaN,
+				updatedAt: instantOf(row.tarih) ?? instantOf(fieldsOf(meta).tarih),
+			};
+		});
+	},
 };

@@ -1,6 +1,6 @@
 import { foldText } from "@lira/core";
-import type { FeedFormat } from "../reply";
-import { fieldsOf, instantOf, numberOf, parseJson } from "./values";
+import type { Adapter } from "./adapter";
+import { type Fields, fieldsOf, instantOf, numberOf } from "./values";
 
 /** Keys, in capitals and without hyphens, that differ from our codes. */
 const CODES = new Map(
@@ -28,20 +28,27 @@ const CODES = new Map(
 	}),
 );
 
-/** An object with a key for each instrument, and one time for all. Prices are numbers or Turkish strings. */
-export const readKeyedJson: FeedFormat = (text) => {
-	const { Update_Date: time, ...rows } = parseJson(text);
-	const updatedAt = instantOf(time);
-	return Object.entries(rows).map(([key, value]) => {
-		const row = fieldsOf(value);
-		const name = foldText(key).toUpperCase().replaceAll("-", "");
-		return {
-			code: CODES.get(name) ?? name,
-			buy: numberOf(row.Buying, "tr"),
-			sell: numberOf(row.Selling ?? row.TRY_Price, "tr") ?? NaN,
-			changePct: numberOf(row.Change, "tr"),
-			usdPrice: numberOf(row.USD_Price, "tr"),
-			updatedAt,
-		};
-	});
+const rowsIn = (json: unknown): Fields => fieldsOf(fieldsOf(json).Rates ?? json);
+
+const sellOf = (row: Fields): unknown => row.Selling ?? row.Satış ?? row.TRY_Price;
+
+/** An object with a key for each instrument, and one time for all. Its fields and numbers may be Turkish. */
+export const keyedJson: Adapter = {
+	matches: ({ json }) => Object.values(rowsIn(json)).some((row) => sellOf(fieldsOf(row)) !== undefined),
+	read: ({ json }) => {
+		const { Update_Date: time, ...rows } = rowsIn(json);
+		const updatedAt = instantOf(time ?? fieldsOf(fieldsOf(json).Meta_Data).Update_Date);
+		return Object.entries(rows).map(([key, value]) => {
+			const row = fieldsOf(value);
+			const name = foldText(key).toUpperCase().replaceAll("-", "");
+			return {
+				code: CODES.get(name) ?? name,
+				buy: numberOf(row.Buying ?? row.Alış, "tr"),
+				sell: numberOf(sellOf(row), "tr") ?? NaN,
+				changePct: numberOf(row.Change ?? row.Değişim, "tr"),
+				usdPrice: numberOf(row.USD_Price, "tr"),
+				updatedAt,
+			};
+		});
+	},
 };

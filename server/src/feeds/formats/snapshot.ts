@@ -1,14 +1,14 @@
-import { FeedError, type FeedFormat } from "../reply";
-import { fieldsOf, instantOf, numberOf, parseJson } from "./values";
+import { FeedError } from "../reply";
+import type { Adapter } from "./adapter";
+import { fieldsOf, instantOf, numberOf, rowsOf } from "./values";
 
 /** Our own QuoteSnapshot, so that any source can be adapted to it. */
-export const readSnapshotJson: FeedFormat = (text) => {
-	const { quotes, fetchedAt, sample } = parseJson(text);
-	if (sample) throw new FeedError("the reply is marked as sample prices");
-	if (!Array.isArray(quotes)) throw new FeedError('the reply has no "quotes" list');
-	return quotes
-		.map(fieldsOf)
-		.map((row) => ({
+export const snapshot: Adapter = {
+	matches: ({ json }) => Array.isArray(fieldsOf(json).quotes),
+	read: ({ json }) => {
+		const { quotes, fetchedAt, sample } = fieldsOf(json);
+		if (sample) throw new FeedError("the reply is marked as sample prices");
+		return rowsOf(quotes).map((row) => ({
 			code: typeof row.code === "string" ? row.code.trim().toUpperCase() : "",
 			buy: numberOf(row.buy, "en"),
 			sell: numberOf(row.sell, "en") ?? NaN,
@@ -18,4 +18,5 @@ export const readSnapshotJson: FeedFormat = (text) => {
 			updatedAt: instantOf(row.updatedAt) ?? instantOf(fetchedAt),
 			daily: row.daily === true || undefined,
 		}));
+	},
 };

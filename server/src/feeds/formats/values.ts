@@ -1,5 +1,4 @@
-import { type Exact, type Language, readDate, readDecimal, SECOND } from "@lira/core";
-import { FeedError } from "../reply";
+import { categoryOf, type Exact, isInstrument, type Language, readDate, readDecimal, SECOND } from "@lira/core";
 
 export type Fields = Record<string, unknown>;
 
@@ -9,13 +8,10 @@ export const isFields = (value: unknown): value is Fields =>
 /** A row that isn't an object reads as one without prices, and is withheld as such. */
 export const fieldsOf = (value: unknown): Fields => (isFields(value) ? value : {});
 
-export const parseJson = (text: string): Fields => {
-	try {
-		return fieldsOf(JSON.parse(text));
-	} catch {
-		throw new FeedError(/^\s*</.test(text) ? "the reply is HTML or XML, not JSON" : "the reply is not whole JSON");
-	}
-};
+/** The objects in a list. A lone object is a list of one, as XML and a reply for one symbol give it. */
+export const rowsOf = (value: unknown): Fields[] => [value].flat().filter(isFields);
+
+export const isCurrency = (code: string): boolean => isInstrument(code) && categoryOf(code) === "currency";
 
 const isBlank = (value: unknown): boolean => value === undefined || value === null || value === "";
 
