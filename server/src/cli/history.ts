@@ -1,21 +1,44 @@
 import { readFile, stat } from "node:fs/promises";
-import { DATE_ORDERS, isInstrument, istanbulDate, MAX_TIMES_OFF } from "@lira/core";
+import { DATE_ORDERS, instrumentOf, isInstrument, istanbulDate } from "@lira/core";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { CsvError } from "csv-parse/sync";
 import { openDatabase } from "../database/open";
 import { codeOf, OperatorError } from "../errors";
+import { MAX_PERCENT_OFF } from "../history/import/checks";
 import { DECIMAL_MARKS } from "../history/import/conventions";
 import { readDateCell } from "../history/import/dates";
-import { importCloses } from "../history/import/importCloses";
-import { type DailyClose, readCloses, type ReadOptions } from "../history/import/readCloses";
+import { type Imported, type ImportOptions, importSeries } from "../history/import/importCloses";
+import { dateByClose, type Dating, DATINGS } from "../history/import/periods";
+import { readCloses, type ReadOptions } from "../history/import/readCloses";
+import { readRates } from "../history/import/readRates";
+import type { Series } from "../history/import/series";
+import { FILE_UNITS, type FileUnit } from "../history/import/units";
 import { readSettings } from "../settings";
 
 const MAX_FILE_BYTES = 10_000_000;
+
+interface CommandOptions extends ReadOptions, ImportOptions {
+	code?: string;
+	base?: string;
+	datedBy?: Dating;
+}
 
 const parseCode = (text: string): string => {
 	const code = text.trim().toUpperCase();
 	if (!isInstrument(code)) throw new InvalidArgumentError("It is not an instrument's code, such as USD or GRA.");
 	return code;
+};
+
+const parseBase = (text: string): string => {
+	const base = text.trim().toUpperCase();
+	if (!/^[A-Z]{3}$/.test(base)) throw new InvalidArgumentError("It is not a currency's code, such as EUR.");
+	return base;
+};
+
+const parseUnit = (text: string): FileUnit => {
+	const unit = FILE_UNITS.find((each) => each === text.trim().toUpperCase());
+	if (!unit) throw new InvalidArgumentError(`It must be ${FILE_UNITS.join(" or ")}.`);
+	return unit;
 };
 
 const parseDate = (text: string): string => {
@@ -25,26 +48,59 @@ const parseDate = (text: string): string => {
 	return date;
 };
 
-const readClosesFrom = async (file: string, today: string, options: ReadOptions): Promise<DailyClose[]> => {
+const readText = async (file: string): Promise<string> => {
 	try {
 		if ((await stat(file)).size > MAX_FILE_BYTES) throw new OperatorError("The file is larger than 10 MB.");
-		return readCloses(new TextDecoder().decode(await readFile(file)), today, options);
+		return new TextDecoder().decode(await readFile(file));
 	} catch (error) {
-		const cause =
-			error instanceof OperatorError || error instanceof CsvError
-				? error.message
-				: codeOf(error) && `${file} can't be read (${codeOf(error)}).`;
-		throw cause ? new OperatorError(`${cause}\nNothing was imported.`) : error;
+		throw codeOf(error) ? new OperatorError(`${file} can't be read (${codeOf(error)}).`) : error;
 	}
+};
+
+const readSeries = (text: string, today: string, { code, base, ...options }: CommandOptions): Series[] => {
+	if (code) return [{ code, closes: readCloses(text, today, options) }];
+	if (base) return readRates(text, base, today, options);
+	throw new OperatorError("Name the file's instrument with --code USD, or a table's base currency with --base EUR.");
+};
+
+const report = ({ code, closes, fileUnit, overruled }: Imported): void => {
+	const [first, last] = [closes[0], closes.at(-1)];
+	const { quoteUnit } = instrumentOf(code);
+	console.log(
+		`Imported ${closes.length} closes for ${code}, from ${first?.date} (${first?.close}) to ${last?.date} (${last?.close}).`,
+	);
+	if (fileUnit !== quoteUnit)
+		console.log(`They were converted from ${fileUnit} to ${quoteUnit} at each day's stored USD close.`);
+	if (overruled > 0) console.log(`Stored closes of ${code} that are removed or replaced: ${overruled}.`);
+};
+
+const importFile = async (file: string, options: CommandOptions): Promise<void> => {
+	const today = istanbulDate(Date.now());
+	const series = dateByClose(readSeries(await readText(file), today, options), options.datedBy, today);
+	const { db, close } = await openDatabase(readSettings(process.env));
+	(await importSeries(db, series, today, options).finally(close)).forEach(report);
+	if (options.datedBy === "start")
+		console.log("Each close is dated by its period's last trading day. A period that hasn't ended is left out.");
 };
 
 export const historyCommand = new Command("history").description("work with price history");
 
 historyCommand
 	.command("import")
-	.description("load an instrument's daily closes from a CSV file into the database of DATA_DIR or DATABASE_URL")
+	.description("load daily closes from a CSV file into the database of DATA_DIR or DATABASE_URL")
 	.argument("<file>", "a CSV file with a date and a price in each row")
-	.requiredOption("--code <code>", "the instrument, such as USD", parseCode)
+	.option("--code <code>", "the instrument, such as USD", parseCode)
+	.addOption(
+		new Option("--base <currency>", "in place of --code, for a table of currencies per one unit of this one")
+			.argParser(parseBase)
+			.conflicts(["code", "column", "unit"]),
+	)
+	.option("--unit <unit>", "TRY or USD, what the file's prices are in", parseUnit)
+	.addOption(
+		new Option("--dated-by <day>", "whether a date is its session's, week's or month's start, or its close").choices(
+			DATINGS,
+		),
+	)
 	.option("--from <date>", "leave out rows before this date", parseDate)
 	.option("--column <name-or-number>", "the column of the close, where the file leaves that open")
 	.addOption(
@@ -57,18 +113,12 @@ historyCommand
 	)
 	.option(
 		"--force",
-		`import a file that is over ${MAX_TIMES_OFF} times off, and remove the stored closes in its span that are as far off`,
+		`import a file that is over ${MAX_PERCENT_OFF}% from the stored closes or far from its rough worth, and replace those closes`,
 	)
 	.addHelpText("after", "\nAfter an import the database holds real prices, and the server needs FEEDS to start on it.")
-	.action(async (file: string, { code, force, ...options }: ReadOptions & { code: string; force?: boolean }) => {
-		const today = istanbulDate(Date.now());
-		const closes = await readClosesFrom(file, today, options);
-		const { db, close } = await openDatabase(readSettings(process.env));
-		const removed = await importCloses(db, code, closes, today, force).finally(close);
-		const [first, last] = [closes[0], closes.at(-1)];
-		console.log(
-			`Imported ${closes.length} closes for ${code}, from ${first?.date} (${first?.close}) to ${last?.date} (${last?.close}).`,
-		);
-		if (removed > 0)
-			console.log(`Stored closes that were over ${MAX_TIMES_OFF} times off, and are removed or replaced: ${removed}.`);
-	});
+	.action((file: string, options: CommandOptions) =>
+		importFile(file, options).catch((error: unknown) => {
+			const isRefusal = error instanceof OperatorError || error instanceof CsvError;
+			throw isRefusal ? new OperatorError(`${error.message}\nNothing was imported.`) : error;
+		}),
+	);

@@ -3,7 +3,8 @@ import { OperatorError } from "../../errors";
 import { isPrice } from "../../plausibility/prices";
 import { chooseDateOrder, chooseDecimalMark, choosePriceColumn, DECIMAL_MARKS, type DecimalMark } from "./conventions";
 import { readDateCell } from "./dates";
-import { digitsOf, hasExponent, isBlank, isFigure, readTable, type Row } from "./table";
+import type { DailyClose } from "./series";
+import { digitsOf, hasExponent, isBlank, isFigure, readTable, type Row, type Table } from "./table";
 
 export interface ReadOptions {
 	/** Rows before this date are left out. */
@@ -11,11 +12,6 @@ export interface ReadOptions {
 	column?: string;
 	dateOrder?: DateOrder;
 	decimal?: DecimalMark;
-}
-
-export interface DailyClose {
-	date: string;
-	close: number;
 }
 
 const readPrice = (cell: string, marks: Language): number => {
@@ -38,11 +34,9 @@ const rejectUnitChanges = (closes: DailyClose[]): void => {
 	);
 };
 
-/** A file's daily closes, oldest first. It refuses the whole file rather than drop or guess a price. */
-export const readCloses = (text: string, today: string, options: ReadOptions): DailyClose[] => {
-	const table = readTable(text);
+/** A column's closes, oldest first. It refuses the whole file rather than drop or guess a price. */
+export const readColumn = (table: Table, column: number, today: string, options: ReadOptions): DailyClose[] => {
 	const { header, rows, dateColumn } = table;
-	const column = choosePriceColumn(table, options.column);
 	const order = options.dateOrder ?? chooseDateOrder(table);
 	const marks = DECIMAL_MARKS[options.decimal ?? chooseDecimalMark(rows, column)];
 	const closes = new Map<string, number>();
@@ -71,11 +65,18 @@ export const readCloses = (text: string, today: string, options: ReadOptions): D
 		closes.set(date, close);
 	}
 
-	if (closes.size === 0)
-		throw new OperatorError(`The file has no close${options.from ? ` on or after ${options.from}` : ""}.`);
 	const sorted = [...closes]
 		.map(([date, close]) => ({ date, close }))
 		.sort((one, other) => (one.date < other.date ? -1 : 1));
 	rejectUnitChanges(sorted);
 	return sorted;
+};
+
+/** The closes in a file of one instrument. */
+export const readCloses = (text: string, today: string, options: ReadOptions): DailyClose[] => {
+	const table = readTable(text);
+	const closes = readColumn(table, choosePriceColumn(table, options.column), today, options);
+	if (closes.length === 0)
+		throw new OperatorError(`The file has no close${options.from ? ` on or after ${options.from}` : ""}.`);
+	return closes;
 };
