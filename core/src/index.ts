@@ -22,7 +22,14 @@ export {
 	messageSchema,
 	SUMMARY_CODES,
 } from "./api/alarms";
-export { type FeedHealth, type Health, healthSchema, type Problem, problemSchema } from "./api/health";
+export {
+	type ArchiveHealth,
+	type FeedHealth,
+	type Health,
+	healthSchema,
+	type Problem,
+	problemSchema,
+} from "./api/health";
 export { historySchema, type PricePoint, type Range, RANGES } from "./api/history";
 export {
 	instantSchema,
@@ -128,6 +135,7 @@ export {
 } from "./instruments/catalog";
 export { CATEGORIES, type Category, type Instrument } from "./instruments/instrument";
 export { COINS, GRAMS_PER_OUNCE, isOldDated, OLD_DATED } from "./instruments/metals";
+export { lateStartOf, MAX_HISTORY_GAP, rangeStart, splitAtGaps } from "./history/ranges";
 export { foldText, searchInstruments } from "./instruments/search";
 export { type Language, LANGUAGES } from "./language";
 export { Exact, type ExactLike, percentChange } from "./numbers/exact";
@@ -182,7 +190,15 @@ export {
 	STALE_AFTER,
 } from "./prices/freshness";
 export { isSameMagnitude, MAX_TIMES_OFF } from "./prices/magnitude";
-export { BULLETIN_TIME, type ClosedMarket, closedMarkets, isMarketOpen, wasOpenLongerThan } from "./prices/marketHours";
+export {
+	BULLETIN_TIME,
+	type ClosedMarket,
+	closedMarkets,
+	isMarketOpen,
+	nextBulletinAfter,
+	wasOpenLongerThan,
+	lastOpenAt,
+} from "./prices/marketHours";
 export { isOlderThanSaved, mergeSnapshots, readSnapshot } from "./prices/snapshot";
 export {
 	DAY,
@@ -197,4 +213,5 @@ export {
 	SECOND,
 	toIso,
 	yearBefore,
+	istanbulWeekday,
 } from "./time";

@@ -21,6 +21,7 @@ interface ServerOptions {
 	webRoot?: string;
 	now?: () => number;
 	log?: Logger;
+	archivePace?: number;
 }
 
 interface RunningServer {
@@ -53,7 +54,7 @@ export const startServer = async (settings: Settings, options: ServerOptions = {
 	const { db, locksRows, leads, close } = await openDatabase(settings);
 	const context = { db, locksRows, push: mailboxGateway, log, now };
 	const cache = new QuoteCache();
-	const election = new LeaderElection(context, { feeds, sample, cache }, leads);
+	const election = new LeaderElection(context, { feeds, sample, cache, archivePace: options.archivePace }, leads);
 	let api: Api | undefined;
 
 	const stop = async (): Promise<void> => {

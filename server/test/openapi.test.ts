@@ -58,6 +58,8 @@ test("every route's replies match the document", async () => {
 	await check(200, "GET", "/health");
 	await check(200, "GET", "/history?code=USD&range=1D");
 	await check(400, "GET", "/history");
+	await check(200, "GET", "/rates");
+	await check(400, "GET", "/rates?date=soon");
 	const { headers } = await check(200, "GET", "/quotes");
 	await check(304, "GET", "/quotes", undefined, { "if-none-match": headers.get("etag") });
 

@@ -1,15 +1,26 @@
 import * as z from "zod/mini";
 import { instantSchema } from "./quotes";
 
+const lastErrorSchema = z.nullable(z.object({ at: instantSchema, message: z.string() }));
+
 export const feedHealthSchema = z.object({
 	name: z.string(),
 	/** Whether its latest poll gave prices. */
 	ok: z.boolean(),
 	lastSuccess: z.nullable(instantSchema),
-	lastError: z.nullable(z.object({ at: instantSchema, message: z.string() })),
+	lastError: lastErrorSchema,
 	withheld: z.array(z.object({ code: z.string(), reason: z.string() })),
 });
 export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+/** How many of the past year's working days a feed's archive has answered for. */
+const archiveHealthSchema = z.object({
+	feed: z.string(),
+	done: z.number(),
+	total: z.number(),
+	lastError: lastErrorSchema,
+});
+export type ArchiveHealth = z.infer<typeof archiveHealthSchema>;
 
 export const healthSchema = z.object({
 	status: z.enum(["ok", "stale"]),
@@ -22,8 +33,11 @@ export const healthSchema = z.object({
 	quotes: z.number(),
 	frozen: z.array(z.string()),
 	/** Feeds that stand over 5% from the served price. */
-	disagreements: z.array(z.object({ code: z.string(), source: z.string(), served: z.number(), feed: z.string(), sell: z.number() })),
+	disagreements: z.array(
+		z.object({ code: z.string(), source: z.string(), served: z.number(), feed: z.string(), sell: z.number() }),
+	),
 	feeds: z.array(feedHealthSchema),
+	archives: z.array(archiveHealthSchema),
 });
 export type Health = z.infer<typeof healthSchema>;
 

@@ -7,8 +7,20 @@ export interface Tables {
 	market: { kind: "sample" | "real"; publication: string | null; state: string | null };
 	/** `state` is a FeedState, as JSON. */
 	feed_states: { name: string; state: string };
-	/** The last sell price in each `bucket` of `step` milliseconds. */
-	price_points: { step: number; code: string; bucket: number; ts: number; close: number };
+	/** The last sell price in each `bucket` of `step` milliseconds, with its high and low where they were seen. */
+	price_points: {
+		step: number;
+		code: string;
+		bucket: number;
+		ts: number;
+		close: number;
+		high: number | null;
+		low: number | null;
+	};
+	/** The central bank's rates. `day` is the bulletin's date, as YYYY-MM-DD. */
+	bulletins: { day: string; code: string; buy: number; sell: number };
+	/** The days that an archive has answered for. `archive` is a hash of its address pattern. */
+	archive_days: { archive: string; day: string; found: 0 | 1 };
 	/** `owner` is a hash of the installId, which is itself never stored. */
 	devices: { owner: string; summary_since: number | null; collected_summary: string | null };
 	alarms: {

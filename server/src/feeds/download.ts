@@ -31,7 +31,8 @@ const readRemote = async (url: URL, headers: Record<string, string>, signal: Abo
 		maxRedirects: MAX_REDIRECTS,
 		validateStatus: null,
 	});
-	if (response.status !== 200) throw new FeedError(`the feed answered ${response.status}`, retryAfterOf(response));
+	if (response.status !== 200)
+		throw new FeedError(`the feed answered ${response.status}`, retryAfterOf(response), response.status);
 	return response.data;
 };
 

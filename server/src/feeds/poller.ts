@@ -5,7 +5,7 @@ import { type Feed, FeedError, type FeedRow } from "./reply";
 
 const MAX_BACKOFF_FACTOR = 8;
 const MAX_BACKOFF = 5 * MINUTE;
-const MAX_RETRY_AFTER = 24 * HOUR;
+export const MAX_RETRY_AFTER = 24 * HOUR;
 
 export type PollOutcome = FeedRow[] | FeedError;
 

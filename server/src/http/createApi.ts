@@ -18,6 +18,7 @@ import { addDeviceRoutes } from "./deviceRoutes";
 import { addHistoryRoute } from "./historyRoute";
 import { answerProblems } from "./problems";
 import { addQuotesRoute } from "./quotesRoute";
+import { addRatesRoute } from "./ratesRoute";
 import { addWebApp } from "./webApp";
 
 const MAX_BODY_BYTES = 4096;
@@ -57,6 +58,7 @@ export const createApi = async (
 
 	addQuotesRoute(api, context, cache);
 	addHistoryRoute(api, context, cache);
+	addRatesRoute(api, context, cache);
 	addDeviceRoutes(api, context, cache);
 	api.get(
 		"/health",

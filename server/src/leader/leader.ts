@@ -9,16 +9,18 @@ import { keepPolling, type PollOutcome } from "../feeds/poller";
 import { Recheck } from "../feeds/recheck";
 import type { Feed } from "../feeds/reply";
 import { Market, type MarketSetup } from "../quotes/market";
+import { ArchiveFiller } from "./archiveFiller";
 
 const FIRST_POLL_WAIT = SECOND;
 
-/** Runs while this server leads: it polls the feeds, fires the alarms and sends the summaries. */
+/** Runs while this server leads: it polls the feeds, fills from their archives, fires the alarms and sends the summaries. */
 export class Leader {
 	private readonly stopped = new AbortController();
 	/** A queue of its own, so that firing many alarms doesn't delay the polls. */
 	private readonly firing = new PQueue({ concurrency: 1 });
 	private readonly unpolledFeeds: Set<Feed>;
 	private readonly polls: Promise<void>[];
+	private readonly fills: Promise<void>[];
 	private readonly recheck = new Recheck();
 	private lastSummary: string | undefined;
 
@@ -31,6 +33,7 @@ export class Leader {
 		this.polls = setup.feeds.map((feed) =>
 			keepPolling(feed, (outcome) => this.record(feed, outcome), this.recheck, this.stopped.signal),
 		);
+		this.fills = setup.feeds.map((feed) => this.fillFromArchive(feed));
 	}
 
 	static async start(context: Context, setup: MarketSetup): Promise<Leader> {
@@ -48,8 +51,19 @@ export class Leader {
 
 	async stop(): Promise<void> {
 		this.stopped.abort();
-		await Promise.all(this.polls);
+		await Promise.all([...this.polls, ...this.fills]);
 		await this.firing.onIdle();
+	}
+
+	private async fillFromArchive(feed: Feed): Promise<void> {
+		if (!feed.archive) return;
+		const filler = new ArchiveFiller(this.context, {
+			feed,
+			archive: feed.archive,
+			pace: this.setup.archivePace,
+			report: (health) => this.market.recordArchive(health),
+		});
+		await filler.run(this.stopped.signal);
 	}
 
 	/** At the start, a later feed's prices must not be served just for having come a moment sooner. */

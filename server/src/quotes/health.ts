@@ -2,7 +2,7 @@ import { type Health, isFrozen, isSnapshotFrozen, isStale } from "@lira/core";
 import type { Publication } from "./publication";
 
 export const healthOf = (
-	{ snapshot, feeds, disagreements = [] }: Publication,
+	{ snapshot, feeds, disagreements = [], archives = [] }: Publication,
 	now: number,
 	polling: boolean,
 ): Health => {
@@ -19,5 +19,6 @@ export const healthOf = (
 		frozen,
 		disagreements,
 		feeds,
+		archives,
 	};
 };

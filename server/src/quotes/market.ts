@@ -1,4 +1,4 @@
-import type { FeedHealth } from "@lira/core";
+import type { ArchiveHealth, FeedHealth } from "@lira/core";
 import PQueue from "p-queue";
 import type { Context } from "../context";
 import { requireMarketKind } from "../database/marketKind";
@@ -6,16 +6,19 @@ import { messageOf } from "../errors";
 import type { PollOutcome } from "../feeds/poller";
 import type { Feed } from "../feeds/reply";
 import { dropFinePointsAfter, recordQuotes } from "../history/store";
+import { BulletinKeeper } from "./bulletinKeeper";
 import type { QuoteCache } from "./cache";
 import { applyPoll } from "./pipeline";
 import { type Publication, publicationOf } from "./publication";
 import type { MarketState } from "./state";
-import { loadMarketState, saveMarket } from "./store";
+import { loadMarketState, saveMarket, savePublication } from "./store";
 
 export interface MarketSetup {
 	feeds: readonly Feed[];
 	sample: boolean;
 	cache: QuoteCache;
+	/** The least time between two requests to an archive. */
+	archivePace?: number;
 }
 
 export interface RecordedPoll {
@@ -28,12 +31,16 @@ export class Market {
 	private readonly queue = new PQueue({ concurrency: 1 });
 	/** The withheld codes that the log has been told of, by feed. */
 	private readonly reported = new Map<string, string[]>();
+	private readonly archives = new Map<string, ArchiveHealth>();
+	private readonly bulletins: BulletinKeeper;
 
 	private constructor(
 		private readonly context: Context,
 		private readonly setup: MarketSetup,
 		private state: MarketState,
-	) {}
+	) {
+		this.bulletins = new BulletinKeeper(context);
+	}
 
 	static async load(context: Context, setup: MarketSetup): Promise<Market> {
 		return new Market(
@@ -54,12 +61,32 @@ export class Market {
 			this.state = result.state;
 
 			const made = publicationOf(result, sample);
-			const publication = { ...made, snapshot: made.snapshot ?? cache.publication.snapshot };
+			const publication = {
+				...made,
+				snapshot: made.snapshot ?? cache.publication.snapshot,
+				archives: [...this.archives.values()],
+			};
 			const health = publication.feeds.find(({ name }) => name === feed.name);
 			if (health) this.report(health, before.feeds.get(feed.name)?.delivered.length === 0);
 			await this.store(before, publication);
+			if (Array.isArray(outcome))
+				await this.bulletins.keep(feed.name, outcome, this.state.feeds.get(feed.name)?.delivered ?? []);
 			await cache.publish(publication);
 			return { gavePrices: health?.ok === true, wantsRecheck: result.wantsRecheck };
+		});
+	}
+
+	/** Progress goes into the publication, which is how it reaches the servers that follow. */
+	recordArchive(health: ArchiveHealth): Promise<void> {
+		return this.queue.add(async () => {
+			const { db, log } = this.context;
+			const { cache } = this.setup;
+			this.archives.set(health.feed, health);
+			const publication = { ...cache.publication, archives: [...this.archives.values()] };
+			await savePublication(db, publication).catch((error: unknown) =>
+				log.error({ feed: health.feed }, `The archive's progress could not be stored: ${messageOf(error)}`),
+			);
+			await cache.publish(publication);
 		});
 	}
 

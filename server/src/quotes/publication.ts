@@ -1,4 +1,5 @@
 import {
+	type ArchiveHealth,
 	categoryOf,
 	dailyChange,
 	Exact,
@@ -28,6 +29,7 @@ export interface Publication {
 	steppedBack?: string[];
 	skipped?: Record<string, SkippedLevels | undefined>;
 	feeds: FeedHealth[];
+	archives?: ArchiveHealth[];
 	disagreements?: Health["disagreements"];
 	clockSetBacks?: number;
 }

@@ -9,6 +9,13 @@ export const loadPublication = async (db: Database): Promise<Publication> => {
 	return publication ? (JSON.parse(publication) as Publication) : { snapshot: null, feeds: [] };
 };
 
+export const savePublication = async (db: Database, publication: Publication): Promise<void> => {
+	await db
+		.updateTable("market")
+		.set({ publication: JSON.stringify(publication) })
+		.execute();
+};
+
 /** A database from before migration 004 has the served prices only in its snapshot. */
 const servedIn = ({ snapshot }: Publication, feeds: MarketState["feeds"]): MarketState["served"] =>
 	Object.fromEntries(

@@ -84,13 +84,13 @@ const clientOf = (url) => {
 };
 
 /** The real server, in this process. Without `feeds` it runs the sample market. */
-export const runServer = async ({ feeds, database, now, settings } = {}) => {
+export const runServer = async ({ feeds, database, now, settings, archivePace } = {}) => {
 	const logs = [];
 	const log = pino({}, { write: (line) => logs.push(line) });
 	const stored = database ?? (await newDatabase());
 	const server = await startServer(
 		readSettings({ PORT: "0", FEEDS: feeds && feedsFile(feeds), ...stored, ...settings }),
-		{ now, log },
+		{ now, log, archivePace },
 	);
 	let stopped;
 	const stop = () => (stopped ??= server.stop());

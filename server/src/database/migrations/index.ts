@@ -1,6 +1,8 @@
 import { type Migration, Migrator } from "kysely";
 import type { Database } from "../tables";
 import { alarms } from "./alarms";
+import { bulletins } from "./bulletins";
+import { highsAndLows } from "./highsAndLows";
 import { history } from "./history";
 import { quotes } from "./quotes";
 import { servedQuotes } from "./servedQuotes";
@@ -11,6 +13,8 @@ const MIGRATIONS: Record<string, Migration> = {
 	"002-history": history,
 	"003-alarms": alarms,
 	"004-served-quotes": servedQuotes,
+	"005-highs-and-lows": highsAndLows,
+	"006-bulletins": bulletins,
 };
 
 export const migrate = async (db: Database): Promise<void> => {
