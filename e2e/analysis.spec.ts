@@ -1,6 +1,6 @@
 import { loadHistory } from "./support/data";
 import { expect, open, PRICES, shown, test } from "./support/fixtures";
-import { aged, expectTexts, MINUTE, pickUnit, tap } from "./support/steps";
+import { aged, expectSaved, expectTexts, MINUTE, pickUnit, tap } from "./support/steps";
 
 test.use({ prices: { ...PRICES, GBP: [51.9, 52], XAG: [31, 31.25, 32], XU100: [10_000, 10_000, 9400] } });
 
@@ -104,4 +104,23 @@ test("What If uses the nearest earlier close, and that day's dollar rate", async
 	await expectTexts(page, { "what-if-date-problem": /^Out of range/ });
 	await date.fill("2027-01-07");
 	await expectTexts(page, { "what-if-date-problem": "The date can't be in the future." });
+});
+
+test("What If never starts from a close that is over 10 days back, names a rival's own day, and remembers its entries", async ({
+	page,
+	market,
+}) => {
+	await loadHistory(market, { GRA: { "2020-05-11": 389.419 }, USD: { "2027-01-05": 39.8 }, EUR: { "2026-12-31": 43 } });
+	await open(page, "/app/what-if");
+	await shown(page, "what-if-date").fill("2027-01-05");
+	await shown(page, "what-if-amount").fill("3980");
+	await page.route("**/history?code=BTC*", (route) => route.abort());
+	await expectSaved(page, "whatIf", { amount: { text: "3980" } });
+	await open(page, "/app/what-if");
+	await expectTexts(page, {
+		"what-if-no-data": "No data for that date",
+		"what-if-USD": /^US Dollar.?4,000\.00/,
+		"what-if-EUR": /Price on 31 Dec 2026/,
+		"what-if-GRA": /No data for that date/,
+	});
 });

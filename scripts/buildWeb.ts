@@ -13,6 +13,8 @@ const addServiceWorker = async (folder: string): Promise<void> => {
 		globPatterns: ["**/*"],
 		globIgnores: [],
 		maximumFileSizeToCacheInBytes: 10_000_000,
+		// A hashed name needs no revision, and Chromium keeps a script compiled only if it is cached under its own address.
+		dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
 		swDest: join(folder, "sw.js"),
 		// Only the app's own links. The API is never answered from a cache.
 		navigateFallback: "/index.html",

@@ -3,7 +3,10 @@ import {
 	FREE_ENTITLEMENT,
 	indicatorsOf,
 	marketStatistics,
+	lateStartOf,
 	periodFigures,
+	rangeStart,
+	splitAtGaps,
 	portfolioOf,
 	profitPercent,
 	showsAds,
@@ -36,8 +39,33 @@ test("a period's figures", () => {
 	const { high, low, average, change } = periodFigures(
 		points("USD", { "2027-01-01": 40, "2027-01-02": 44, "2027-01-03": 39 }),
 	);
-	expect([high, low, average.round(4), change.round(4)]).toEqual([44, 39, "41", "-2.5"]);
+	expect([high, low, average.round(4), change.round(4)]).toEqual([44, 39, "41.75", "-2.5"]);
 	expect(periodFigures([])).toBeNull();
+});
+
+test("a period's high and low include what each day touched, and its average weighs time and skips a gap", () => {
+	const days = points("GRA", { "2020-05-11": 389, "2027-01-01": 100, "2027-01-05": 100 });
+	const hours = ["2027-01-05T21:59:59Z", "2027-01-05T22:59:59Z"].map((ts) => ({
+		code: "GRA",
+		ts,
+		close: 200,
+		low: 90,
+		high: 400,
+	}));
+	const { high, low, average } = periodFigures([...days, ...hours]);
+	expect([high, low]).toEqual([400, 90]);
+	expect(average.toNumber()).toBeLessThan(110);
+	expect(splitAtGaps([...days, ...hours]).map(({ length }) => length)).toEqual([1, 4]);
+});
+
+test("a day on a closed market is its last session, and a history says when it starts late", () => {
+	const sunday = Date.parse("2027-01-10T12:00:00+03:00");
+	expect(["USD", "BTC"].map((code) => rangeStart("1D", code, sunday, false))).toEqual(
+		["2027-01-08T00:00:00+03:00", "2027-01-09T12:00:00+03:00"].map(Date.parse),
+	);
+	const start = rangeStart("1M", "USD", sunday, false);
+	expect(lateStartOf(points("USD", { "2026-12-14": 40 }), "1M", start)).toBeNull();
+	expect(lateStartOf(points("USD", { "2027-01-04": 40 }), "1M", start)).not.toBeNull();
 });
 
 describe("statistics", () => {
@@ -115,6 +143,14 @@ describe("what if", () => {
 		const { date, value, change } = whatIf(book, histories, "USD", "2026-06-06", "1000");
 		expect([date, value.round(2), change.round(2)]).toEqual(["2026-06-05", "1250", "25"]);
 		expect(whatIf(book, histories, "USD", "2026-06-04", "1000")).toBeNull();
+	});
+
+	test("reaches back 10 days at most", () => {
+		const old = { USD: points("USD", { "2026-06-05": 32 }) };
+		expect(["2026-06-15", "2026-06-16"].map((date) => whatIf(book, old, "USD", date, "1000")?.date)).toEqual([
+			"2026-06-05",
+			undefined,
+		]);
 	});
 
 	test("puts a dollar price through its own day's dollar rate", () => {

@@ -7,7 +7,7 @@ import { PRICES, sending, snapshotOf } from "./support/feedServer";
 import { localFeed, localServer, NOON, runServer, SOON } from "./support/harness";
 
 const KEY = "s3cret-key";
-const BACKUP_PRICES = { USD: [40.95, 41], GBP: [51, 51.2] };
+const BACKUP_PRICES = { USD: [40.15, 40.2], GBP: [51, 51.2] };
 
 const trickle = (_request, response) => {
 	response.writeHead(200);
@@ -48,7 +48,7 @@ describe("a faulty feed costs one failed poll, delays no other, and leaks no key
 		backup.prices = { ...BACKUP_PRICES, GBP: [52, 52.2] };
 		await expect.poll(() => server.quote("GBP"), { timeout: 8000 }).toMatchObject({ sell: 52.2 });
 		await expect.poll(async () => (await server.get("/health")).feeds[0].lastError?.message, SOON).toContain(cause);
-		expect(await server.quote("USD")).toMatchObject({ sell: 41, source: "backup" });
+		expect(await server.quote("USD")).toMatchObject({ sell: 40.2, source: "backup" });
 		expect(await server.quote("EUR")).toMatchObject({ sell: 44, source: "main" });
 		expect(JSON.stringify([await server.get("/health"), server.logs])).not.toContain(KEY);
 		expect(server.logs.join()).toContain(cause);
@@ -139,7 +139,7 @@ test("a live feed further down the list is taken before yesterday's bulletin, an
 	main.handler = sending("");
 	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "third" });
 	now += 16 * MINUTE;
-	third.prices = BACKUP_PRICES;
+	third.prices = { USD: [40.95, 41] };
 	await expect.poll(() => device.alarms(), SOON).toMatchObject([{ state: "triggered" }]);
 	expect(await server.quote("USD")).toMatchObject({ sell: 41, source: "third" });
 });
@@ -214,4 +214,67 @@ test("a redirect to another origin doesn't carry the feed's headers there", asyn
 	const server = await runServer({ feeds: [{ url: feed.url, config: { headers: { "X-Key": KEY } } }] });
 	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 40 });
 	expect([feed.requests[0].headers["x-key"], elsewhere.requests[0].headers["x-key"]]).toEqual([KEY, undefined]);
+});
+
+test("a spike for one poll reaches no price, chart or alarm, and a devaluation in both feeds is served in seconds", async () => {
+	const slowly = { config: { everySeconds: 60 } };
+	const [main, backup] = [await localFeed(), Object.assign(await localFeed(), slowly)];
+	const server = await runServer({ feeds: [main, backup] });
+	const device = deviceOf(server);
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 40 });
+	await device.put(alarmOf({ level: 42 }));
+
+	const replies = [{ ...PRICES, USD: [43.55, 43.6] }];
+	main.handler = sending(() => snapshotOf(replies.shift() ?? main.prices));
+	await morePolls(main, 2);
+	expect((await server.get("/history?code=USD&range=1D")).map(({ close, high = close }) => high)).not.toContain(43.6);
+	expect(await device.alarms()).toMatchObject([{ state: "active" }]);
+
+	main.prices = backup.prices = { ...PRICES, USD: [49.9, 50] };
+	await expect.poll(() => device.alarms(), SOON).toMatchObject([{ state: "triggered" }]);
+	expect(await server.quote("USD")).toMatchObject({ sell: 50, source: "main" });
+});
+
+test("an alarm between two feeds' prices doesn't fire when the higher one takes over, but does on a real rise", async () => {
+	let now = NOON;
+	const [main, backup] = [await localFeed(PRICES, () => now), await localFeed({ USD: [45.9, 46] }, () => now)];
+	const server = await runServer({ feeds: [main, backup], now: () => now });
+	await expect.poll(async () => (await server.get("/health")).disagreements, SOON).toMatchObject([{ code: "USD" }]);
+	const device = deviceOf(server);
+	for (const level of [40.5, 45]) await device.put(alarmOf({ level }));
+	const firedLevels = async () => (await device.messages()).map(({ level }) => level);
+
+	main.handler = sending("", 502);
+	await morePolls(backup, 1);
+	expect(await server.quote("USD")).toMatchObject({ sell: 40 });
+	now += 3 * MINUTE;
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 46 });
+	await morePolls(backup, 1);
+	expect(await firedLevels()).toEqual([]);
+	backup.prices = { USD: [46.8, 46.9] };
+	await expect.poll(firedLevels, SOON).toEqual([40.5]);
+});
+
+test("after the clock has run ahead and been corrected, nothing stays in the future, and the next summary comes", async () => {
+	let now = NOON - 2 * HOUR;
+	const feed = await localFeed(PRICES, () => now);
+	const server = await runServer({ feeds: [feed], now: () => now });
+	const device = deviceOf(server);
+	await device.call("PUT", "/device", { summaryOn: true });
+	now = NOON;
+	await expect.poll(() => device.messages(), SOON).toHaveLength(1);
+	const [early] = await device.messages();
+	await device.call("DELETE", `/messages/${early.id}`);
+
+	feed.handler = sending("", 502);
+	now = NOON - HOUR;
+	await expect.poll(async () => Date.parse((await server.get("/quotes")).fetchedAt), SOON).toBeLessThan(now);
+	expect(await server.get("/health")).toMatchObject({ status: "stale" });
+	expect((await server.get("/history?code=USD&range=1D")).filter(({ ts }) => Date.parse(ts) > now)).toEqual([]);
+
+	feed.handler = feed.healthy;
+	now = NOON;
+	await expect
+		.poll(() => device.messages(), SOON)
+		.toMatchObject([{ kind: "summary", id: expect.not.stringMatching(`^${early.id}$`) }]);
 });

@@ -1,6 +1,7 @@
-import { DAY, historySchema, HOUR, istanbulDate, MINUTE, RANGES, SECOND, toIso } from "@lira/core";
+import { DAY, historySchema, HOUR, istanbulDate, MINUTE, periodFigures, RANGES, SECOND, toIso } from "@lira/core";
 import { describe, expect, test } from "vitest";
 import { importCloses } from "../src/history/import/importCloses";
+import { storedHistory } from "../src/history/ranges";
 import { recordQuotes } from "../src/history/store";
 import { runMarket } from "./support/device";
 import { PRICES } from "./support/feedServer";
@@ -23,9 +24,11 @@ describe("recording", () => {
 		await market.moveTo(NOON + 2 * MINUTE, { USD: [0, 0], EUR: [44.4, 44.5] });
 		expect(await historyOf(market, "1D")).toEqual([
 			{ code: "USD", ts: "2027-01-06T09:00:00Z", close: 40 },
-			{ code: "USD", ts: "2027-01-06T09:01:00Z", close: 40.5 },
+			{ code: "USD", ts: "2027-01-06T09:01:00Z", close: 40.5, low: 40 },
 		]);
-		expect(await historyOf(market, "1Y", "EUR")).toEqual([{ code: "EUR", ts: "2027-01-06T09:02:00Z", close: 44.5 }]);
+		expect(await historyOf(market, "1Y", "EUR")).toEqual([
+			{ code: "EUR", ts: "2027-01-06T09:02:00Z", close: 44.5, low: 44 },
+		]);
 	});
 
 	test("keeps every digit of a tiny price and of a large one", async () => {
@@ -113,6 +116,26 @@ describe("GET /history", () => {
 		expect((await historyOf(await runMarket({ database }), "1Y")).map(({ close }) => close)).toEqual([31, 32, 40]);
 	});
 
+	test("keeps what each day touched, so that a longer range's high is never below a shorter one's", async () => {
+		const database = await newDatabase();
+		const spikes = { [NOON - 3 * DAY]: 41, [NOON - 2 * HOUR - 30 * MINUTE]: 38 };
+		await record(await connectTo(database), every(30 * MINUTE, NOON - 4 * DAY, NOON), (at) => spikes[at] ?? 40);
+		const market = await runMarket({ database });
+		const figures = await Promise.all(RANGES.map(async (range) => periodFigures(await historyOf(market, range))));
+		expect(figures.map(({ high, low }) => [high, low])).toEqual([[40, 38], ...Array(4).fill([41, 38])]);
+	});
+
+	test("leaves out a close from years before the year, and gives Friday's session on a Sunday", async () => {
+		const database = await newDatabase();
+		const db = await connectTo(database);
+		await importCloses(db, "USD", [{ date: "2020-05-11", close: 7 }], istanbulDate(NOON));
+		const friday = NOON + 2 * DAY;
+		await record(db, every(10 * MINUTE, friday, friday + HOUR), () => 40);
+		await recordQuotes(db, [{ code: "USD", sell: 40, updatedAt: toIso(friday + HOUR) }], friday + 2 * DAY);
+		const history = (range) => storedHistory(db, "USD", range, friday + 2 * DAY);
+		expect([(await history("1D")).length, (await history("1Y")).length]).toEqual([7, 1]);
+	});
+
 	test("names an unknown code or range, and is empty for an instrument without prices", async () => {
 		const market = await runMarket();
 		for (const [query, field] of [
@@ -139,10 +162,22 @@ describe("the sample market's history", () => {
 			const points = await historyOf(server, range, code);
 			expect(points.length).toBeGreaterThan(30);
 			expect(points.length).toBeLessThanOrEqual(400);
-			expect(points.at(-1)).toEqual({ code, ts: updatedAt, close: sell });
+			expect(points.at(-1)).toMatchObject({ code, ts: updatedAt, close: sell });
 			expect(points.at(-2).close / sell).toBeCloseTo(1, 1);
 		}
 		expect((await historyOf(server, "1Y", code))[0].ts).toBe("2026-01-05T20:59:59Z");
+	});
+
+	test("is marked, and no range contradicts a shorter one", async () => {
+		const server = await runServer({ now: () => NOON });
+		expect((await fetch(`${server.url}/history?code=USD&range=1D`)).headers.get("x-sample")).toBe("true");
+		for (const code of ["USD", "GRA", "BTC", "JPY"]) {
+			const figures = await Promise.all(
+				RANGES.map(async (range) => periodFigures(await historyOf(server, range, code))),
+			);
+			const [highs, lows] = ["high", "low"].map((name) => figures.map((each) => each[name]));
+			expect([highs, lows]).toEqual([highs.toSorted((a, b) => a - b), lows.toSorted((a, b) => b - a)]);
+		}
 	});
 
 	test("never ends up among real prices", async () => {

@@ -38,9 +38,9 @@ describe("the database", () => {
 		const database = await newDatabase();
 		const db = await connectTo(database);
 		const tables = async () => (await db.introspection.getTables()).map(({ name }) => name).sort();
-		// As before the alarms' migration, but with its last table in the way.
-		await sql`delete from kysely_migration where name >= '003'`.execute(db);
-		for (const table of ["devices", "alarms"]) await db.schema.dropTable(table).execute();
+		// As before any migration, but with the last table of the alarms' one in the way.
+		await sql`delete from kysely_migration`.execute(db);
+		for (const table of await tables()) if (table !== "messages") await db.schema.dropTable(table).execute();
 		const before = await tables();
 
 		await expect(runServer({ database })).rejects.toThrow(/can't be opened.*messages.*already exists/);

@@ -17,6 +17,7 @@ import { Vault, type Vaults } from "./persistence/vault";
 import { connectionSlice } from "./prices/connectionSlice";
 import { snapshotFormat, snapshotSlice } from "./prices/snapshotSlice";
 import { settingsFormat, settingsSlice } from "./settings/settingsSlice";
+import { whatIfFormat, whatIfSlice } from "./whatIf/whatIfSlice";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the state's type is read from here
 export const createRootReducer = (vaults: Vaults) => {
@@ -36,6 +37,7 @@ export const createRootReducer = (vaults: Vaults) => {
 		device: kept(deviceSlice, deviceFormat),
 		converter: kept(converterSlice, converterFormat),
 		gold: kept(goldSlice, goldFormat),
+		whatIf: kept(whatIfSlice, whatIfFormat),
 		holdings: kept(holdingsSlice, holdingsFormat),
 		alarms: kept(alarmsSlice, alarmsFormat),
 		entitlement: kept(entitlementSlice, entitlementFormat),

@@ -1,4 +1,5 @@
 import type { PricePoint } from "../api/history";
+import { pointOn } from "../history/ranges";
 import { Exact, percentChange } from "../numbers/exact";
 import { type Book, legsOf, liraPrice } from "../prices/book";
 import { istanbulDate, yearBefore } from "../time";
@@ -19,9 +20,6 @@ export const whatIfDateProblem = (date: string, today: string): "future" | "outO
 	date > today ? "future" : date < yearBefore(today) ? "outOfRange" : undefined;
 
 const dateOf = ({ ts }: PricePoint): string => istanbulDate(Date.parse(ts));
-
-const pointOn = (points: readonly PricePoint[] = [], date: string): PricePoint | undefined =>
-	points.filter((point) => dateOf(point) <= date).at(-1);
 
 /** What `amount` lira, put into an instrument on `date`, is worth today. Null without a price for either day. */
 export const whatIf = (

@@ -3,60 +3,58 @@ import {
 	DAY,
 	HOUR,
 	ISTANBUL_OFFSET,
-	istanbulDate,
-	istanbulStartOf,
+	MAX_HISTORY_GAP,
 	MINUTE,
 	type Quote,
 	type Range,
+	rangeStart,
 	SECOND,
-	yearBefore,
 } from "@lira/core";
 import type { Database } from "../database/tables";
 import { sampleSell } from "../feeds/sample/prices";
-import { loadCloseBefore, loadPoints, type Point } from "./store";
+import { foldPoints, type Point } from "./points";
+import { bucketOf, loadCloseBefore, loadPoints } from "./store";
 
 const MAX_POINTS = 400;
+const STEPS: Record<Range, number> = { "1D": SECOND, "1W": HOUR, "1M": DAY, "3M": DAY, "1Y": DAY };
+/** The steps of the sample market's history, each with how far back it goes. */
+const SAMPLE_STEPS = [
+	[5 * MINUTE, DAY],
+	[HOUR, 7 * DAY],
+	[DAY, Infinity],
+] as const;
 
-const SPANS: Record<Range, { from: (now: number) => number; step: number }> = {
-	"1D": { from: (now) => now - DAY, step: SECOND },
-	"1W": { from: (now) => now - 7 * DAY, step: HOUR },
-	"1M": { from: (now) => now - 30 * DAY, step: DAY },
-	"3M": { from: (now) => now - 91 * DAY, step: DAY },
-	"1Y": { from: (now) => istanbulStartOf(yearBefore(istanbulDate(now))), step: DAY },
-};
-
-/** Downsamples to evenly spaced points, always keeping the first, last, highest and lowest. */
+/** Evenly spaced in time. The first, the last, the highest and the lowest always stay. */
 const thin = (points: Point[]): Point[] => {
 	const [first, last] = [points[0], points.at(-1)];
 	if (!first || !last || points.length <= MAX_POINTS) return points;
 	const width = (last.ts - first.ts + 1) / (MAX_POINTS - 3);
-	const lastOfEach = new Map(points.map((point) => [Math.floor((point.ts - first.ts) / width), point]));
 	const byClose = points.toSorted((one, other) => one.close - other.close);
-	const kept = new Set([first, byClose[0], byClose.at(-1), ...lastOfEach.values()]);
-	return points.filter((point) => kept.has(point));
+	// Each of these ends its run, and so keeps its own time and close.
+	const ends = [first, byClose[0], byClose.at(-1)].map((point) => point?.ts ?? 0);
+	return foldPoints(points, ({ ts }) => Math.floor((ts - first.ts) / width) + ends.filter((end) => ts > end).length);
 };
 
-/** The year range includes the close before its start, in case its first day was a holiday. */
+/** A year also has the close just before its start, for a first day that was a holiday. */
 export const storedHistory = async (db: Database, code: string, range: Range, now: number): Promise<Point[]> => {
-	const { from, step } = SPANS[range];
-	const before = range === "1Y" ? await loadCloseBefore(db, code, from(now)) : undefined;
-	const points = (await loadPoints(db, code, step, from(now))).filter(({ ts }) => ts <= now + CLOCK_TOLERANCE);
-	return thin([...(before ? [before] : []), ...points]);
+	const from = rangeStart(range, code, now, false);
+	const points = (await loadPoints(db, code, STEPS[range], from)).filter(({ ts }) => ts <= now + CLOCK_TOLERANCE);
+	const before = range === "1Y" ? await loadCloseBefore(db, code, from) : undefined;
+	return thin(before && before.ts >= from - MAX_HISTORY_GAP ? [before, ...points] : points);
 };
 
-/** Sample history is computed, not stored, so it is complete at the first start and never mixes with real prices. */
+/** Worked out, not stored: it is whole from the first start, and can never end up among real prices. */
 export const sampleHistory = ({ code, sell, updatedAt }: Quote, range: Range, now: number): Point[] => {
-	const step = Math.max(SPANS[range].step, 5 * MINUTE);
-	const from = SPANS[range].from(now) - (range === "1Y" ? DAY : 0);
+	const from = rangeStart(range, code, now, true) - (range === "1Y" ? DAY : 0);
 	const live = { ts: Date.parse(updatedAt), close: sell };
-	const points: Point[] = [];
-	// Each point is the last second of its bucket.
-	for (
-		let ts = Math.ceil((from + ISTANBUL_OFFSET + SECOND) / step) * step - ISTANBUL_OFFSET - SECOND;
-		ts < live.ts;
-		ts += step
-	) {
-		points.push({ ts, close: sampleSell(code, ts) });
+	// Each range is folded from the same points, so that a longer one has touched all that a shorter one shows.
+	const times = new Set<number>();
+	for (const [step, reach] of SAMPLE_STEPS) {
+		const start = Math.max(from, now - reach);
+		// Each point is the last second of its bucket.
+		for (let ts = (bucketOf(start, step) + 1) * step - ISTANBUL_OFFSET - SECOND; ts < live.ts; ts += step)
+			if (ts >= start) times.add(ts);
 	}
-	return [...points, live];
+	const points = [...times].sort((one, other) => one - other).map((ts) => ({ ts, close: sampleSell(code, ts) }));
+	return foldPoints([...points, live], ({ ts }) => bucketOf(ts, STEPS[range]));
 };

@@ -1,10 +1,7 @@
-import { DAY, HOUR, ISTANBUL_OFFSET, MINUTE, type Quote, SECOND } from "@lira/core";
+import { categoryOf, DAY, HOUR, isMarketOpen, ISTANBUL_OFFSET, MINUTE, type Quote, SECOND } from "@lira/core";
+import { type RawBuilder, sql } from "kysely";
 import type { Database } from "../database/tables";
-
-export interface Point {
-	ts: number;
-	close: number;
-}
+import { foldPoints, type Point } from "./points";
 
 /**
  * Each poll is written at every step, over that step's earlier price in the same bucket. Thinning is then only
@@ -19,7 +16,13 @@ const KEPT_FOR = new Map([
 const ROWS_PER_INSERT = 1000;
 
 /** Day buckets start at midnight in Istanbul. */
-const bucketOf = (ts: number, step: number): number => Math.floor((ts + ISTANBUL_OFFSET) / step);
+export const bucketOf = (ts: number, step: number): number => Math.floor((ts + ISTANBUL_OFFSET) / step);
+
+/** The further out of the stored figure and the new one, either of which may be null. */
+const further = (column: "high" | "low", beyond: ">" | "<"): RawBuilder<number | null> => {
+	const [stored, given] = [sql.ref(`price_points.${column}`), sql.ref(`excluded.${column}`)];
+	return sql`case when ${stored} is null or ${given} ${sql.raw(beyond)} ${stored} then ${given} else ${stored} end`;
+};
 
 export const savePoints = async (
 	db: Database,
@@ -33,12 +36,25 @@ export const savePoints = async (
 			.values(
 				points
 					.slice(at, at + ROWS_PER_INSERT)
-					.map(({ code, ts, close }) => ({ step, code, bucket: bucketOf(ts, step), ts, close })),
+					.map(({ code, ts, close, high, low }) => ({
+						step,
+						code,
+						bucket: bucketOf(ts, step),
+						ts,
+						close,
+						high: high ?? null,
+						low: low ?? null,
+					})),
 			)
 			.onConflict((conflict) =>
 				conflict
 					.columns(["step", "code", "bucket"])
-					.doUpdateSet(({ ref }) => ({ ts: ref("excluded.ts"), close: ref("excluded.close") }))
+					.doUpdateSet(({ ref }) => ({
+						ts: ref("excluded.ts"),
+						close: ref("excluded.close"),
+						high: further("high", ">"),
+						low: further("low", "<"),
+					}))
 					// A point that was stored while the clock ran ahead gives way.
 					.where(({ or, eb, ref }) =>
 						or([eb(ref("excluded.ts"), ">=", ref("price_points.ts")), eb("price_points.ts", ">", now)]),
@@ -58,11 +74,18 @@ export const dropDailyPoint = async (db: Database, code: string, ts: number): Pr
 /** Records each quote at its own time, so that a frozen one adds nothing. */
 export const recordQuotes = async (db: Database, quotes: readonly Quote[], now: number): Promise<void> => {
 	if (quotes.length === 0) return;
-	const points = quotes.map(({ code, updatedAt, sell }) => ({ code, ts: Date.parse(updatedAt), close: sell }));
-	const codes = quotes.map(({ code }) => code);
+	const points = quotes.map(({ code, updatedAt, sell }) => ({
+		code,
+		ts: Date.parse(updatedAt),
+		close: sell,
+		high: sell,
+		low: sell,
+	}));
+	// A closed market keeps its last session's fine points.
+	const codes = quotes.map(({ code }) => code).filter((code) => isMarketOpen(categoryOf(code), now));
 	for (const [step, keptFor] of KEPT_FOR) {
 		await savePoints(db, step, points, now);
-		if (keptFor === Infinity) continue;
+		if (keptFor === Infinity || codes.length === 0) continue;
 		await db
 			.deleteFrom("price_points")
 			.where("step", "=", step)
@@ -76,19 +99,26 @@ export const recordQuotes = async (db: Database, quotes: readonly Quote[], now: 
 export const loadPoints = async (db: Database, code: string, finest: number, from: number): Promise<Point[]> => {
 	const steps = [...KEPT_FOR.keys()].filter((step) => step >= finest);
 	const lists = await Promise.all(
-		steps.map((step) =>
-			db
+		steps.map(async (step) => {
+			const rows = await db
 				.selectFrom("price_points")
-				.select(["ts", "close"])
+				.select(["bucket", "ts", "close", "high", "low"])
 				.where("step", "=", step)
 				.where("code", "=", code)
 				.where("bucket", ">=", bucketOf(from, step))
-				.execute(),
-		),
+				.execute();
+			// What a bucket touched may lie before the range, if the bucket began before it.
+			return rows.map(({ bucket, ts, close, high, low }) =>
+				bucket > bucketOf(from - 1, step) ? { ts, close, high: high ?? close, low: low ?? close } : { ts, close },
+			);
+		}),
 	);
 	// A coarse point is also the last fine one of its bucket.
-	const byTime = new Map(lists.flat().map((point) => [point.ts, point]));
-	return [...byTime.values()].filter(({ ts }) => ts >= from).sort((one, other) => one.ts - other.ts);
+	const points = lists
+		.flat()
+		.filter(({ ts }) => ts >= from)
+		.sort((one, other) => one.ts - other.ts);
+	return foldPoints(points, ({ ts }) => ts);
 };
 
 /** The last daily close before the day of `at`. */

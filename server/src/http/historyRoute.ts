@@ -18,7 +18,7 @@ const schema = {
 			.describe(RANGES.join(", ")),
 	}),
 	response: {
-		200: historySchema.check(z.describe("The points")),
+		200: historySchema.check(z.describe("The points. The header X-Sample: true marks those of the sample market.")),
 		...problems({ 400: "The code or the range is unknown", 500: "The database failed. Try again." }),
 	},
 };
@@ -34,7 +34,16 @@ export const addHistoryRoute = (api: Api, { db, now }: Context, cache: QuoteCach
 				: await storedHistory(db, code, range, now());
 			return reply
 				.header("cache-control", "no-cache")
-				.send(points.map(({ ts, close }) => ({ code, ts: toIso(ts), close })));
+				.headers(snapshot?.sample ? { "x-sample": "true" } : {})
+				.send(
+					points.map(({ ts, close, high = close, low = close }) => ({
+						code,
+						ts: toIso(ts),
+						close,
+						...(high > close && { high }),
+						...(low < close && { low }),
+					})),
+				);
 		});
 	});
 };

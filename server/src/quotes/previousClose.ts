@@ -5,7 +5,7 @@ import type { Reading, ServedQuote } from "./state";
 const MIN_CLOSE_DIGITS = 6;
 
 const closeFromChange = (sell: number, changePct: number | undefined): number | undefined => {
-	if (changePct === undefined || !Number.isFinite(changePct) || changePct <= -100) return undefined;
+	if (!isPrice(sell) || changePct === undefined || !Number.isFinite(changePct) || changePct <= -100) return undefined;
 	// No fewer digits than the price has, so that a change of 0% gives the price itself.
 	const digits = sell.toExponential().replace(/e.*|\D/g, "").length;
 	return Exact.of(sell).times(100).over(Exact.of(changePct).plus(100)).toNumber(Math.max(MIN_CLOSE_DIGITS, digits));
@@ -29,7 +29,9 @@ export const feedCloseOf = ({
 	prevClose?: number | null;
 	changePct?: number;
 }): number | null =>
-	[prevClose, closeFromChange(sell, changePct)].find((close) => isPrice(close) && isSameMagnitude(close, sell)) ?? null;
+	[prevClose, closeFromChange(sell, changePct)].find(
+		(close) => isPrice(close) && isPrice(sell) && isSameMagnitude(close, sell),
+	) ?? null;
 
 /** The feed's close, then our own, then what another feed's change today implies. */
 export const previousCloseOf = (served: ServedQuote, others: readonly Reading[]): number | null => {

@@ -14,6 +14,12 @@ export interface Selection {
 	wantsRecheck: boolean;
 }
 
+const isUnsettled = (candidate: Candidate, served: ServedQuote): boolean => {
+	const seen = observe(candidate, served);
+	const hasBuyJumped = candidate.feed === served.source && isJump(seen.code, served.buy, seen.buy);
+	return seen.repeats < MAX_RECHECKS && (hasBuyJumped || hasMoved(seen, served));
+};
+
 const newestFirst = (one: Candidate, other: Candidate): number => other.reading.updatedAt - one.reading.updatedAt;
 
 /** Current prices in the order of the list, with older stand-ins last. With none, only a newer price may replace the served one. */
@@ -40,10 +46,11 @@ export const selectQuote = (
 
 	const unconfirmedFor = now - served.seenAt;
 	const held: Selection["held"] = [];
-	const wantsRecheck = candidates.some((each) => {
-		const seen = observe(each, served);
-		const buyJumped = each.feed === served.source && isJump(seen.code, served.buy, seen.buy);
-		return seen.repeats < MAX_RECHECKS && (buyJumped || hasMoved(seen, served));
+	// A later feed that moves first is a reason to ask too, and serving a reading would take that move for its offset.
+	const ending = (next: ServedQuote): Selection => ({
+		served: next,
+		held,
+		wantsRecheck: candidates.some((each) => isUnsettled(each, each.feed === next.source ? next : served)),
 	});
 
 	for (const candidate of inOrderOfClaim(candidates, served)) {
@@ -62,11 +69,11 @@ export const selectQuote = (
 		};
 		const rejection =
 			checkMovement(seen, { served, isSource, others }) ?? (isSource ? undefined : checkFeedChange(change));
-		if (!rejection) return { served: serveNext(candidate, served, candidates, now), held, wantsRecheck };
+		if (!rejection) return ending(serveNext(candidate, served, candidates, now));
 
 		held.push({ feed: candidate.feed, reason: rejection.reason });
 		// A spike is over by the next poll, so it brings no change of feed either.
 		if (isSource && seen.repeats === 0 && unconfirmedFor < STALE_AFTER) break;
 	}
-	return { served, held, wantsRecheck };
+	return ending(served);
 };

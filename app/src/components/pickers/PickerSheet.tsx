@@ -2,9 +2,11 @@ import { codesIn, GROUPS, type Instrument, searchInstruments, type Side } from "
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { selectFavorites } from "@/store/favorites/favoritesSlice";
 import { useAppSelector } from "@/store/hooks";
+import { selectUnlisted } from "@/store/prices/listed";
 import { selectIsSample } from "@/store/prices/selectors";
 import { GUTTER } from "@/theme/metrics";
 import { SearchField } from "@/ui/forms/SearchField";
@@ -27,12 +29,15 @@ interface Props {
 type Item = { key: string; heading: string } | { key: string; code: string };
 
 /** Search, then favorites and recent units, then each category. */
-export const PickerSheet = ({ title, among, chosen, side = "sell", onPick, onClose }: Props): ReactElement => {
+export const PickerSheet = ({ title, among: all, chosen, side = "sell", onPick, onClose }: Props): ReactElement => {
 	const { t } = useI18n();
 	const [query, setQuery] = useState("");
 	const favorites = useAppSelector(selectFavorites);
 	const sample = useAppSelector(selectIsSample);
 	const recent = useAppSelector(({ converter }) => converter.recent);
+
+	const unlisted = useAppSelector(selectUnlisted, shallowEqual);
+	const among = all.filter(({ code }) => !unlisted.includes(code));
 
 	const section = (heading: string, codes: string[]): Item[] => {
 		const offered = codes.filter((code) => among.some((instrument) => instrument.code === code));

@@ -1,22 +1,25 @@
+import { STALE_AFTER } from "@lira/core";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppSelector } from "@/store/hooks";
+import { selectIsSample } from "@/store/prices/selectors";
 import { useTheme } from "@/theme/theme";
 import { LinkButton } from "@/ui/buttons/LinkButton";
-import { AppText } from "@/ui/text/AppText";
+import { Note } from "@/ui/text/Note";
 import type { HistoryLoad } from "./useHistory";
 
 interface Props {
 	load: HistoryLoad;
 }
 
-/** Says that history is loading, that it failed, or how old the saved one is. Nothing when it is fresh. */
-export const HistoryState = ({ load: { points, failed, age, retry } }: Props): ReactElement | null => {
+/** Says that history is loading, that it failed, how old the saved one is, or that it is a sample. */
+export const HistoryState = ({ load: { points, failed, age, sample, retry } }: Props): ReactElement => {
 	const { t, ago } = useI18n();
 	const { colors } = useTheme();
-	const complete = points !== undefined;
-	if (!failed)
-		return complete ? null : (
+	const isMarkedAbove = useAppSelector(selectIsSample);
+	if (!points && !failed)
+		return (
 			<ActivityIndicator
 				accessibilityLabel={t("loading")}
 				color={colors.accentIcon}
@@ -25,12 +28,26 @@ export const HistoryState = ({ load: { points, failed, age, retry } }: Props): R
 			/>
 		);
 	return (
-		<View style={complete ? styles.centred : styles.state} testID="history-failed">
-			<AppText size="small" tone="warning" align="center">
-				{complete ? t("detail.saved", { age: ago(age) }) : t("detail.failed")}
-			</AppText>
-			<LinkButton title={t("action.retry")} onPress={retry} />
-		</View>
+		<>
+			{points && sample && !isMarkedAbove && (
+				<Note warning bold align="center" testID="history-sample">
+					{t("status.sampleBadge")}
+				</Note>
+			)}
+			{!failed && age > STALE_AFTER && (
+				<Note warning size="small" align="center" testID="history-old">
+					{t("detail.updating", { age: ago(age) })}
+				</Note>
+			)}
+			{failed && (
+				<View style={points ? styles.centred : styles.state} testID="history-failed">
+					<Note warning size="small" align="center">
+						{points ? t("detail.saved", { age: ago(age) }) : t("detail.failed")}
+					</Note>
+					<LinkButton title={t("action.retry")} onPress={retry} />
+				</View>
+			)}
+		</>
 	);
 };
 

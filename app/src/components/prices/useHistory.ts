@@ -10,6 +10,9 @@ export interface HistoryLoad {
 	points: readonly PricePoint[] | undefined;
 	failed: boolean;
 	age: number;
+	/** When they were loaded, on the server's clock. */
+	loadedAt: number;
+	sample: boolean;
 	retry: () => void;
 }
 
@@ -18,12 +21,23 @@ export const useHistory = (code: string, range: Range): HistoryLoad => {
 	const isFocused = useIsFocused();
 	const sample = useAppSelector(selectIsSample);
 	const checkedAt = useAppSelector(({ connection }) => connection.checkedAt);
-	const { currentData: chart, isError, refetch } = historyApi.useChartQuery({ code, range, sample });
+	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
+	const { currentData, isError, refetch } = historyApi.useChartQuery({ code, range, sample });
+	// The server has changed between sample and real prices, and the next refresh will say so.
+	const isOtherKind = hasPrices && currentData !== undefined && currentData.sample !== sample;
+	const chart = isOtherKind ? undefined : currentData;
 	const age = useAppSelector((state) => (chart ? ageSince(state, chart.loadedAt) : 0));
 
 	useEffect(() => {
 		if (isFocused) void refetch();
 	}, [checkedAt, code, isFocused, range, refetch, sample]);
 
-	return { points: chart?.points, failed: isError, age, retry: () => void refetch() };
+	return {
+		points: chart?.points,
+		failed: isError || isOtherKind,
+		age,
+		loadedAt: chart?.loadedAt ?? 0,
+		sample: chart?.sample ?? sample,
+		retry: () => void refetch(),
+	};
 };

@@ -1,4 +1,4 @@
-import type { Language } from "@lira/core";
+import { ISTANBUL_OFFSET, istanbulDate, type Language } from "@lira/core";
 import type { Locale } from "date-fns";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
@@ -29,3 +29,11 @@ export const formatDay = (date: string, language: Language): string =>
 /** Such as "2 hours ago". */
 export const formatAgo = (age: number, language: Language): string =>
 	formatDistanceStrict(0, age, { addSuffix: true, roundingMethod: "floor", locale: localeOf(language) });
+
+/** A chart's time, in Istanbul, whose days its closes belong to. */
+export const formatMarketTime = (at: number, withHours: boolean, language: Language): string => {
+	const day = formatDay(istanbulDate(at), language);
+	return withHours
+		? `${day.replace(/ \d{4}$/, "")} ${new Date(at + ISTANBUL_OFFSET).toISOString().slice(11, 16)}`
+		: day;
+};

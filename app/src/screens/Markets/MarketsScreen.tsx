@@ -2,6 +2,7 @@ import { INSTRUMENTS, searchInstruments } from "@lira/core";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
 import { Notices } from "@/components/notices/Notices";
 import { ScreenFrame } from "@/components/page/ScreenFrame";
 import { NoPrices } from "@/components/prices/NoPrices";
@@ -9,6 +10,7 @@ import { StatusLine } from "@/components/prices/StatusLine";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { selectFavorites } from "@/store/favorites/favoritesSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectUnlisted } from "@/store/prices/listed";
 import { refreshPrices } from "@/store/prices/refresh";
 import { MARKET_CHIPS, type MarketChip, settingsChanged } from "@/store/settings/settingsSlice";
 import { useTheme } from "@/theme/theme";
@@ -44,7 +46,8 @@ export const MarketsScreen = (): ReactElement => {
 	const searching = query.trim() !== "";
 	const showsFavorites = chip === "favorites" && !searching;
 	const listed = searching ? searchInstruments(query, INSTRUMENTS) : codesOnChip(chip, favorites);
-	const codes = hasPrices ? listed : [];
+	const unlisted = useAppSelector(selectUnlisted, shallowEqual);
+	const codes = hasPrices ? listed.filter((code) => showsFavorites || !unlisted.includes(code)) : [];
 	const List = showsFavorites && codes.length > 0 ? FavoritesList : PriceList;
 
 	const empty =

@@ -1,9 +1,11 @@
-import { asTyped, INSTRUMENTS, isCalendarDate, readField, whatIfDateProblem, yearBefore } from "@lira/core";
-import { type ReactElement, useState } from "react";
+import { INSTRUMENTS, isCalendarDate, readField, whatIfDateProblem, yearBefore } from "@lira/core";
+import type { ReactElement } from "react";
 import { Page } from "@/components/page/Page";
 import { InstrumentField } from "@/components/pickers/InstrumentField";
 import { useI18n } from "@/modules/i18n/useI18n";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useToday } from "@/store/prices/useToday";
+import { whatIfChanged } from "@/store/whatIf/whatIfSlice";
 import { AmountField } from "@/ui/forms/AmountField";
 import { DateInput } from "@/ui/forms/DateInput";
 import { Field } from "@/ui/forms/Field";
@@ -14,11 +16,10 @@ import { WhatIfResults } from "./components/WhatIfResults";
 const DATE_PROBLEMS = { future: "date.future", outOfRange: "whatIf.outOfRange", missing: "whatIf.pickDate" } as const;
 
 export const WhatIfScreen = (): ReactElement => {
-	const { t, language } = useI18n();
+	const { t } = useI18n();
 	const today = useToday();
-	const [code, setCode] = useState("GRA");
-	const [chosenDate, setDate] = useState<string | null>(null);
-	const [typed, setTyped] = useState(asTyped(10_000, language));
+	const dispatch = useAppDispatch();
+	const { code, date: chosenDate, amount: typed } = useAppSelector(({ whatIf }) => whatIf);
 
 	const date = chosenDate ?? yearBefore(today);
 	const problem = isCalendarDate(date) ? whatIfDateProblem(date, today) : "missing";
@@ -31,18 +32,23 @@ export const WhatIfScreen = (): ReactElement => {
 					label={t("whatIf.instrument")}
 					code={code}
 					among={INSTRUMENTS}
-					onChange={setCode}
+					onChange={(chosen) => dispatch(whatIfChanged({ code: chosen }))}
 					testID="what-if-instrument"
 				/>
 				<Field label={t("whatIf.date")} problem={problem && t(DATE_PROBLEMS[problem])} field="what-if-date">
-					<DateInput label={t("whatIf.date")} date={date} onChange={setDate} testID="what-if-date" />
+					<DateInput
+						label={t("whatIf.date")}
+						date={date}
+						onChange={(chosen) => dispatch(whatIfChanged({ date: chosen }))}
+						testID="what-if-date"
+					/>
 				</Field>
 				<AmountField
 					required
 					label={t("whatIf.amount")}
 					unit="TRY"
 					amount={typed}
-					onChange={setTyped}
+					onChange={(next) => dispatch(whatIfChanged({ amount: next }))}
 					testID="what-if-amount"
 				/>
 			</Card>

@@ -14,6 +14,8 @@ export interface Chart {
 	points: PricePoint[];
 	/** On the server's clock. */
 	loadedAt: number;
+	/** As the server said, which may be before any prices have come. */
+	sample: boolean;
 }
 
 /** The part of the state that a query reads. The root state's own type is built from this file. */
@@ -32,9 +34,10 @@ export const historyApi = createApi({
 			async queryFn({ code, range }, { getState }) {
 				const { device, snapshot } = getState() as CallerState;
 				const reply = await callServer(device.installId, "/history", { params: { code, range } });
-				const points =
-					typeof reply !== "string" && reply.status === 200 ? historySchema.safeParse(reply.data).data : undefined;
-				return points ? { data: { points, loadedAt: serverNow(snapshot.clock) } } : { error: "failed" };
+				if (typeof reply === "string" || reply.status !== 200) return { error: "failed" };
+				const points = historySchema.safeParse(reply.data).data;
+				const sample = reply.headers["x-sample"] === "true";
+				return points ? { data: { points, sample, loadedAt: serverNow(snapshot.clock) } } : { error: "failed" };
 			},
 		}),
 	}),

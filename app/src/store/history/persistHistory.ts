@@ -17,6 +17,9 @@ const savedChartSchema = z.object({
 	// Two lists of numbers take a quarter of the room of a list of points.
 	times: z.array(z.number()),
 	closes: z.array(z.number()),
+	/** Zero where it is the close. */
+	highs: z.optional(z.array(z.number())),
+	lows: z.optional(z.array(z.number())),
 });
 type SavedChart = z.infer<typeof savedChartSchema>;
 
@@ -25,16 +28,26 @@ type SavedCharts = z.infer<typeof schema>;
 
 export const chartsFormat: StoredFormat<SavedCharts> = { key: "charts", schema, migrations: [] };
 
-const pack = (key: ChartKey, { points, loadedAt }: Chart): SavedChart => ({
+const pack = (key: ChartKey, { points, loadedAt, sample }: Chart): SavedChart => ({
 	...key,
+	sample,
 	loadedAt,
 	times: points.map(({ ts }) => Date.parse(ts)),
 	closes: points.map(({ close }) => close),
+	highs: points.map(({ high }) => high ?? 0),
+	lows: points.map(({ low }) => low ?? 0),
 });
 
-const unpack = ({ code, loadedAt, times, closes }: SavedChart): Chart => ({
+const unpack = ({ code, loadedAt, sample, times, closes, highs, lows }: SavedChart): Chart => ({
+	sample,
 	loadedAt,
-	points: closes.map((close, at) => ({ code, close, ts: toIso(times[at] ?? 0) })),
+	points: closes.map((close, at) => ({
+		code,
+		close,
+		ts: toIso(times[at] ?? 0),
+		high: highs?.[at] || undefined,
+		low: lows?.[at] || undefined,
+	})),
 });
 
 const keyOf = ({ code, range, sample }: ChartKey): ChartKey => ({ code, range, sample });

@@ -6,6 +6,7 @@ export type StoredKey =
 	| "converter"
 	| "gold"
 	| "charts"
+	| "whatIf"
 	| "holdings"
 	| "alarms"
 	| "entitlement";

@@ -37,7 +37,7 @@ const SHADES: Record<string, Shades> = {
 const shapeOf = (code: string): ((shades: Shades) => string) => {
 	if (code === "XU100") return chart;
 	if (code.startsWith("AYAR")) return bracelet;
-	return COINS.some((each) => each.code === code) ? coin : bar;
+	return COINS.some((each) => code.startsWith(each.code)) ? coin : bar;
 };
 
 /** Our own drawing for a gold form, a metal or the index. */

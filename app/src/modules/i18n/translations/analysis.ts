@@ -14,6 +14,8 @@ const en = {
 		chart: "Price chart from {{first}} to {{last}}",
 		empty: "No prices in this period yet",
 		failed: "The history could not be loaded",
+		updating: "This history is from {{age}}. A newer one is on its way.",
+		from: "The history starts on {{time}}.",
 		saved: "This history could not be refreshed. It is from {{age}}.",
 	},
 	statistics: {
@@ -96,6 +98,8 @@ const tr: typeof en = {
 		chart: "Fiyat grafiği: başlangıç {{first}}, son {{last}}",
 		empty: "Bu dönem için henüz fiyat yok",
 		failed: "Geçmiş fiyatlar yüklenemedi",
+		updating: "Bu geçmiş fiyatlar {{age}} alındı. Yenisi yükleniyor.",
+		from: "Geçmiş fiyatların başlangıcı: {{time}}.",
 		saved: "Geçmiş fiyatlar yenilenemedi. Bunlar {{age}} alındı.",
 	},
 	statistics: {

@@ -29,7 +29,7 @@ export const PairChip = ({ pair, current, strip, onChosen }: Props): ReactElemen
 	const book = useBook([pair.from, pair.to]);
 	const rate = rateOf(book, pair, useAppSelector(selectSide));
 	// Whenever the prices aren't live, a chip gives its age.
-	const { age } = usePrices((state) =>
+	const { age, ahead } = usePrices((state) =>
 		ageNoteOf(state, selectQuotesBehind(state, [pair.from, pair.to]), selectStaleReason(state) !== null),
 	);
 	const view = useRef<View>(null);
@@ -38,7 +38,7 @@ export const PairChip = ({ pair, current, strip, onChosen }: Props): ReactElemen
 	}, [current, strip]);
 
 	const change = pairChange(book, pair);
-	const warning = rate === null ? t("markets.noQuote") : age ? ago(age) : null;
+	const warning = rate === null ? t("markets.noQuote") : ahead ? t("age.ahead") : age ? ago(age) : null;
 
 	return (
 		<Touchable

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -14,11 +14,13 @@ export const TickerBand = (): ReactElement => {
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const paused = useAppSelector(({ settings }) => settings.tickerPaused);
+	// The animation library is slow to load, so the rows are drawn first.
+	const isStarted = useDeferredValue(true, false);
 	const still = useReducedMotion();
 	return (
 		<View style={styles.band}>
 			<View aria-hidden style={styles.tape}>
-				<TickerTape paused={paused || still} />
+				{isStarted && <TickerTape paused={paused || still} />}
 			</View>
 			{!still && (
 				<IconButton

@@ -25,7 +25,6 @@ export const WhatIfResults = ({ code, stake }: Props): ReactElement | null => {
 	const book = useBook([code]);
 	const { result, load } = useWhatIf(code, stake);
 	if (!stake) return null;
-	if (!load.points) return <HistoryState load={load} />;
 
 	return (
 		<>
@@ -48,16 +47,18 @@ export const WhatIfResults = ({ code, stake }: Props): ReactElement | null => {
 						<QuoteAge always withSource codes={[code]} />
 					</>
 				) : (
-					<AppText bold tone="warning" testID="what-if-no-data">
-						{legsOf(code).every((leg) => book[leg]) ? t("whatIf.noData") : t("gold.noQuote", { names: name(code) })}
-					</AppText>
+					load.points && (
+						<AppText bold tone="warning" testID="what-if-no-data">
+							{legsOf(code).every((leg) => book[leg]) ? t("whatIf.noData") : t("gold.noQuote", { names: name(code) })}
+						</AppText>
+					)
 				)}
 				<HistoryState load={load} />
 			</Card>
 			<SectionHeader icon="git-compare-outline" title={t("whatIf.compared")} />
 			<Card>
 				{WHAT_IF_RIVALS.map((rival) => (
-					<RivalRow key={rival} code={rival} stake={stake} />
+					<RivalRow key={rival} code={rival} stake={stake} day={result?.date ?? stake.date} />
 				))}
 			</Card>
 		</>
