@@ -85,7 +85,18 @@ export {
 	writeEntry,
 } from "./converter/keypad";
 export { typeCharacter, type Typing, typingOf } from "./converter/keyboard";
-export { boardPair, judgeOffer, type OfferVerdict, type Stance, yieldAtOffer } from "./converter/offer";
+export { EXCHANGE_TAX, type Fee, withFee } from "./converter/fee";
+export { findAmounts, type FoundAmount } from "./converter/findAmounts";
+export {
+	boardPair,
+	DEAL_SIDES,
+	type DealSide,
+	judgeDeal,
+	judgeOffer,
+	marketRateOf,
+	type OfferVerdict,
+} from "./converter/offer";
+export { pairHistory, pairLegs } from "./history/pairHistory";
 export { DATE_ORDERS, type DateOrder, type DateReadings, readDate } from "./dates/read";
 export {
 	AD_BREAK,
@@ -136,7 +147,7 @@ export {
 export { CATEGORIES, type Category, type Instrument } from "./instruments/instrument";
 export { COINS, GRAMS_PER_OUNCE, isOldDated, OLD_DATED } from "./instruments/metals";
 export { lateStartOf, MAX_HISTORY_GAP, rangeStart, splitAtGaps } from "./history/ranges";
-export { foldText, searchInstruments } from "./instruments/search";
+export { foldText, searchInstruments, searchPair } from "./instruments/search";
 export { type Language, LANGUAGES } from "./language";
 export { Exact, type ExactLike, percentChange } from "./numbers/exact";
 export {
@@ -210,6 +221,7 @@ export {
 	istanbulMidnight,
 	istanbulStartOf,
 	MINUTE,
+	pastDateProblem,
 	SECOND,
 	toIso,
 	yearBefore,

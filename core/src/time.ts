@@ -31,3 +31,10 @@ export const yearBefore = (date: string): string =>
 	`${Number(date.slice(0, 4)) - 1}${date.slice(4).replace("-02-29", "-02-28")}`;
 
 export const toIso = (at: number): string => new Date(at).toISOString().replace(".000Z", "Z");
+
+/** What is wrong with an optional date that can't be after `today`. */
+export const pastDateProblem = (date: string, today: string): "invalid" | "future" | undefined => {
+	if (date === "") return undefined;
+	if (!isCalendarDate(date) || date < "1900") return "invalid";
+	return date > today ? "future" : undefined;
+};

@@ -25,7 +25,6 @@ import {
 	withAmount,
 	writeDecimal,
 	writeEntry,
-	yieldAtOffer,
 } from "../src";
 import { book, decimals, fraction, positives, quote } from "./fixtures";
 
@@ -100,18 +99,17 @@ describe("an offer", () => {
 	test("a rate is asked for as a board writes it", () => {
 		expect(boardPair(book, { from: "TRY", to: "USD" })).toEqual(usdTry);
 		expect(boardPair(book, { from: "USD", to: "EUR" })).toEqual({ from: "EUR", to: "USD" });
-		expect(yieldAtOffer(Exact.of(4100), { from: "TRY", to: "USD" }, usdTry, "41").round(8)).toBe("100");
 	});
 
-	test("a lower figure is worse to get and better to pay", () => {
-		const verdict = judgeOffer(Exact.of(3900), Exact.of(4000), "getting");
+	test("a lower figure is worse for a seller and better for a buyer", () => {
+		const verdict = judgeOffer(Exact.of(3900), Exact.of(4000), "selling");
 		expect([verdict.outcome, verdict.gap.round(2), verdict.gapPercent.round(2)]).toEqual(["worse", "100", "2.5"]);
-		expect(judgeOffer(Exact.of(3900), Exact.of(4000), "paying").outcome).toBe("better");
+		expect(judgeOffer(Exact.of(3900), Exact.of(4000), "buying").outcome).toBe("better");
 		const outcomes = [799, 800, 20_000, 20_001].map(
-			(offer) => judgeOffer(Exact.of(offer), Exact.of(4000), "getting").outcome,
+			(offer) => judgeOffer(Exact.of(offer), Exact.of(4000), "selling").outcome,
 		);
 		expect(outcomes).toEqual(["unlikely", "worse", "better", "unlikely"]);
-		expect(judgeOffer(Exact.of(1), Exact.ZERO, "paying")).toBeNull();
+		expect(judgeOffer(Exact.of(1), Exact.ZERO, "buying")).toBeNull();
 	});
 });
 

@@ -17,7 +17,7 @@ export const FloatingTabBar = ({ state, navigation, insets }: BottomTabBarProps)
 	};
 
 	return (
-		<View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+		<View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
 			<View role="tablist" style={styles.bar}>
 				{state.routes.map(({ key, name }, at) => (
 					<FloatingTab key={key} name={name as TabName} active={at === state.index} onPress={() => press(key, name)} />
@@ -28,6 +28,6 @@ export const FloatingTabBar = ({ state, navigation, insets }: BottomTabBarProps)
 };
 
 const useStyles = makeStyles((theme) => ({
-	strip: { paddingTop: 12, paddingHorizontal: GUTTER, backgroundColor: theme.colors.page },
+	strip: { paddingTop: 10, paddingHorizontal: GUTTER, backgroundColor: theme.colors.page },
 	bar: { ...surface(theme, RADII.tabBar), flexDirection: "row" },
 }));

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { type TabParams, TABS } from "@/modules/navigation/params";
 import { startAlarmListeners } from "@/store/alarms/listeners";
+import { startPrefetching } from "@/store/history/prefetch";
 import { useAppDispatch } from "@/store/hooks";
 import { startPolling } from "@/store/prices/polling";
 import { useTheme } from "@/theme/theme";
@@ -24,6 +25,7 @@ export const Routes = ({ ignoreFirstLink }: Props): ReactElement => {
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	useEffect(() => dispatch(startPolling()), [dispatch]);
+	useEffect(() => startPrefetching(dispatch), [dispatch]);
 	useEffect(() => dispatch(startAlarmListeners()), [dispatch]);
 
 	const base = dark ? DarkTheme : DefaultTheme;

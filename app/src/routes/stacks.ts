@@ -6,6 +6,7 @@ import { AssetsScreen } from "@/screens/Assets/AssetsScreen";
 import { HoldingEditorScreen } from "@/screens/Assets/HoldingEditorScreen";
 import { ConverterScreen } from "@/screens/Converter/ConverterScreen";
 import { DetailScreen } from "@/screens/Detail/DetailScreen";
+import { PairScreen } from "@/screens/Detail/PairScreen";
 import { GoldScreen } from "@/screens/Gold/GoldScreen";
 import { IndicatorsScreen } from "@/screens/Indicators/IndicatorsScreen";
 import { MarketsScreen } from "@/screens/Markets/MarketsScreen";
@@ -25,6 +26,7 @@ export const SCREENS: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
 	Alarms: () => AlarmsScreen,
 	More: () => MoreScreen,
 	Detail: () => DetailScreen,
+	Pair: () => PairScreen,
 	Statistics: () => StatisticsScreen,
 	Indicators: () => IndicatorsScreen,
 	HoldingEditor: () => HoldingEditorScreen,
@@ -40,11 +42,12 @@ export const STACKS: Record<TabName, Partial<Record<ScreenName, string>>> = {
 	markets: {
 		Markets: "markets",
 		Detail: "detail/:code",
+		Pair: "pair/:from/:to",
 		Statistics: "statistics",
 		Indicators: "indicators",
 		Paywall: "markets/pro",
 	},
-	converter: { Converter: "converter" },
+	converter: { Converter: "converter", Pair: "converter/:from/:to" },
 	assets: { Assets: "assets", HoldingEditor: "assets/edit", Paywall: "assets/pro" },
 	alarms: { Alarms: "alarms", AlarmEditor: "alarms/new", Paywall: "alarms/pro" },
 	more: { More: "more", Gold: "gold", WhatIf: "what-if", Settings: "settings", Paywall: "pro" },

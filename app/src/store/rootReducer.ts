@@ -17,6 +17,7 @@ import { Vault, type Vaults } from "./persistence/vault";
 import { connectionSlice } from "./prices/connectionSlice";
 import { snapshotFormat, snapshotSlice } from "./prices/snapshotSlice";
 import { settingsFormat, settingsSlice } from "./settings/settingsSlice";
+import { undoSlice } from "./undo/undoSlice";
 import { whatIfFormat, whatIfSlice } from "./whatIf/whatIfSlice";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the state's type is read from here
@@ -47,6 +48,7 @@ export const createRootReducer = (vaults: Vaults) => {
 		connection: connectionSlice.reducer,
 		converterSession: sessionSlice.reducer,
 		inbox: inboxSlice.reducer,
+		undo: undoSlice.reducer,
 		storage: storageSlice.reducer,
 	});
 };

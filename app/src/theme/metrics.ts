@@ -20,6 +20,6 @@ export const GUTTER = 12;
 export const INSET = 16;
 /** In a wide window the app is a centred column. */
 export const COLUMN_WIDTH = 480;
-export const HEADER_HEIGHT = 58;
+export const HEADER_HEIGHT = 52;
 
 export const PRESSED_OPACITY = 0.55;

@@ -1,12 +1,11 @@
 import type { PricePoint } from "../api/history";
+import type { Histories } from "../history/pairHistory";
 import { pointOn } from "../history/ranges";
 import { Exact, percentChange } from "../numbers/exact";
 import { type Book, legsOf, liraPrice } from "../prices/book";
 import { istanbulDate, yearBefore } from "../time";
 
 export const WHAT_IF_RIVALS = ["USD", "EUR", "GRA", "BTC"] as const;
-
-type Histories = Readonly<Record<string, readonly PricePoint[] | undefined>>;
 
 interface WhatIfResult {
 	/** The day of the price that was used: the one asked for, or the nearest before it. */

@@ -18,9 +18,7 @@ export const POPULAR_PAIRS: readonly Pair[] = [
 
 export const reversed = ({ from, to }: Pair): Pair => ({ from: to, to: from });
 
-/** In either direction. */
-export const isSamePair = (one: Pair, other: Pair): boolean =>
-	(one.from === other.from && one.to === other.to) || (one.from === other.to && one.to === other.from);
+export const isSamePair = (one: Pair, other: Pair): boolean => one.from === other.from && one.to === other.to;
 
 const ratio = (top: Exact | null, bottom: Exact | null): Exact | null => (top && bottom ? top.over(bottom) : null);
 

@@ -51,9 +51,9 @@ export const wasOpenLongerThan = (span: number, category: Category, from: number
 	return open > span;
 };
 
-/** A central bank publishes at 15:30 on each weekday that is neither a holiday nor a half day. */
+/** A central bank publishes at 15:30, or at its own later hour, on each weekday that is neither a holiday nor a half day. */
 export const nextBulletinAfter = (published: number): number => {
-	let due = istanbulMidnight(published) + DAY + BULLETIN_TIME;
+	let due = istanbulMidnight(published) + DAY + Math.max(BULLETIN_TIME, published - istanbulMidnight(published));
 	while (isIstanbulWeekend(due) || holidayAt(due)) due += DAY;
 	return due;
 };

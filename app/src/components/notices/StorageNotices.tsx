@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -15,6 +16,8 @@ export const StorageNotices = (): (ReactElement | null)[] => {
 	const dispatch = useAppDispatch();
 	const problems = useAppSelector(({ storage }) => storage);
 
+	// Only on the screen in front, so that each stands once.
+	if (!useIsFocused()) return [];
 	return PROBLEMS.map((problem) => {
 		const keys = (Object.keys(problems) as StoredKey[]).filter((key) => problems[key] === problem);
 		if (keys.length === 0) return null;

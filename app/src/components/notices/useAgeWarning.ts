@@ -6,6 +6,8 @@ import { ageSince, selectPricedAt, selectStaleReason } from "@/store/prices/sele
 
 export interface AgeWarning {
 	cause: string;
+	/** In a few words. */
+	age: string;
 	text: string;
 	urgent: boolean;
 	/** New prices are on their way, so there is nothing to retry. */
@@ -27,5 +29,11 @@ export const useAgeWarning = (): AgeWarning | null => {
 		pricedAt === null
 			? t("banner.ahead")
 			: t("banner.age", { age: ago(age), time: formatDateTime(pricedAt, language) });
-	return { cause: t(`banner.${reason}`), text: urgent ? `${text} ${t("banner.overADay")}` : text, urgent, passing };
+	return {
+		cause: t(`banner.${reason}`),
+		age: pricedAt === null ? t("age.ahead") : ago(age),
+		text: urgent ? `${text} ${t("banner.overADay")}` : text,
+		urgent,
+		passing,
+	};
 };

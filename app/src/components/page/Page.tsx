@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Notices } from "@/components/notices/Notices";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { StatusLine } from "@/components/prices/StatusLine";
 import { ScrollArea } from "@/ui/layout/ScrollArea";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
@@ -16,7 +16,7 @@ export const Page = ({ priced = false, children, footer, ...header }: Props): Re
 	<ScreenFrame {...header}>
 		{priced && <StatusLine />}
 		<ScrollArea>
-			<Notices priced={priced} />
+			<StorageNotices />
 			{children}
 		</ScrollArea>
 		{footer}

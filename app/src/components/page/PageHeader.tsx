@@ -44,7 +44,7 @@ export const PageHeader = ({ title, back, actions }: PageHeaderProps): ReactElem
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-	header: { backgroundColor: colors.header },
+	header: { zIndex: 1, backgroundColor: colors.header },
 	bar: { minHeight: HEADER_HEIGHT, flexDirection: "row", alignItems: "center", paddingHorizontal: GUTTER },
 	withBack: { paddingLeft: 0 },
 	title: { flex: 1, paddingLeft: 4 },

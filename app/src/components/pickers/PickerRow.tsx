@@ -15,10 +15,11 @@ interface Props {
 	code: string;
 	side: Side;
 	chosen: boolean;
+	listed: boolean;
 	onPick: (code: string) => void;
 }
 
-export const PickerRow = ({ code, side, chosen, onPick }: Props): ReactElement => {
+export const PickerRow = ({ code, side, chosen, listed, onPick }: Props): ReactElement => {
 	const styles = useStyles();
 	const i18n = useI18n();
 	const { price, ...note } = usePrices((state) => {
@@ -33,14 +34,16 @@ export const PickerRow = ({ code, side, chosen, onPick }: Props): ReactElement =
 				<View style={styles.names}>
 					<AppText bold={chosen}>{i18n.name(code)}</AppText>
 					<AppText size="caption" tone={note.frozen ? "warning" : "secondary"}>
-						{[code, ...ageLabels(note, i18n)].join(" · ")}
+						{[listed && i18n.t("picker.listed"), i18n.unit(code) === code && code, ...ageLabels(note, i18n)]
+							.filter(Boolean)
+							.join(" · ")}
 					</AppText>
 				</View>
 				<AppText bold fit={useTheme().innerWidth - 64}>
 					{i18n.price(price, code)}
 				</AppText>
 			</View>
-			{chosen && <Icon name="checkmark" tone="accentIcon" />}
+			{(chosen || listed) && <Icon name="checkmark" tone="accentIcon" />}
 		</Touchable>
 	);
 };

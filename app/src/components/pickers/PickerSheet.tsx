@@ -20,6 +20,8 @@ interface Props {
 	title: string;
 	among: readonly Instrument[];
 	chosen?: string;
+	/** Those that the caller has already. */
+	listed?: readonly string[];
 	/** Which price each row shows. */
 	side?: Side;
 	onPick: (code: string) => void;
@@ -29,7 +31,15 @@ interface Props {
 type Item = { key: string; heading: string } | { key: string; code: string };
 
 /** Search, then favorites and recent units, then each category. */
-export const PickerSheet = ({ title, among: all, chosen, side = "sell", onPick, onClose }: Props): ReactElement => {
+export const PickerSheet = ({
+	title,
+	among: all,
+	chosen,
+	listed,
+	side = "sell",
+	onPick,
+	onClose,
+}: Props): ReactElement => {
 	const { t } = useI18n();
 	const [query, setQuery] = useState("");
 	const favorites = useAppSelector(selectFavorites);
@@ -83,7 +93,13 @@ export const PickerSheet = ({ title, among: all, chosen, side = "sell", onPick, 
 				keyboardShouldPersistTaps="handled"
 				renderItem={({ item }) =>
 					"code" in item ? (
-						<PickerRow code={item.code} side={side} chosen={item.code === chosen} onPick={pick} />
+						<PickerRow
+							code={item.code}
+							side={side}
+							chosen={item.code === chosen}
+							listed={listed?.includes(item.code) ?? false}
+							onPick={pick}
+						/>
 					) : (
 						<Caption role="heading" style={styles.heading}>
 							{item.heading}

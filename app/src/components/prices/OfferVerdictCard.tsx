@@ -1,4 +1,4 @@
-import { formatPercent, type OfferVerdict, type Stance } from "@lira/core";
+import { type DealSide, formatPercent, type OfferVerdict } from "@lira/core";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
@@ -12,19 +12,13 @@ const SIGNS = { better: 1, same: 0, worse: -1 };
 
 interface Props {
 	verdict: OfferVerdict;
-	stance: Stance;
-	unit: string;
+	side: DealSide;
 	/** More lines. */
 	children?: ReactNode;
 }
 
 /** How an offer stands against the market, worded for whether the user gets the figure or pays it. */
-export const OfferVerdictCard = ({
-	verdict: { outcome, gap, gapPercent },
-	stance,
-	unit,
-	children,
-}: Props): ReactElement => {
+export const OfferVerdictCard = ({ verdict: { outcome, gap, gapPercent }, side, children }: Props): ReactElement => {
 	const { t, money, language } = useI18n();
 	const { colors } = useTheme();
 	if (outcome === "unlikely")
@@ -40,12 +34,12 @@ export const OfferVerdictCard = ({
 		<>
 			<View style={box}>
 				<AppText bold tone={trendTone(sign)} aria-live="polite" testID="offer-verdict">
-					{t(`offer.${stance}.${outcome}`)}
+					{t(`offer.${side}.${outcome}`)}
 				</AppText>
 			</View>
 			<FigureRow
 				label={t("offer.gap")}
-				value={money(gap, unit)}
+				value={money(gap, "TRY")}
 				tone={trendTone(sign)}
 				size="title"
 				testID="offer-gap"

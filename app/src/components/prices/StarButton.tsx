@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { selectFavorites, starred, unstarred } from "@/store/favorites/favoritesSlice";
+import { selectFavorites, starred } from "@/store/favorites/favoritesSlice";
+import { unstar } from "@/store/favorites/unstar";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { IconButton } from "@/ui/buttons/IconButton";
 
@@ -19,7 +20,9 @@ export const StarButton = ({ code, testID }: Props): ReactElement => {
 			tone={isFavorite ? "accentIcon" : "inactive"}
 			label={t(isFavorite ? "markets.unstar" : "markets.star", { name: name(code) })}
 			testID={testID}
-			onPress={() => dispatch(isFavorite ? unstarred(code) : starred(code))}
+			onPress={() =>
+				isFavorite ? dispatch(unstar(code, t("action.removed", { name: name(code) }))) : dispatch(starred(code))
+			}
 		/>
 	);
 };

@@ -1,5 +1,6 @@
 import type { PricePoint, Range } from "@lira/core";
 import { useIsFocused } from "@react-navigation/native";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useEffect } from "react";
 import { historyApi } from "@/store/history/historyApi";
 import { useAppSelector } from "@/store/hooks";
@@ -16,20 +17,20 @@ export interface HistoryLoad {
 	retry: () => void;
 }
 
-/** Loads a history, and again with each refresh of the prices while its screen is in front. */
-export const useHistory = (code: string, range: Range): HistoryLoad => {
+/** Loads a history, and again with each refresh of the prices while its screen is in front. Without a code it loads nothing. */
+export const useHistory = (code: string | undefined, range: Range): HistoryLoad => {
 	const isFocused = useIsFocused();
 	const sample = useAppSelector(selectIsSample);
 	const checkedAt = useAppSelector(({ connection }) => connection.checkedAt);
 	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
-	const { currentData, isError, refetch } = historyApi.useChartQuery({ code, range, sample });
+	const { currentData, isError, refetch } = historyApi.useChartQuery(code ? { code, range, sample } : skipToken);
 	// The server has changed between sample and real prices, and the next refresh will say so.
 	const isOtherKind = hasPrices && currentData !== undefined && currentData.sample !== sample;
 	const chart = isOtherKind ? undefined : currentData;
 	const age = useAppSelector((state) => (chart ? ageSince(state, chart.loadedAt) : 0));
 
 	useEffect(() => {
-		if (isFocused) void refetch();
+		if (isFocused && code) void refetch();
 	}, [checkedAt, code, isFocused, range, refetch, sample]);
 
 	return {
@@ -38,6 +39,6 @@ export const useHistory = (code: string, range: Range): HistoryLoad => {
 		age,
 		loadedAt: chart?.loadedAt ?? 0,
 		sample: chart?.sample ?? sample,
-		retry: () => void refetch(),
+		retry: () => void (code && refetch()),
 	};
 };

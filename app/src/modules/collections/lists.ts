@@ -4,3 +4,9 @@ export const moved = <Item>(items: readonly Item[], from: number, step: number):
 	const to = Math.max(0, from + step);
 	return [...rest.slice(0, to), ...items.slice(from, from + 1).filter(() => from >= 0), ...rest.slice(to)];
 };
+
+export const inserted = <Item>(items: readonly Item[], at: number, item: Item): Item[] => [
+	...items.slice(0, at),
+	item,
+	...items.slice(at),
+];

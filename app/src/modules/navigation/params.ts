@@ -6,6 +6,8 @@ export interface ConverterLink {
 	from?: string;
 	to?: string;
 	amount?: string;
+	date?: string;
+	source?: string;
 }
 
 export type ScreenParams = {
@@ -16,6 +18,7 @@ export type ScreenParams = {
 	Alarms: { id?: string } | undefined;
 	More: undefined;
 	Detail: { code: string };
+	Pair: { from: string; to: string };
 	Statistics: undefined;
 	Indicators: undefined;
 	HoldingEditor: { id?: string } | undefined;

@@ -4,8 +4,8 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNewAlarm } from "@/components/alarms/useNewAlarm";
-import { Notices } from "@/components/notices/Notices";
 import { PermissionBanner } from "@/components/notices/PermissionBanner";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { ScreenFrame } from "@/components/page/ScreenFrame";
 import { useI18n } from "@/modules/i18n/useI18n";
 import type { ScreenProps } from "@/modules/navigation/params";
@@ -47,7 +47,7 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={
 					<>
-						<Notices priced={false} />
+						<StorageNotices />
 						<PermissionBanner />
 						<View style={styles.top}>
 							<AppText bold tone="secondary" testID="alarms-counter">

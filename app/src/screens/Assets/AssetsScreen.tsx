@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Notices } from "@/components/notices/Notices";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { ScreenFrame } from "@/components/page/ScreenFrame";
 import { StatusLine } from "@/components/prices/StatusLine";
 import { useI18n } from "@/modules/i18n/useI18n";
@@ -43,7 +43,7 @@ export const AssetsScreen = ({ navigation }: ScreenProps<"Assets">): ReactElemen
 					maintainVisibleContentPosition={{ disabled: true }}
 					ListHeaderComponent={
 						<>
-							<Notices priced={hasAny} />
+							<StorageNotices />
 							{hasAny && <PortfolioSummary />}
 						</>
 					}

@@ -2,7 +2,6 @@ import { SIDES } from "@lira/core";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScreenFrame } from "@/components/page/ScreenFrame";
-import { StatusLine } from "@/components/prices/StatusLine";
 import { useI18n } from "@/modules/i18n/useI18n";
 import type { ScreenProps } from "@/modules/navigation/params";
 import { modeChosen, MODES } from "@/store/converter/converterSlice";
@@ -12,6 +11,7 @@ import { CHROME_SCALE } from "@/theme/type";
 import { Segments } from "@/ui/buttons/Segments";
 import { MultiMode } from "./components/MultiMode";
 import { QuickMode } from "./components/QuickMode";
+import { RatesStatus } from "./components/RatesStatus";
 import { linkOpened } from "./modules/linkOpened";
 import { selectSide } from "./modules/selectors";
 
@@ -22,11 +22,14 @@ export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"
 	const side = useAppSelector(selectSide);
 
 	useEffect(() => {
-		if (!params?.from && !params?.to && !params?.amount) return;
+		if (!params || !Object.values(params).some(Boolean)) return;
 		dispatch(linkOpened(params));
 		// A link is used once, so that reloading doesn't undo what was typed since.
-		navigation.setParams({ from: undefined, to: undefined, amount: undefined });
+		navigation.setParams({ from: undefined, to: undefined, amount: undefined, date: undefined, source: undefined });
 	}, [dispatch, navigation, params]);
+
+	// After a visit to another screen, a digit begins a new amount.
+	useEffect(() => navigation.addListener("blur", () => dispatch(sessionChanged({}))), [dispatch, navigation]);
 
 	const switches = (
 		<View style={styles.switches}>
@@ -55,7 +58,7 @@ export const ConverterScreen = ({ route: { params }, navigation }: ScreenProps<"
 
 	return (
 		<ScreenFrame actions={switches}>
-			<StatusLine />
+			<RatesStatus />
 			{mode === "quick" ? <QuickMode /> : <MultiMode />}
 		</ScreenFrame>
 	);

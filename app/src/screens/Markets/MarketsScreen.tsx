@@ -1,9 +1,9 @@
-import { INSTRUMENTS, searchInstruments } from "@lira/core";
+import { INSTRUMENTS, searchInstruments, searchPair } from "@lira/core";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
-import { Notices } from "@/components/notices/Notices";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { ScreenFrame } from "@/components/page/ScreenFrame";
 import { NoPrices } from "@/components/prices/NoPrices";
 import { StatusLine } from "@/components/prices/StatusLine";
@@ -22,6 +22,7 @@ import { EmptyState } from "@/ui/layout/EmptyState";
 import { Strip } from "@/ui/layout/Strip";
 import { ColumnHeads } from "./components/ColumnHeads";
 import { FavoritesList } from "./components/FavoritesList";
+import { PairRow } from "./components/PairRow";
 import { PriceList } from "./components/PriceList";
 import { TickerBand } from "./components/TickerBand";
 import { codesOnChip, selectOpeningChip } from "./modules/chips";
@@ -44,6 +45,7 @@ export const MarketsScreen = (): ReactElement => {
 	const open = (code: string): void => navigation.navigate("Detail", { code });
 
 	const searching = query.trim() !== "";
+	const pair = searching ? searchPair(query) : null;
 	const showsFavorites = chip === "favorites" && !searching;
 	const listed = searching ? searchInstruments(query, INSTRUMENTS) : codesOnChip(chip, favorites);
 	const unlisted = useAppSelector(selectUnlisted, shallowEqual);
@@ -116,7 +118,7 @@ export const MarketsScreen = (): ReactElement => {
 				empty={empty}
 				header={
 					<>
-						<Notices priced />
+						<StorageNotices />
 						{hasPrices && cramped && <TickerBand />}
 						{chip === "gold" && !searching && (
 							<LinkButton
@@ -128,6 +130,7 @@ export const MarketsScreen = (): ReactElement => {
 								style={styles.link}
 							/>
 						)}
+						{pair && pair.to !== "TRY" && <PairRow pair={pair} />}
 						{codes.length > 0 && <ColumnHeads />}
 					</>
 				}

@@ -1,7 +1,18 @@
-import { type Entry, entryOf, entrySchema, isSamePair, isUnit, type Pair, POPULAR_PAIRS, reversed } from "@lira/core";
+import {
+	type Entry,
+	entryOf,
+	entrySchema,
+	isSamePair,
+	isUnit,
+	NO_AMOUNT,
+	type Pair,
+	POPULAR_PAIRS,
+	reversed,
+	typedAmountSchema,
+} from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
-import { moved } from "@/modules/collections/lists";
+import { inserted, moved } from "@/modules/collections/lists";
 import type { StoredFormat } from "@/store/persistence/storedFormat";
 
 export const MODES = ["quick", "multi"] as const;
@@ -27,10 +38,18 @@ const schema = z.object({
 	units: z.array(unitSchema),
 	/** In multi mode, the one figure that was typed. Every other row follows from it. */
 	typedRow: z.object({ unit: unitSchema, entry: entrySchema }),
+	/** In percent. Empty for none. */
+	fee: z.object({ percent: typedAmountSchema, isTax: z.boolean() }),
 });
 export type ConverterState = z.infer<typeof schema>;
 
-export const converterFormat: StoredFormat<ConverterState> = { key: "converter", schema, migrations: [] };
+export const NO_FEE: ConverterState["fee"] = { percent: NO_AMOUNT, isTax: false };
+
+export const converterFormat: StoredFormat<ConverterState> = {
+	key: "converter",
+	schema,
+	migrations: [(first) => ({ fee: NO_FEE, ...z.looseObject({}).parse(first) })],
+};
 
 const initialState: ConverterState = {
 	mode: "quick",
@@ -41,6 +60,7 @@ const initialState: ConverterState = {
 	recent: [],
 	units: ["TRY", "USD", "EUR", "GRA"],
 	typedRow: { unit: "USD", entry: entryOf(100) },
+	fee: NO_FEE,
 };
 
 export const otherEnd = (end: End): End => (end === "from" ? "to" : "from");
@@ -81,6 +101,15 @@ export const converterSlice = createSlice({
 		unpinned(state, { payload }: PayloadAction<Pair>) {
 			state.chips = state.chips.filter((chip) => isPopular(chip) || !isSamePair(chip, payload));
 		},
+		chipRestored(state, { payload: { at, pair } }: PayloadAction<{ at: number; pair: Pair }>) {
+			if (!state.chips.some((chip) => isSamePair(chip, pair))) state.chips = inserted(state.chips, at, pair);
+		},
+		feeChanged(state, { payload }: PayloadAction<ConverterState["fee"]>) {
+			state.fee = payload;
+		},
+		unitRestored(state, { payload: { at, unit } }: PayloadAction<{ at: number; unit: string }>) {
+			if (!state.units.includes(unit)) state.units = inserted(state.units, at, unit);
+		},
 		chipMoved(state, { payload: { at, step } }: PayloadAction<{ at: number; step: number }>) {
 			state.chips = moved(state.chips, at, step);
 		},
@@ -109,6 +138,9 @@ export const {
 	pinned,
 	unpinned,
 	chipMoved,
+	chipRestored,
+	feeChanged,
+	unitRestored,
 	rowTyped,
 	unitAdded,
 	unitRemoved,

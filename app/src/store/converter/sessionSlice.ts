@@ -1,24 +1,14 @@
-import type { AmountProblem, KeyRefusal, Pair, Side, TypedAmount } from "@lira/core";
+import type { AmountProblem, DealSide, FoundAmount, KeyRefusal, Pair, RateSource, Side, TypedAmount } from "@lira/core";
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import { settingsChanged } from "@/store/settings/settingsSlice";
-import {
-	type End,
-	entered,
-	modeChosen,
-	pairChosen,
-	pinned,
-	rowTyped,
-	swapped,
-	unitAdded,
-	unitChosen,
-	unpinned,
-} from "./converterSlice";
+import { converterSlice, type End, entered, rowTyped, unitAdded } from "./converterSlice";
 
 /** What the converter has to tell about the last thing done. */
 export type Remark =
 	| { kind: "keyRefused"; problem: KeyRefusal }
 	| { kind: "pasteRefused"; text: string; problem: AmountProblem }
 	| { kind: "twoReadings"; value: string; other: string }
+	| { kind: "severalAmounts"; amounts: FoundAmount[] }
 	| { kind: "copied"; text: string }
 	| { kind: "nothingToPaste" | "notCopied" | "pinsFull" };
 
@@ -27,6 +17,8 @@ export interface Ignored {
 	/** A unit that was given for both ends. */
 	repeated: string | null;
 	amount: string | null;
+	date: string | null;
+	source: string | null;
 }
 
 /** The part of the converter's state that doesn't outlast the app. */
@@ -37,11 +29,14 @@ interface SessionState {
 	focus: End | null;
 	/** The same for multi mode's rows. */
 	focusedUnit: string | null;
-	/** Whether a digit begins a new amount, as it does after a restart, or a tap on a figure or a pair. */
+	/** Whether a digit begins a new amount, as it does after anything but typing. */
 	afresh: boolean;
 	remark: Remark | null;
-	/** The rate last offered for a pair, as `board` is written. */
-	offer: { pair: Pair; board: Pair; rate: TypedAmount } | null;
+	/** The rate last offered. */
+	offer: { board: Pair; side: DealSide | null; rate: TypedAmount } | null;
+	/** Null is today. */
+	date: string | null;
+	source: RateSource;
 	/** What a link held that could not be used. */
 	ignored: Ignored | null;
 }
@@ -53,6 +48,8 @@ const initialState: SessionState = {
 	afresh: true,
 	remark: null,
 	offer: null,
+	date: null,
+	source: "market",
 	ignored: null,
 };
 
@@ -60,7 +57,13 @@ export const sessionSlice = createSlice({
 	name: "converterSession",
 	initialState,
 	reducers: {
-		sessionChanged: (state, { payload }: PayloadAction<Partial<SessionState>>) => ({ ...state, ...payload }),
+		sessionChanged: (state, { payload }: PayloadAction<Partial<SessionState>>) => ({
+			...state,
+			afresh: true,
+			...payload,
+		}),
+		/** It follows a key, so typing goes on. */
+		remarked: (state, { payload }: PayloadAction<Remark>) => ({ ...state, remark: payload }),
 	},
 	extraReducers: (builder) =>
 		builder
@@ -70,18 +73,13 @@ export const sessionSlice = createSlice({
 			.addCase(unitAdded, (state, { payload }) => {
 				state.focusedUnit = payload;
 			})
-			.addCase(pairChosen, (state) => {
-				state.afresh = true;
-			})
-			.addMatcher(isAnyOf(entered, rowTyped), (state) => {
-				state.afresh = false;
-			})
 			.addMatcher(
-				isAnyOf(entered, rowTyped, modeChosen, pairChosen, swapped, unitChosen, pinned, unpinned),
-				(state) => {
+				({ type }) => type.startsWith(`${converterSlice.name}/`),
+				(state, action) => {
+					state.afresh = !isAnyOf(entered, rowTyped)(action);
 					state.remark = null;
 				},
 			),
 });
 
-export const { sessionChanged } = sessionSlice.actions;
+export const { sessionChanged, remarked } = sessionSlice.actions;

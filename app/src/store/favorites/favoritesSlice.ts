@@ -1,6 +1,7 @@
 import { instrumentCodeSchema } from "@lira/core";
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
+import { inserted } from "@/modules/collections/lists";
 import type { StoredFormat } from "@/store/persistence/storedFormat";
 
 const schema = z.object({ items: z.array(z.object({ code: instrumentCodeSchema, position: z.int() })) });
@@ -22,11 +23,13 @@ export const favoritesSlice = createSlice({
 		starred: (state, { payload }: PayloadAction<string>) => inOrder([...codesOf(state), payload]),
 		unstarred: (state, { payload }: PayloadAction<string>) =>
 			inOrder(codesOf(state).filter((code) => code !== payload)),
+		favoriteRestored: (state, { payload: { at, code } }: PayloadAction<{ at: number; code: string }>) =>
+			inOrder(inserted(codesOf(state), at, code)),
 		// One that was starred elsewhere in the meantime keeps its place at the end.
 		favoritesReordered: (state, { payload }: PayloadAction<string[]>) => inOrder([...payload, ...codesOf(state)]),
 	},
 });
 
-export const { starred, unstarred, favoritesReordered } = favoritesSlice.actions;
+export const { starred, unstarred, favoriteRestored, favoritesReordered } = favoritesSlice.actions;
 
 export const selectFavorites = createSelector(({ favorites }: { favorites: FavoritesState }) => favorites, codesOf);

@@ -1,5 +1,6 @@
-import { historySchema, type PricePoint, type Range } from "@lira/core";
+import { type DayRates, dayRatesSchema, historySchema, type PricePoint, type Range, type RateSource } from "@lira/core";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
+import type * as z from "zod/mini";
 import { callServer } from "@/modules/api/callServer";
 import { type ServerClock, serverNow } from "@/modules/api/serverClock";
 
@@ -24,6 +25,36 @@ interface CallerState {
 	snapshot: { clock: ServerClock | null };
 }
 
+export interface RatesKey {
+	date: string;
+	source: RateSource;
+	sample: boolean;
+}
+
+export interface LoadedRates extends DayRates {
+	loadedAt: number;
+}
+
+interface Loaded<Body> {
+	body: Body;
+	/** The header that marks the sample market's history. */
+	sample: boolean;
+	loadedAt: number;
+}
+
+const load = async <Body>(
+	state: unknown,
+	path: string,
+	params: object,
+	schema: z.ZodMiniType<Body>,
+): Promise<Loaded<Body> | null> => {
+	const { device, snapshot } = state as CallerState;
+	const reply = await callServer(device.installId, path, { params });
+	if (typeof reply === "string" || reply.status !== 200) return null;
+	const body = schema.safeParse(reply.data).data;
+	return body ? { body, sample: reply.headers["x-sample"] === "true", loadedAt: serverNow(snapshot.clock) } : null;
+};
+
 export const historyApi = createApi({
 	reducerPath: "history",
 	baseQuery: fakeBaseQuery<"failed">(),
@@ -32,12 +63,18 @@ export const historyApi = createApi({
 	endpoints: (build) => ({
 		chart: build.query<Chart, ChartKey>({
 			async queryFn({ code, range }, { getState }) {
-				const { device, snapshot } = getState() as CallerState;
-				const reply = await callServer(device.installId, "/history", { params: { code, range } });
-				if (typeof reply === "string" || reply.status !== 200) return { error: "failed" };
-				const points = historySchema.safeParse(reply.data).data;
-				const sample = reply.headers["x-sample"] === "true";
-				return points ? { data: { points, sample, loadedAt: serverNow(snapshot.clock) } } : { error: "failed" };
+				const loaded = await load(getState(), "/history", { code, range }, historySchema);
+				return loaded
+					? { data: { points: loaded.body, sample: loaded.sample, loadedAt: loaded.loadedAt } }
+					: { error: "failed" };
+			},
+		}),
+		rates: build.query<LoadedRates, RatesKey>({
+			async queryFn({ date, source, sample }, { getState }) {
+				const loaded = await load(getState(), "/rates", { date, source }, dayRatesSchema);
+				return loaded?.body.sample === sample
+					? { data: { ...loaded.body, loadedAt: loaded.loadedAt } }
+					: { error: "failed" };
 			},
 		}),
 	}),

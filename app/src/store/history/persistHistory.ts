@@ -1,13 +1,15 @@
-import { RANGES, toIso } from "@lira/core";
-import { addListener } from "@reduxjs/toolkit";
+import { dayRatesSchema, RANGES, toIso } from "@lira/core";
+import { addListener, isAnyOf } from "@reduxjs/toolkit";
 import { REHYDRATE } from "redux-persist";
 import * as z from "zod/mini";
 import type { StoredFormat } from "@/store/persistence/storedFormat";
 import type { Vault } from "@/store/persistence/vault";
 import type { AppStore } from "@/store/types";
-import { type Chart, type ChartKey, historyApi } from "./historyApi";
+import { type Chart, type ChartKey, historyApi, type LoadedRates, type RatesKey } from "./historyApi";
 
-const MAX_KEPT = 16;
+const MAX_CHARTS = 64;
+const MAX_DAYS = 40;
+const SAVE_AFTER = 200;
 
 const savedChartSchema = z.object({
 	code: z.string(),
@@ -23,7 +25,10 @@ const savedChartSchema = z.object({
 });
 type SavedChart = z.infer<typeof savedChartSchema>;
 
-const schema = z.object({ items: z.array(savedChartSchema) });
+const schema = z.object({
+	items: z.array(savedChartSchema),
+	days: z.optional(z.array(z.extend(dayRatesSchema, { loadedAt: z.number() }))),
+});
 type SavedCharts = z.infer<typeof schema>;
 
 export const chartsFormat: StoredFormat<SavedCharts> = { key: "charts", schema, migrations: [] };
@@ -52,16 +57,26 @@ const unpack = ({ code, loadedAt, sample, times, closes, highs, lows }: SavedCha
 
 const keyOf = ({ code, range, sample }: ChartKey): ChartKey => ({ code, range, sample });
 
-/** Fills the query cache from the device, and saves its latest charts there. */
+/** Fills the query cache from the device, and saves its latest entries there. */
 export const persistHistory = (store: AppStore, vault: Vault<SavedCharts>): void => {
 	const cached = (key: ChartKey): Chart | undefined =>
 		historyApi.endpoints.chart.select(keyOf(key))(store.getState()).data;
 
-	const restore = ({ items }: SavedCharts): void => {
+	const cachedDay = (key: RatesKey): LoadedRates | undefined =>
+		historyApi.endpoints.rates.select(key)(store.getState()).data;
+
+	const restore = ({ items, days = [] }: SavedCharts): void => {
 		const entries = items
 			.filter((saved) => !cached(saved))
 			.map((saved) => ({ endpointName: "chart" as const, arg: keyOf(saved), value: unpack(saved) }));
-		store.dispatch(historyApi.util.upsertQueryEntries(entries));
+		const dayEntries = days
+			.map((value) => ({
+				endpointName: "rates" as const,
+				arg: { date: value.date, source: value.source, sample: value.sample },
+				value,
+			}))
+			.filter(({ arg }) => !cachedDay(arg));
+		store.dispatch(historyApi.util.upsertQueryEntries([...entries, ...dayEntries]));
 	};
 
 	const save = (): Promise<void> => {
@@ -72,9 +87,14 @@ export const persistHistory = (store: AppStore, vault: Vault<SavedCharts>): void
 				return chart ? { key, chart } : [];
 			})
 			.sort((one, other) => other.chart.loadedAt - one.chart.loadedAt)
-			.slice(0, MAX_KEPT)
+			.slice(0, MAX_CHARTS)
 			.map(({ key, chart }) => pack(key, chart));
-		return vault.write({ items });
+		const days = historyApi.util
+			.selectCachedArgsForQuery(store.getState(), "rates")
+			.flatMap((key) => cachedDay(key) ?? [])
+			.sort((one, other) => other.loadedAt - one.loadedAt)
+			.slice(0, MAX_DAYS);
+		return vault.write({ items, days });
 	};
 
 	store.dispatch(
@@ -83,6 +103,16 @@ export const persistHistory = (store: AppStore, vault: Vault<SavedCharts>): void
 			effect: ({ payload }) => restore(payload as SavedCharts),
 		}),
 	);
-	store.dispatch(addListener({ matcher: historyApi.endpoints.chart.matchFulfilled, effect: save }));
+	store.dispatch(
+		addListener({
+			matcher: isAnyOf(historyApi.endpoints.chart.matchFulfilled, historyApi.endpoints.rates.matchFulfilled),
+			// Several often come together, and are written once.
+			async effect(_action, { cancelActiveListeners, delay }) {
+				cancelActiveListeners();
+				await delay(SAVE_AFTER);
+				await save();
+			},
+		}),
+	);
 	void vault.read().then((payload) => store.dispatch({ type: REHYDRATE, key: chartsFormat.key, payload }));
 };

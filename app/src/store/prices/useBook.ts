@@ -1,7 +1,8 @@
-import { type Book, type Quote, toBook } from "@lira/core";
+import { type Book, type Quote, quotesBehind, toBook } from "@lira/core";
 import { useMemo } from "react";
 import { useAppSelector } from "@/store/hooks";
-import { selectQuotesBehind } from "./selectors";
+import type { Select } from "@/store/types";
+import { selectBook } from "./selectors";
 
 const FIGURES = ["buy", "sell", "prevClose", "usdPrice"] as const;
 
@@ -12,7 +13,7 @@ const hasSamePrices = (one: Quote[], other: Quote[]): boolean =>
 	);
 
 /** The quotes behind these units. It renders again only when one of their prices changes, so take no time from it. */
-export const useBook = (codes: readonly string[]): Book => {
-	const quotes = useAppSelector((state) => selectQuotesBehind(state, codes), hasSamePrices);
+export const useBook = (codes: readonly string[], select: Select<Book> = selectBook): Book => {
+	const quotes = useAppSelector((state) => quotesBehind(select(state), codes), hasSamePrices);
 	return useMemo(() => toBook(quotes), [quotes]);
 };

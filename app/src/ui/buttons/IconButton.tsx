@@ -4,7 +4,7 @@ import type { Tone } from "@/theme/colors";
 import { Icon, type IconName } from "@/ui/text/Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface Props extends Pick<TouchableProps, "onPress" | "testID" | "disabled"> {
+interface Props extends Pick<TouchableProps, "onPress" | "once" | "testID" | "disabled"> {
 	icon: IconName;
 	label: string;
 	tone?: Tone;

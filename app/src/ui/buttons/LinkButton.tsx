@@ -5,7 +5,7 @@ import { AppText } from "@/ui/text/AppText";
 import { Icon, type IconName } from "@/ui/text/Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface Props extends Pick<TouchableProps, "onPress" | "testID" | "disabled" | "style"> {
+interface Props extends Pick<TouchableProps, "onPress" | "once" | "testID" | "disabled" | "style"> {
 	title: string;
 	icon?: IconName;
 	tone?: Tone;

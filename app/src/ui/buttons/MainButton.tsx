@@ -15,7 +15,7 @@ interface Props extends Pick<TouchableProps, "onPress" | "testID" | "disabled" |
 export const MainButton = ({ title, icon, style, ...rest }: Props): ReactElement => {
 	const { colors } = useTheme();
 	return (
-		<Touchable style={[styles.button, style]} {...rest}>
+		<Touchable once style={[styles.button, style]} {...rest}>
 			<LinearGradient
 				colors={[colors.accentFillEnd, colors.accentFill]}
 				end={{ x: 1, y: 1 }}

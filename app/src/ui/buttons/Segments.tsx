@@ -8,7 +8,8 @@ import { Touchable } from "./Touchable";
 interface Props<Value extends string> {
 	label: string;
 	values: readonly Value[];
-	value: Value;
+	/** Null until one is chosen. */
+	value: Value | null;
 	titleOf: (value: Value) => string;
 	onChange: (value: Value) => void;
 	/** Each segment's testID is this, a hyphen and its value. */

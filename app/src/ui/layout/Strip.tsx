@@ -7,12 +7,10 @@ interface Props {
 	role: ViewProps["role"];
 	label: string;
 	children: ReactNode;
-	/** Comes after the items, and is not one of them. */
-	tail?: ReactNode;
 }
 
 /** A row of chips that scrolls sideways. */
-export const Strip = ({ ref, role, label, children, tail }: Props): ReactElement => {
+export const Strip = ({ ref, role, label, children }: Props): ReactElement => {
 	return (
 		<ScrollView
 			ref={ref}
@@ -25,7 +23,6 @@ export const Strip = ({ ref, role, label, children, tail }: Props): ReactElement
 			<View role={role} aria-label={label} style={styles.items}>
 				{children}
 			</View>
-			{tail}
 		</ScrollView>
 	);
 };

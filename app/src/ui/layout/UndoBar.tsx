@@ -11,19 +11,20 @@ import { AppText } from "@/ui/text/AppText";
 
 interface Props {
 	text: string;
+	/** How many more can be undone after this one. */
+	earlier?: number;
 	onUndo: () => void;
 	onClose: () => void;
 }
 
-/** It stays until it is closed or replaced, so that nobody has to be quick. */
-export const UndoBar = ({ text, onUndo, onClose }: Props): ReactElement => {
+export const UndoBar = ({ text, earlier = 0, onUndo, onClose }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t } = useI18n();
 	return (
-		<View style={styles.bar}>
+		<View style={styles.bar} testID="undo-bar">
 			<Announcement text={text} />
 			<AppText aria-hidden size="small" maxScale={CHROME_SCALE} style={styles.text}>
-				{text}
+				{earlier > 0 ? `${text} (+${earlier})` : text}
 			</AppText>
 			<LinkButton title={t("action.undo")} testID="undo" onPress={onUndo} />
 			<IconButton icon="close" label={t("action.close")} onPress={onClose} />

@@ -28,7 +28,7 @@ export const WarningCard = ({ icon, title, text, urgent, compact, children, ...r
 	return (
 		<View style={[styles.card, urgent && styles.urgent]} {...rest}>
 			<View style={[styles.message, compact && styles.compact]}>
-				{/* With large text, the i18n need the icon's room. */}
+				{/* With large text, the words need the icon's room. */}
 				{!cramped && <Icon name={icon} tone={tone} />}
 				<View style={styles.words}>
 					{/* A phone has no live regions. */}

@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext, useEffect } from "react";
 import {
 	KeyboardAvoidingView,
 	Modal,
@@ -18,7 +18,9 @@ import { RADII } from "@/theme/metrics";
 import { makeStyles, useTheme } from "@/theme/theme";
 import { CHROME_SCALE } from "@/theme/type";
 import { IconButton } from "@/ui/buttons/IconButton";
+import { acceptTap } from "@/ui/buttons/tapGuard";
 import { AppText } from "@/ui/text/AppText";
+import { SheetHost } from "./sheetHost";
 
 // A browser scrolls a box with hidden overflow to show a focused field, which would lift the sheet off the bottom.
 const CLIPPED = { overflow: Platform.OS === "web" ? "clip" : "hidden" } as ViewStyle;
@@ -34,6 +36,11 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t } = useI18n();
 	const isFocused = useIsFocused();
+	const { footer, onOpenChange } = useContext(SheetHost);
+	useEffect(() => {
+		onOpenChange(true);
+		return () => onOpenChange(false);
+	}, [onOpenChange]);
 	const { cramped } = useTheme();
 	const { top, bottom } = useSafeAreaInsets();
 	// Until the sheet has been measured it sets no height, and a list in it would mount every row.
@@ -54,7 +61,13 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 				style={[styles.scrim, { paddingTop: top }]}
 			>
 				<GestureHandlerRootView style={[styles.column, CLIPPED]}>
-					<Pressable accessible={false} tabIndex={-1} aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+					<Pressable
+						accessible={false}
+						tabIndex={-1}
+						aria-hidden
+						style={StyleSheet.absoluteFill}
+						onPress={({ nativeEvent }) => acceptTap(nativeEvent, null) && onClose()}
+					/>
 					<BottomSheet
 						// A percentage would be of the room above the keyboard, and leave a quarter of that unused.
 						snapPoints={[Math.round(maxHeight * (cramped ? 0.92 : 0.75))]}
@@ -84,6 +97,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 								<IconButton icon="close" label={t("action.close")} testID="sheet-close" onPress={onClose} />
 							</View>
 							{children}
+							{footer}
 						</View>
 					</BottomSheet>
 				</GestureHandlerRootView>

@@ -14,7 +14,7 @@ export const FigureText = ({ children, room, size = "small", ...rest }: Props): 
 	const { innerWidth, fontScale } = useTheme();
 	const width = room ?? innerWidth;
 	const fontSize = Math.min(
-		...children.split(" ").map((word) => fittedSize(word, TEXT_SIZES[size] * fontScale, width)),
+		...children.split(/[ \n]/).map((word) => fittedSize(word, TEXT_SIZES[size] * fontScale, width)),
 	);
 	// Left to itself, a line may break between the sign and the % of Turkish's "(−%1,25)".
 	const text = textWidth(children, fontSize) > width ? children.replace(" (", "\n(") : children;

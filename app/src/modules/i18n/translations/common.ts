@@ -13,6 +13,8 @@ const en = {
 		moveUp: "Move {{name}} up",
 		moveDown: "Move {{name}} down",
 		remove: "Remove {{name}}",
+		removed: "{{name}} removed.",
+		done: "Done",
 	},
 	loading: "Loading…",
 	crash: { title: "Something went wrong", hint: "Nothing that you saved is lost.", restart: "Restart" },
@@ -24,7 +26,7 @@ const en = {
 		none: "Nothing matches that",
 		noneHint: "Try a name or a code, such as euro or GRA.",
 	},
-	picker: { recent: "Recent", title: "Choose an instrument" },
+	picker: { listed: "Already listed", recent: "Recent", title: "Choose an instrument" },
 	amount: {
 		empty: "Enter an amount.",
 		notANumber: "That isn't a number. Use digits, such as 1,250.50.",
@@ -45,12 +47,13 @@ const en = {
 		gap: "Difference",
 		gapPercent: "Difference in %",
 		unlikely: "That is over 5 times off the market. Check the figure and its unit.",
-		getting: {
+		sides: { buying: "I'm buying", selling: "I'm selling" },
+		selling: {
 			worse: "You would get less than the market.",
 			better: "You would get more than the market.",
 			same: "The offer matches the market.",
 		},
-		paying: {
+		buying: {
 			worse: "You would pay more than the market.",
 			better: "You would pay less than the market.",
 			same: "The offer matches the market.",
@@ -73,6 +76,8 @@ const tr: typeof en = {
 		moveUp: "{{name}}: yukarı taşı",
 		moveDown: "{{name}}: aşağı taşı",
 		remove: "{{name}}: kaldır",
+		removed: "{{name}} kaldırıldı.",
+		done: "Tamam",
 	},
 	loading: "Yükleniyor…",
 	crash: { title: "Bir şeyler ters gitti", hint: "Kaydettiğiniz hiçbir şey kaybolmadı.", restart: "Yeniden başlat" },
@@ -84,7 +89,7 @@ const tr: typeof en = {
 		none: "Eşleşen bir şey yok",
 		noneHint: "Bir ad ya da kod deneyin, örneğin euro veya GRA.",
 	},
-	picker: { recent: "Son kullanılanlar", title: "Bir varlık seçin" },
+	picker: { listed: "Zaten listede", recent: "Son kullanılanlar", title: "Bir varlık seçin" },
 	amount: {
 		empty: "Bir tutar girin.",
 		notANumber: "Bu bir sayı değil. Rakam kullanın, örneğin 1.250,50.",
@@ -105,12 +110,13 @@ const tr: typeof en = {
 		gap: "Fark",
 		gapPercent: "Yüzde fark",
 		unlikely: "Piyasayla arasında 5 kattan fazla fark var. Rakamı ve birimini kontrol edin.",
-		getting: {
-			worse: "Piyasaya göre daha az alırsınız.",
-			better: "Piyasaya göre daha fazla alırsınız.",
+		sides: { buying: "Satın alıyorum", selling: "Satıyorum" },
+		selling: {
+			worse: "Elinize piyasadan daha az geçer.",
+			better: "Elinize piyasadan daha fazla geçer.",
 			same: "Teklif piyasayla aynı.",
 		},
-		paying: {
+		buying: {
 			worse: "Piyasaya göre daha fazla ödersiniz.",
 			better: "Piyasaya göre daha az ödersiniz.",
 			same: "Teklif piyasayla aynı.",

@@ -9,6 +9,7 @@ const en = {
 		sample: "sample",
 		sampleBadge: "Sample prices, not real",
 		refresh: "Refresh prices",
+		hint: "Prices are refreshed every minute.",
 	},
 	age: {
 		moments: "less than a minute ago",
@@ -93,9 +94,10 @@ const tr: typeof en = {
 		sample: "örnek",
 		sampleBadge: "Örnek fiyat, gerçek değil",
 		refresh: "Fiyatları yenile",
+		hint: "Fiyatlar dakikada bir yenilenir.",
 	},
 	age: {
-		moments: "bir dakikadan az önce",
+		moments: "az önce",
 		closed: "Piyasa kapalı",
 		daily: "Günlük bülten",
 		source: "Kaynak: {{names}}",

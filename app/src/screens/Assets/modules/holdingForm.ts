@@ -2,10 +2,10 @@ import {
 	asTyped,
 	type Holding,
 	type HoldingKind,
-	isCalendarDate,
 	kindOf,
 	type Language,
 	NO_AMOUNT,
+	pastDateProblem,
 	readField,
 	type TypedAmount,
 } from "@lira/core";
@@ -31,11 +31,8 @@ export const formOf = (holding: Holding | undefined, language: Language): Holdin
 });
 
 /** East of Istanbul the user's today comes earlier, and that is not the future either. */
-export const dateProblem = (date: string, istanbulToday: string, now: number): "invalid" | "future" | undefined => {
-	if (date === "") return undefined;
-	if (!isCalendarDate(date) || date < "1900") return "invalid";
-	return date > istanbulToday && date > lightFormat(now, "yyyy-MM-dd") ? "future" : undefined;
-};
+export const dateProblem = (date: string, istanbulToday: string, now: number): "invalid" | "future" | undefined =>
+	pastDateProblem(date, istanbulToday) && pastDateProblem(date, lightFormat(now, "yyyy-MM-dd"));
 
 /** Null while an amount can't be read. A cost of 0 is a gift. */
 export const holdingFrom = (id: string, { code, quantity, unitCost, date, note }: HoldingForm): Holding | null => {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppDispatch } from "@/store/hooks";
 import { IconButton } from "@/ui/buttons/IconButton";
-import { copyResult, pasteFromClipboard } from "../modules/actions";
+import { copyResult, pasteFromClipboard } from "../modules/clipboard";
 
 export const ClipboardButtons = (): ReactElement => {
 	const { t } = useI18n();

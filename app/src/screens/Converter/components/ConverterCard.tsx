@@ -1,38 +1,40 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { type End, swapped } from "@/store/converter/converterSlice";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { RADII, TARGET } from "@/theme/metrics";
 import { makeStyles } from "@/theme/theme";
+import { IconButton } from "@/ui/buttons/IconButton";
 import { LinkButton } from "@/ui/buttons/LinkButton";
 import { Touchable } from "@/ui/buttons/Touchable";
 import { Card } from "@/ui/layout/Card";
 import { Icon } from "@/ui/text/Icon";
 import { AmountRow } from "./AmountRow";
 import { ClipboardButtons } from "./ClipboardButtons";
-import { PinButton } from "./PinButton";
-import { RateBlock } from "./RateBlock";
+import { ExchangeLine } from "./ExchangeLine";
+import { RateLine } from "./RateLine";
 import { RemarkLine } from "./RemarkLine";
 import { ResultAnnouncement } from "./ResultAnnouncement";
 
 interface Props {
-	onPickUnit: (end: End) => void;
-	onCompare: () => void;
+	onOpen: (sheet: End | "offer" | "options") => void;
 	/** The two amounts, with any remark. */
 	amountsRef: Ref<View>;
 	onAmountsLayout: ViewProps["onLayout"];
 }
 
-export const ConverterCard = ({ onPickUnit, onCompare, amountsRef, onAmountsLayout }: Props): ReactElement => {
+export const ConverterCard = ({ onOpen, amountsRef, onAmountsLayout }: Props): ReactElement => {
 	const styles = useStyles();
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
+	const navigation = useNavigation();
+	const pair = useAppSelector(({ converter }) => converter.pair);
 	return (
 		<Card style={styles.card}>
 			<View ref={amountsRef} onLayout={onAmountsLayout}>
-				<AmountRow end="from" onPickUnit={onPickUnit} />
+				<AmountRow end="from" onPickUnit={onOpen} />
 				<View style={styles.divider}>
 					<View style={styles.hairline} />
 					<Touchable
@@ -47,21 +49,27 @@ export const ConverterCard = ({ onPickUnit, onCompare, amountsRef, onAmountsLayo
 					</Touchable>
 					<View style={styles.hairline} />
 				</View>
-				<AmountRow end="to" onPickUnit={onPickUnit} />
+				<AmountRow end="to" onPickUnit={onOpen} />
 				<RemarkLine />
 			</View>
 			{useIsFocused() && <ResultAnnouncement />}
-			<View style={styles.rule} />
-			<RateBlock />
+			<RateLine />
+			<ExchangeLine />
 			<View style={styles.actions}>
-				<LinkButton
-					icon="git-compare-outline"
-					title={t("offer.title")}
-					testID="converter-compare"
-					onPress={onCompare}
-				/>
+				<LinkButton title={t("converter.compare")} testID="converter-compare" onPress={() => onOpen("offer")} />
 				<View style={styles.icons}>
-					<PinButton />
+					<IconButton
+						icon="analytics-outline"
+						label={t("converter.chart")}
+						testID="converter-chart"
+						onPress={() => navigation.navigate("Pair", pair)}
+					/>
+					<IconButton
+						icon="options-outline"
+						label={t("converter.options")}
+						testID="converter-options"
+						onPress={() => onOpen("options")}
+					/>
 					<ClipboardButtons />
 				</View>
 			</View>
@@ -70,11 +78,11 @@ export const ConverterCard = ({ onPickUnit, onCompare, amountsRef, onAmountsLayo
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-	card: { borderRadius: RADII.converter, marginTop: 0, paddingTop: 8, paddingBottom: 0, gap: 0 },
-	// The swap button reaches a little over both rows, and stays on top of them.
+	card: { borderRadius: RADII.converter, marginTop: 2, marginBottom: 0, paddingTop: 0, paddingBottom: 0, gap: 0 },
+	// The swap button reaches over both rows, and stays on top of them.
 	divider: {
 		height: TARGET,
-		marginVertical: -8,
+		marginVertical: -18,
 		zIndex: 1,
 		flexDirection: "row",
 		alignItems: "center",
@@ -92,7 +100,13 @@ const useStyles = makeStyles(({ colors }) => ({
 		borderColor: colors.hairline,
 		backgroundColor: colors.raised,
 	},
-	rule: { height: StyleSheet.hairlineWidth, marginVertical: 8, backgroundColor: colors.hairline },
-	actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+	actions: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		marginTop: -8,
+		marginBottom: -5,
+	},
 	icons: { flexDirection: "row", marginLeft: "auto", marginRight: -12 },
 }));

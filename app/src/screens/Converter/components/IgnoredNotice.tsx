@@ -15,6 +15,8 @@ export const IgnoredNotice = (): ReactElement | null => {
 	const parts = ignored.codes.map((text) => t("converter.linkCode", { text }));
 	if (ignored.repeated) parts.push(t("converter.linkRepeated", { unit: ignored.repeated }));
 	if (ignored.amount !== null) parts.push(t("converter.linkAmount", { text: ignored.amount }));
+	if (ignored.date !== null) parts.push(t("converter.linkDate", { text: ignored.date }));
+	if (ignored.source !== null) parts.push(t("converter.linkSource", { text: ignored.source }));
 	return (
 		<WarningCard
 			role="alert"

@@ -16,7 +16,7 @@ import { KeypadKey } from "./KeypadKey";
 
 const TALLEST_KEY = 72;
 /** What the rest of the converter takes at the usual text size. */
-const REST_OF_SCREEN = 596;
+const REST_OF_SCREEN = 520;
 
 interface Props {
 	afterKey: () => void;

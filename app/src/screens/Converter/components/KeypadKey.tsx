@@ -8,7 +8,7 @@ import { CHROME_SCALE } from "@/theme/type";
 import { Touchable } from "@/ui/buttons/Touchable";
 import { AppText } from "@/ui/text/AppText";
 import { Icon } from "@/ui/text/Icon";
-import type { KeyPlace } from "../modules/keyGrid";
+import { KEYPAD, type KeyPlace } from "../modules/keyGrid";
 
 const FACES: Partial<Record<Key, string>> = {
 	plus: OPERATOR_SIGNS["+"],
@@ -41,6 +41,7 @@ export const KeypadKey = memo(function KeypadKey({ place, down, onPress }: Props
 			testID={`key-${name}`}
 			aria-label={isDigit(name) ? name : t(`converter.keys.${name}`)}
 			style={[styles.key, frame, down && styles.down]}
+			tapGroup={KEYPAD}
 			onPress={() => onPress(name)}
 		>
 			<View style={[styles.face, !isFigure && styles.operator, name === "equals" && styles.equals]}>

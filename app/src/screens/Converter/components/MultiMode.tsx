@@ -2,11 +2,10 @@ import { UNITS } from "@lira/core";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Notices } from "@/components/notices/Notices";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { PickerSheet } from "@/components/pickers/PickerSheet";
-import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { MIN_UNITS, unitAdded, unitMoved, unitRemoved } from "@/store/converter/converterSlice";
+import { MIN_UNITS, unitAdded, unitMoved } from "@/store/converter/converterSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
@@ -15,9 +14,13 @@ import { LinkButton } from "@/ui/buttons/LinkButton";
 import { scrollIntoView } from "@/ui/layout/scrollIntoView";
 import { ArrangeSheet } from "@/ui/sheets/ArrangeSheet";
 import { Disclaimer } from "@/ui/text/Disclaimer";
-import { selectFocusedUnit, selectSide } from "../modules/selectors";
+import { removeUnit } from "../modules/actions";
+import { selectUnpriced } from "../modules/rates";
+import { selectFocusedUnit, selectSide, selectTypedRow } from "../modules/selectors";
 import { ClipboardButtons } from "./ClipboardButtons";
 import { Keypad } from "./Keypad";
+import { OptionsSheet } from "./OptionsSheet";
+import { RateAge } from "./RateAge";
 import { RemarkLine } from "./RemarkLine";
 import { UnitRow } from "./UnitRow";
 
@@ -26,9 +29,10 @@ export const MultiMode = (): ReactElement => {
 	const { cramped } = useTheme();
 	const dispatch = useAppDispatch();
 	const units = useAppSelector(({ converter }) => converter.units);
-	const typedUnit = useAppSelector(({ converter }) => converter.typedRow.unit);
+	const typedUnit = useAppSelector((state) => selectTypedRow(state).unit);
+	const typedIsPriced = useAppSelector((state) => selectUnpriced(state, [typedUnit]).length === 0);
 	const side = useAppSelector(selectSide);
-	const [sheet, setSheet] = useState<"add" | "arrange" | null>(null);
+	const [sheet, setSheet] = useState<"add" | "arrange" | "options" | null>(null);
 	const add = { testID: "multi-add", onPress: () => setSheet("add") };
 	const close = (): void => setSheet(null);
 
@@ -62,6 +66,7 @@ export const MultiMode = (): ReactElement => {
 			<View style={styles.list}>
 				<FlashList
 					ref={list}
+					onLoad={reveal}
 					testID="multi-list"
 					data={units}
 					keyExtractor={(unit) => unit}
@@ -75,16 +80,17 @@ export const MultiMode = (): ReactElement => {
 					// A key works out every row that is mounted, so few are kept beyond those in sight.
 					drawDistance={60}
 					maintainVisibleContentPosition={{ disabled: true }}
-					ListHeaderComponent={<Notices priced />}
+					ListHeaderComponent={<StorageNotices />}
 					ListFooterComponent={
 						<>
-							<QuoteAge always codes={[typedUnit, ...units]} align="center" style={styles.age} />
+							{typedIsPriced && <RateAge units={units} align="center" style={styles.age} />}
 							<Disclaimer />
 						</>
 					}
 				/>
 			</View>
 			<View style={styles.tools}>
+				{!typedIsPriced && <RateAge units={[typedUnit]} testID="multi-no-price" />}
 				<RemarkLine />
 				<View style={styles.actions}>
 					{cramped ? (
@@ -93,19 +99,27 @@ export const MultiMode = (): ReactElement => {
 						<LinkButton icon="add-circle-outline" title={t("converter.addUnit")} {...add} style={styles.add} />
 					)}
 					<IconButton
-						icon="options-outline"
+						icon="reorder-three"
 						label={t("converter.editUnits")}
 						testID="multi-arrange"
 						onPress={() => setSheet("arrange")}
+					/>
+					<IconButton
+						icon="options-outline"
+						label={t("converter.options")}
+						testID="converter-options"
+						onPress={() => setSheet("options")}
 					/>
 					<ClipboardButtons />
 				</View>
 			</View>
 			<Keypad afterKey={reveal} />
+			{sheet === "options" && <OptionsSheet onClose={close} />}
 			{sheet === "add" && (
 				<PickerSheet
 					title={t("converter.addUnit")}
-					among={UNITS.filter(({ code }) => !units.includes(code))}
+					among={UNITS}
+					listed={units}
 					side={side}
 					onPick={(unit) => dispatch(unitAdded(unit))}
 					onClose={close}
@@ -116,7 +130,7 @@ export const MultiMode = (): ReactElement => {
 					title={t("converter.editUnits")}
 					items={units.map((unit) => ({ id: unit, name: name(unit), removable: units.length > MIN_UNITS }))}
 					onMove={(at, step) => dispatch(unitMoved({ at, step }))}
-					onRemove={(at) => dispatch(unitRemoved(units[at] ?? ""))}
+					onRemove={(at, text) => dispatch(removeUnit(units[at] ?? "", text))}
 					onClose={close}
 				/>
 			)}

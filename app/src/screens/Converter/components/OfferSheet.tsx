@@ -1,76 +1,120 @@
 import {
 	boardPair,
-	Exact,
-	exchange,
-	exchangeRateOf,
+	DEAL_SIDES,
 	formatRate,
-	judgeOffer,
+	isSamePair,
+	judgeDeal,
+	marketRateOf,
 	NO_AMOUNT,
 	readField,
-	yieldAtOffer,
+	reversed,
 } from "@lira/core";
 import { type ReactElement, useState } from "react";
+import { shallowEqual } from "react-redux";
 import { OfferVerdictCard } from "@/components/prices/OfferVerdictCard";
-import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { sessionChanged } from "@/store/converter/sessionSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useBook } from "@/store/prices/useBook";
+import { Segments } from "@/ui/buttons/Segments";
 import { AmountField } from "@/ui/forms/AmountField";
 import { Card } from "@/ui/layout/Card";
 import { ScrollArea } from "@/ui/layout/ScrollArea";
 import { Sheet } from "@/ui/sheets/Sheet";
-import { AppText } from "@/ui/text/AppText";
 import { FigureRow } from "@/ui/text/FigureRow";
-import { selectAmounts } from "../modules/selectors";
+import { FigureText } from "@/ui/text/FigureText";
+import { Note } from "@/ui/text/Note";
+import { selectConverterBook, selectUnpriced } from "../modules/rates";
+import { selectAmounts, selectFee } from "../modules/selectors";
+import { RateAge } from "./RateAge";
 
 interface Props {
 	onClose: () => void;
 }
 
-/** Holds a bank's or an exchange office's rate against the same exchange at the market's buy and sell prices. */
+/** Holds a bank's or an exchange office's rate against the market, for the user's own side of the deal. */
 export const OfferSheet = ({ onClose }: Props): ReactElement => {
-	const { t, money, language } = useI18n();
+	const { t, money, unit, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const pair = useAppSelector(({ converter }) => converter.pair);
-	const book = useBook([pair.from, pair.to]);
-	const { from } = useAppSelector(selectAmounts);
+	const book = useBook([pair.from, pair.to], selectConverterBook);
+	const amounts = useAppSelector(selectAmounts);
+	const fee = useAppSelector(selectFee);
+	const unpriced = useAppSelector((state) => selectUnpriced(state, [pair.from, pair.to]), shallowEqual);
 	const kept = useAppSelector(({ converterSession: { offer } }) =>
-		offer?.pair.from === pair.from && offer.pair.to === pair.to ? offer : null,
+		offer && [pair, reversed(pair)].some((each) => isSamePair(each, offer.board)) ? offer : null,
 	);
 	// Fixed while the sheet is open, so that a refresh can't turn the question round.
 	const [board] = useState(() => kept?.board ?? boardPair(book, pair));
-	const offer = kept?.rate ?? NO_AMOUNT;
+	const { side = null, rate: typed = NO_AMOUNT } = kept ?? {};
 
-	const marketRate = exchangeRateOf(book, pair);
-	const market = exchange(book, from, pair);
-	const boardRate = marketRate && (board.from === pair.from ? marketRate : Exact.of(1).over(marketRate));
-	const rate = readField(offer, "positive").value;
-	const offered = from && rate !== undefined ? yieldAtOffer(from, pair, board, rate) : null;
-	const verdict = offered && market && judgeOffer(offered, market, "getting");
+	const amount = amounts[board.from === pair.from ? "from" : "to"];
+	const rate = readField(typed, "positive").value;
+	const deal = side && amount && rate ? judgeDeal(book, { board, side, amount, rate, fee }) : null;
+	const names = { from: unit(board.from), to: unit(board.to) };
+
+	const whyNoVerdict = (): string | null => {
+		if (unpriced.length > 0) return t("converter.offerUnpriced", { codes: unpriced.map(unit).join(", ") });
+		if (!amount?.sign) return t("converter.offerNeedsAmount");
+		return side ? null : t("converter.offerNeedsSide", names);
+	};
 
 	return (
 		<Sheet title={t("offer.title")} onClose={onClose}>
 			<ScrollArea>
 				<Card>
+					<FigureText size="title" bold testID="offer-amount">
+						{money(amount, board.from)}
+					</FigureText>
+					<Segments
+						label={t("gold.side")}
+						values={DEAL_SIDES}
+						value={side}
+						titleOf={(each) => t(`offer.sides.${each}`)}
+						// The other side has another column of the board.
+						onChange={(each) =>
+							each !== side &&
+							dispatch(sessionChanged({ offer: { board, side: each, rate: side ? NO_AMOUNT : typed } }))
+						}
+						testID="offer-side"
+					/>
 					<AmountField
-						label={t("converter.offerRate", { ...board })}
-						amount={offer}
-						onChange={(typed) => dispatch(sessionChanged({ offer: { pair, board, rate: typed } }))}
-						unit={board.to}
-						placeholder={formatRate(boardRate, language)}
+						label={t(`converter.offerRate.${side ?? "either"}`, names)}
+						amount={typed}
+						onChange={(next) => dispatch(sessionChanged({ offer: { board, side, rate: next } }))}
+						unit={board.to === "TRY" ? "₺" : names.to}
+						placeholder={side ? formatRate(marketRateOf(book, board, side), language) : undefined}
 						testID="offer-rate"
 					/>
-					<FigureRow label={t("converter.youGive")} value={money(from, pair.from)} />
-					<FigureRow label={t("converter.youGet")} value={money(offered, pair.to)} size="title" testID="offer-yield" />
-					<FigureRow label={t("converter.market")} value={money(market, pair.to)} testID="offer-market" />
-					{verdict && <OfferVerdictCard verdict={verdict} stance="getting" unit={pair.to} />}
-					{!from?.sign && (
-						<AppText size="small" tone="warning">
-							{t("converter.offerNeedsAmount")}
-						</AppText>
+					{side && deal?.verdict && <OfferVerdictCard verdict={deal.verdict} side={side} />}
+					{whyNoVerdict() && (
+						<Note warning size="small" testID="offer-no-verdict">
+							{whyNoVerdict()}
+						</Note>
 					)}
-					<QuoteAge always codes={[pair.from, pair.to]} />
+					{side && deal && (
+						<>
+							<FigureRow
+								label={t(`converter.total.${side}`)}
+								value={money(deal.total, board.to)}
+								size="body"
+								testID="offer-yield"
+							/>
+							{deal.fee.sign > 0 && (
+								<FigureRow
+									label={t(fee?.isTax ? "converter.taxIncluded" : "converter.feeIncluded")}
+									value={money(deal.fee, board.to)}
+									testID="offer-fee"
+								/>
+							)}
+							<FigureRow
+								label={t(`converter.market.${side}`)}
+								value={money(deal.market, board.to)}
+								testID="offer-market"
+							/>
+						</>
+					)}
+					{unpriced.length === 0 && <RateAge units={[pair.from, pair.to]} />}
 				</Card>
 			</ScrollArea>
 		</Sheet>

@@ -1,7 +1,7 @@
 import { UNITS } from "@lira/core";
 import { type ReactElement, useRef, useState } from "react";
 import type { ScrollView, View } from "react-native";
-import { Notices } from "@/components/notices/Notices";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { PickerSheet } from "@/components/pickers/PickerSheet";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { type End, unitChosen } from "@/store/converter/converterSlice";
@@ -14,6 +14,7 @@ import { ConverterCard } from "./ConverterCard";
 import { IgnoredNotice } from "./IgnoredNotice";
 import { Keypad } from "./Keypad";
 import { OfferSheet } from "./OfferSheet";
+import { OptionsSheet } from "./OptionsSheet";
 import { PairStrip } from "./PairStrip";
 import { PresetStrip } from "./PresetStrip";
 
@@ -23,7 +24,7 @@ export const QuickMode = (): ReactElement => {
 	const dispatch = useAppDispatch();
 	const pair = useAppSelector(({ converter }) => converter.pair);
 	const side = useAppSelector(selectSide);
-	const [sheet, setSheet] = useState<End | "offer" | null>(null);
+	const [sheet, setSheet] = useState<End | "offer" | "options" | null>(null);
 	const focus = useAppSelector(selectFocus);
 	const scroller = useRef<ScrollView>(null);
 	const amounts = useRef<View>(null);
@@ -40,11 +41,10 @@ export const QuickMode = (): ReactElement => {
 	return (
 		<>
 			<ScrollArea ref={scroller} contentContainerStyle={undefined} testID="converter-page">
-				<Notices priced />
+				<StorageNotices />
 				<IgnoredNotice />
 				<ConverterCard
-					onPickUnit={setSheet}
-					onCompare={() => setSheet("offer")}
+					onOpen={setSheet}
 					amountsRef={amounts}
 					// A key can make the amounts taller after it has been handled.
 					onAmountsLayout={() => hasTyped.current && reveal()}
@@ -54,6 +54,7 @@ export const QuickMode = (): ReactElement => {
 				<Disclaimer />
 			</ScrollArea>
 			<Keypad afterKey={reveal} />
+			{sheet === "options" && <OptionsSheet onClose={close} />}
 			{sheet === "offer" && <OfferSheet onClose={close} />}
 			{(sheet === "from" || sheet === "to") && (
 				<PickerSheet

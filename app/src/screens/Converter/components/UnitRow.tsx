@@ -1,3 +1,4 @@
+import { kindOf } from "@lira/core";
 import { memo, type ReactElement, type Ref } from "react";
 import { View } from "react-native";
 import { QuoteAge } from "@/components/prices/QuoteAge";
@@ -12,6 +13,7 @@ import { Touchable } from "@/ui/buttons/Touchable";
 import { Mark } from "@/ui/marks/Mark";
 import { AppText } from "@/ui/text/AppText";
 import { needsOwnLine } from "../modules/figureOf";
+import { selectRatesKey } from "../modules/rates";
 import { selectRow } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
 
@@ -35,9 +37,12 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest
 	const { name } = useI18n();
 	const dispatch = useAppDispatch();
 
+	const isLive = useAppSelector(selectRatesKey) === null;
+	// Gold goes by its name, which has the second line.
+	const code = kindOf(unit) === "gold" ? "" : unit;
 	const selectFigure = (state: AppState): string => selectRow(state, unit).figure;
 	const wholeLine = innerWidth - CARET_ROOM;
-	const besideCode = wholeLine - CODE_EXTRAS - textWidth(unit, TEXT_SIZES.body * Math.min(fontScale, CHROME_SCALE));
+	const besideCode = wholeLine - CODE_EXTRAS - textWidth(code, TEXT_SIZES.body * Math.min(fontScale, CHROME_SCALE));
 	const expression = useAppSelector((state) => selectRow(state, unit).expression);
 	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besideCode));
 
@@ -57,14 +62,14 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest
 		<Touchable
 			{...rest}
 			testID={`unit-${unit}`}
-			onPress={() => dispatch(sessionChanged({ focusedUnit: unit, afresh: true }))}
+			onPress={() => dispatch(sessionChanged({ focusedUnit: unit }))}
 			style={[styles.row, focused && styles.focused]}
 		>
 			<Mark code={unit} />
 			<View style={styles.lines}>
 				<View style={styles.line}>
 					<AppText bold maxScale={CHROME_SCALE}>
-						{unit}
+						{code}
 					</AppText>
 					{!stacked && figure}
 				</View>
@@ -88,7 +93,7 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest
 				</View>
 			</View>
 			{stacked && figure}
-			<QuoteAge codes={[unit, typedUnit]} style={styles.wide} />
+			{isLive && <QuoteAge codes={[unit, typedUnit]} style={styles.wide} />}
 		</Touchable>
 	);
 });

@@ -4,13 +4,13 @@ import {
 	EMPTY_ENTRY,
 	type Entry,
 	entryFromResult,
-	type Exact,
-	formatAmount,
+	entryOf,
 	isFigureKey,
+	isSamePair,
 	type Key,
 	type KeyRefusal,
+	type Pair,
 	pressKey,
-	readAmount,
 	readDecimal,
 	typeCharacter,
 	type Typing,
@@ -19,45 +19,14 @@ import {
 	withoutOperand,
 } from "@lira/core";
 import type { UnknownAction } from "@reduxjs/toolkit";
-import { getStringAsync, setStringAsync } from "expo-clipboard";
-import { type End, entered, otherEnd, rowTyped } from "@/store/converter/converterSlice";
-import { sessionChanged } from "@/store/converter/sessionSlice";
+import { chipRestored, rowTyped, unitRemoved, unitRestored, unpinned } from "@/store/converter/converterSlice";
+import { remarked, sessionChanged } from "@/store/converter/sessionSlice";
 import type { AppState } from "@/store/rootReducer";
 import { selectLanguage } from "@/store/settings/settingsSlice";
 import type { Thunk } from "@/store/types";
-import { selectAmounts, selectFocus, selectFocusedUnit, selectRow } from "./selectors";
-import { shortened } from "./shortened";
-
-/** One of the figures on screen. */
-interface Slot {
-	unit: string;
-	amount: Exact | null;
-	/** Null unless it is the one that was typed into. */
-	entry: Entry | null;
-	enter: (entry: Entry) => UnknownAction;
-}
-
-const endSlot = (state: AppState, end: End): Slot => {
-	const { pair, typedEnd, entry } = state.converter;
-	return {
-		unit: pair[end],
-		amount: selectAmounts(state)[end],
-		entry: end === typedEnd ? entry : null,
-		enter: (next) => entered({ end, entry: next }),
-	};
-};
-
-const focusedSlot = (state: AppState): Slot => {
-	const { mode, typedRow } = state.converter;
-	if (mode === "quick") return endSlot(state, selectFocus(state));
-	const unit = selectFocusedUnit(state);
-	return {
-		unit,
-		amount: selectRow(state, unit).amount,
-		entry: unit === typedRow.unit ? typedRow.entry : null,
-		enter: (entry) => rowTyped({ unit, entry }),
-	};
-};
+import { withUndo } from "@/store/undo/undo";
+import { selectRow, selectTypedRow } from "./selectors";
+import { focusedSlot, typedSlot } from "./slots";
 
 /** The entry that a key meets. */
 const entryFor = (state: AppState, key: Key): Entry => {
@@ -66,7 +35,7 @@ const entryFor = (state: AppState, key: Key): Entry => {
 	return state.converterSession.afresh && isFigureKey(key) && !awaitsOperand(entry) ? EMPTY_ENTRY : entry;
 };
 
-const refused = (problem: KeyRefusal): UnknownAction => sessionChanged({ remark: { kind: "keyRefused", problem } });
+const refused = (problem: KeyRefusal): UnknownAction => remarked({ kind: "keyRefused", problem });
 
 export const keyPressed =
 	(key: Key): Thunk =>
@@ -76,10 +45,10 @@ export const keyPressed =
 		dispatch(typeof next === "string" ? refused(next) : enter(next));
 	};
 
-const offerOtherReading =
+export const offerOtherReading =
 	({ value, other }: DecimalReading): Thunk =>
 	(dispatch) => {
-		if (other !== undefined) dispatch(sessionChanged({ remark: { kind: "twoReadings", value, other } }));
+		if (other !== undefined) dispatch(remarked({ kind: "twoReadings", value, other }));
 	};
 
 /** A keyboard's digit or mark. `last` is what this returned before, and counts unless the entry has changed since. */
@@ -111,40 +80,31 @@ export const amountSet =
 export const readingChosen =
 	(value: string): Thunk =>
 	(dispatch, getState) => {
-		const { entry, enter } = focusedSlot(getState());
+		const { entry, enter } = typedSlot(getState());
+		dispatch(sessionChanged({ focus: null, focusedUnit: null }));
 		dispatch(enter(withAmount(entry && withoutOperand(entry), value)));
 	};
 
-export const textPasted =
-	(text: string): Thunk =>
+/** If it was the one typed into, the others keep their amounts and follow the first of them from now on. */
+export const removeUnit =
+	(unit: string, text: string): Thunk =>
 	(dispatch, getState) => {
-		const reading = readAmount(text.trim(), selectLanguage(getState()));
-		if (reading.problem) {
-			const { problem } = reading;
-			dispatch(
-				sessionChanged({
-					remark:
-						text.trim() === ""
-							? { kind: "nothingToPaste" }
-							: { kind: "pasteRefused", text: shortened(text.trim()), problem },
-				}),
-			);
-			return;
-		}
-		dispatch(amountSet(reading.value));
-		dispatch(offerOtherReading(reading));
+		const state = getState();
+		const { units } = state.converter;
+		const typedRow = selectTypedRow(state);
+		const heir =
+			units.find((each) => each !== unit && selectRow(state, each).amount) ?? units.find((each) => each !== unit);
+		const restore = unitRestored({ at: units.indexOf(unit), unit });
+		if (typedRow.unit !== unit || !heir) return dispatch(withUndo(text, unitRemoved(unit), restore));
+
+		const { amount } = selectRow(state, heir);
+		dispatch(rowTyped({ unit: heir, entry: amount ? entryOf(amount) : EMPTY_ENTRY }));
+		dispatch(withUndo(text, unitRemoved(unit), rowTyped(typedRow), restore));
 	};
 
-export const pasteFromClipboard = (): Thunk<Promise<void>> => async (dispatch) => {
-	dispatch(textPasted(await getStringAsync().catch(() => "")));
-};
-
-/** In multi mode, the row that has the focus. */
-export const copyResult = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-	const state = getState();
-	const { mode, typedEnd } = state.converter;
-	const { unit, amount } = mode === "quick" ? endSlot(state, otherEnd(typedEnd)) : focusedSlot(state);
-	const text = formatAmount(amount, unit, selectLanguage(state));
-	const isCopied = amount !== null && (await setStringAsync(text).catch(() => false));
-	dispatch(sessionChanged({ remark: isCopied ? { kind: "copied", text } : { kind: "notCopied" } }));
-};
+export const unpin =
+	(pair: Pair, text: string): Thunk =>
+	(dispatch, getState) => {
+		const at = getState().converter.chips.findIndex((chip) => isSamePair(chip, pair));
+		dispatch(withUndo(text, unpinned(pair), chipRestored({ at, pair })));
+	};

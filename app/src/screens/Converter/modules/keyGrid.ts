@@ -33,3 +33,6 @@ export const KEY_PLACES: KeyPlace[] = [...new Set(cells)].map((key) => {
 		bottom: (Math.floor(last / COLUMNS) + 1) / KEY_ROWS,
 	};
 });
+
+/** The keys count as one control to the guard against double taps, since typing is quick taps in one place. */
+export const KEYPAD = "keypad";

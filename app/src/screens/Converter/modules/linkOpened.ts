@@ -1,10 +1,11 @@
-import { EMPTY_ENTRY, foldText, isUnit, readAmount } from "@lira/core";
+import { EMPTY_ENTRY, foldText, istanbulDate, isUnit, RATE_SOURCES, readAmount, readDate } from "@lira/core";
 import type { ConverterLink } from "@/modules/navigation/params";
 import { type End, entered, modeChosen, unitChosen } from "@/store/converter/converterSlice";
 import { type Ignored, sessionChanged } from "@/store/converter/sessionSlice";
+import { selectNow } from "@/store/prices/selectors";
 import { selectLanguage } from "@/store/settings/settingsSlice";
 import type { Thunk } from "@/store/types";
-import { textPasted } from "./actions";
+import { amountPasted } from "./clipboard";
 import { shortened } from "./shortened";
 
 const unitIn = (text: string = ""): string => foldText(String(text).trim()).toUpperCase().replace(/^TL$/, "TRY");
@@ -13,7 +14,7 @@ const unitIn = (text: string = ""): string => foldText(String(text).trim()).toUp
 export const linkOpened =
 	(link: ConverterLink): Thunk =>
 	(dispatch, getState) => {
-		const ignored: Ignored = { codes: [], repeated: null, amount: null };
+		const ignored: Ignored = { codes: [], repeated: null, amount: null, date: null, source: null };
 		for (const end of ["from", "to"] satisfies End[]) {
 			if (!link[end]) continue;
 			const unit = unitIn(link[end]);
@@ -24,13 +25,21 @@ export const linkOpened =
 		}
 
 		const text = link.amount ? String(link.amount) : null;
-		const isRead = text !== null && !readAmount(text, selectLanguage(getState())).problem;
-		if (text !== null && !isRead) ignored.amount = shortened(text);
-		const isWhole = ignored.codes.length === 0 && !ignored.repeated && ignored.amount === null;
+		const reading = text === null ? null : readAmount(text, selectLanguage(getState()));
+		if (text !== null && reading?.problem) ignored.amount = shortened(text);
+		const given = link.date ? readDate(String(link.date)) : undefined;
+		const day = given && (given.dmy ?? given.mdy);
+		const date = day && (given.mdy ?? day) === day && day <= istanbulDate(selectNow(getState())) ? day : null;
+		if (link.date && !date) ignored.date = shortened(String(link.date));
+		const source = RATE_SOURCES.find((each) => each === String(link.source).trim().toLowerCase());
+		if (link.source && !source) ignored.source = shortened(String(link.source));
+
+		const { codes, ...rest } = ignored;
+		const isWhole = codes.length === 0 && Object.values(rest).every((part) => part === null);
 		dispatch(modeChosen("quick"));
-		dispatch(sessionChanged({ focus: "from", ignored: isWhole ? null : ignored }));
-		if (!isRead) return;
+		dispatch(sessionChanged({ focus: "from", date, source: source ?? "market", ignored: isWhole ? null : ignored }));
+		if (!reading || reading.problem) return;
 		// Or it would complete a calculation that was left open.
 		dispatch(entered({ end: "from", entry: EMPTY_ENTRY }));
-		dispatch(textPasted(text));
+		dispatch(amountPasted(reading));
 	};

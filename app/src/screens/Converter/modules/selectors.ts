@@ -1,10 +1,20 @@
-import { type Book, convert, entryValue, type Exact, reversed, type Side } from "@lira/core";
+import {
+	type Book,
+	convert,
+	EMPTY_ENTRY,
+	entryValue,
+	type Exact,
+	type Fee,
+	readField,
+	reversed,
+	type Side,
+} from "@lira/core";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { ConverterState, End } from "@/store/converter/converterSlice";
-import { selectBook } from "@/store/prices/selectors";
 import type { AppState } from "@/store/rootReducer";
 import { selectLanguage } from "@/store/settings/settingsSlice";
 import { figureOf, type Shown } from "./figureOf";
+import { selectConverterBook } from "./rates";
 
 export const selectSide = ({ converterSession, settings }: AppState): Side =>
 	converterSession.side ?? settings.priceBasis;
@@ -27,7 +37,7 @@ export const amountsOf = (
 };
 
 export const selectAmounts: (state: AppState) => Record<End, Exact | null> = createSelector(
-	[selectBook, selectSide, selectConverter],
+	[selectConverterBook, selectSide, selectConverter],
 	amountsOf,
 );
 
@@ -45,7 +55,12 @@ export const selectFocusedUnit = ({ converterSession, converter: { units, typedR
 	units[0] ??
 	typedRow.unit;
 
-const selectTypedRow = ({ converter }: AppState): ConverterState["typedRow"] => converter.typedRow;
+/** Rows never follow a unit that isn't among them. */
+export const selectTypedRow = createSelector(
+	[({ converter }: AppState) => converter.typedRow, ({ converter }: AppState) => converter.units],
+	(typedRow, units) =>
+		units.includes(typedRow.unit) ? typedRow : { unit: units[0] ?? typedRow.unit, entry: EMPTY_ENTRY },
+);
 
 interface Row extends Shown {
 	amount: Exact | null;
@@ -56,7 +71,7 @@ interface Row extends Shown {
  * figure, so moving between rows can't make them drift.
  */
 const selectRows = createSelector(
-	[selectTypedRow, selectBook, selectSide, selectLanguage],
+	[selectTypedRow, selectConverterBook, selectSide, selectLanguage],
 	({ unit: from, entry }, book, side, language) => {
 		const typed = entryValue(entry);
 		return weakMapMemoize((to: string): Row => {
@@ -67,3 +82,11 @@ const selectRows = createSelector(
 );
 
 export const selectRow = (state: AppState, unit: string): Row => selectRows(state)(unit);
+
+export const selectFee = createSelector(
+	({ converter }: AppState) => converter.fee,
+	({ percent, isTax }): Fee | null => {
+		const { value } = readField(percent, "positive");
+		return value && Number(value) < 100 ? { percent: value, isTax } : null;
+	},
+);

@@ -1,7 +1,8 @@
 import type { Key } from "@lira/core";
 import { type RefObject, useRef, useState } from "react";
 import type { GestureResponderEvent, NativeTouchEvent, View, ViewProps } from "react-native";
-import { KEY_PLACES, type KeyPlace } from "./keyGrid";
+import { acceptTap } from "@/ui/buttons/tapGuard";
+import { KEY_PLACES, KEYPAD, type KeyPlace } from "./keyGrid";
 
 /** How far past its edge a finger may slide and still press the key. */
 const SLIP = 16;
@@ -45,7 +46,7 @@ export const useKeyTouches = (view: RefObject<View | null>, onPress: (key: Key) 
 	const lift = (touch: NativeTouchEvent): void => {
 		const finger = fingers.current.get(touch.identifier);
 		fingers.current.delete(touch.identifier);
-		if (finger && isOn(finger, touch, SLIP)) onPress(finger.place.key);
+		if (finger && isOn(finger, touch, SLIP) && acceptTap(touch, KEYPAD)) onPress(finger.place.key);
 	};
 
 	return [

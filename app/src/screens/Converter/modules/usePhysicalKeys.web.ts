@@ -1,7 +1,8 @@
 import type { Key, Typing } from "@lira/core";
 import { useEffect, useRef } from "react";
 import { useAppDispatch } from "@/store/hooks";
-import { characterTyped, copyResult, keyPressed, textPasted } from "./actions";
+import { characterTyped, keyPressed } from "./actions";
+import { copyResult, textPasted } from "./clipboard";
 
 const KEYS = new Map(
 	Object.entries<Key>({

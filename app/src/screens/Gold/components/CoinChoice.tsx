@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { Chip } from "@/ui/buttons/Chip";
 import { Field } from "@/ui/forms/Field";
-import { ChipGrid, GROWING } from "./ChipGrid";
+import { ChipGrid, GROWING } from "@/ui/layout/ChipGrid";
 
 const WORD_FOR_GOLD = / (Gold Coin|Altını?)$/;
 

@@ -22,8 +22,9 @@ export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElem
 	const { change, side } = useGoldForm();
 	const offer = useGoldField(field);
 	const stance = side === "buy" ? "getting" : "paying";
+	const dealSide = side === "buy" ? "selling" : "buying";
 	const offered = readField(offer, "positive").value;
-	const verdict = offered && value ? judgeOffer(Exact.of(offered), value, stance) : null;
+	const verdict = offered && value ? judgeOffer(Exact.of(offered), value, dealSide) : null;
 
 	return (
 		<Card>
@@ -40,7 +41,7 @@ export const GoldOffer = ({ field, value, valueLabel, grams }: Props): ReactElem
 			/>
 			{offered && value && <FigureRow label={valueLabel ?? t("offer.market")} value={money(value, "TRY")} />}
 			{verdict && grams && (
-				<OfferVerdictCard verdict={verdict} stance={stance} unit="TRY">
+				<OfferVerdictCard verdict={verdict} side={dealSide}>
 					<FigureRow
 						label={t("gold.perGram")}
 						value={money(verdict.gap.over(grams), "TRY")}

@@ -5,7 +5,7 @@ import { useTheme } from "@/theme/theme";
 import { Chip } from "@/ui/buttons/Chip";
 import { AmountField } from "@/ui/forms/AmountField";
 import { Field } from "@/ui/forms/Field";
-import { ChipGrid, GROWING } from "./ChipGrid";
+import { ChipGrid, GROWING } from "@/ui/layout/ChipGrid";
 
 const QUICK_GRAMS = [1, 5, 10, 20, 50];
 const KARAT_ROW_WIDTH = 315;

@@ -7,7 +7,8 @@ import Sortable from "react-native-sortables";
 import { moved } from "@/modules/collections/lists";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { tapLightly } from "@/modules/platform/haptics";
-import { favoritesReordered, unstarred } from "@/store/favorites/favoritesSlice";
+import { favoritesReordered } from "@/store/favorites/favoritesSlice";
+import { unstar } from "@/store/favorites/unstar";
 import { useAppDispatch } from "@/store/hooks";
 import { GUTTER } from "@/theme/metrics";
 import { LinkButton } from "@/ui/buttons/LinkButton";
@@ -86,7 +87,7 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 					title={t("groups.favorites")}
 					items={codes.map((code) => ({ id: code, name: name(code), removable: true }))}
 					onMove={(at, step) => dispatch(favoritesReordered(moved(codes, at, step)))}
-					onRemove={(at) => dispatch(unstarred(codes[at] ?? ""))}
+					onRemove={(at, text) => dispatch(unstar(codes[at] ?? "", text))}
 					onClose={() => setArranging(false)}
 				/>
 			)}
