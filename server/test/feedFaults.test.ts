@@ -1,5 +1,5 @@
 import { gzipSync } from "node:zlib";
-import { HOUR, MINUTE, SECOND } from "@lira/core";
+import { DAY, HOUR, MINUTE, SECOND } from "@lira/core";
 import { describe, expect, test } from "vitest";
 import { waitAfter } from "../src/feeds/poller";
 import { alarmOf, deviceOf } from "./support/device";
@@ -253,6 +253,60 @@ test("an alarm between two feeds' prices doesn't fire when the higher one takes 
 	expect(await firedLevels()).toEqual([]);
 	backup.prices = { USD: [46.8, 46.9] };
 	await expect.poll(firedLevels, SOON).toEqual([40.5]);
+});
+
+const SATURDAY = NOON + 3 * DAY;
+
+test("the first feed gets its instruments back on a closed market, though its prices have stood still for longer", async () => {
+	let now = SATURDAY;
+	const [main, backup] = [await localFeed(PRICES, () => now), await localFeed(PRICES, () => now)];
+	const server = await runServer({ feeds: [main, backup], now: () => now });
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "main" });
+
+	main.handler = sending("", 502);
+	now += HOUR;
+	backup.prices = BACKUP_PRICES;
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "backup", sell: 40.2 });
+	main.handler = main.healthy;
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ source: "main", sell: 40 });
+});
+
+test("a jump that the other feed denied isn't let in by one 502 of that feed, but only after 3 minutes", async () => {
+	let now = NOON;
+	const [main, backup] = [await localFeed(PRICES, () => now), await localFeed(PRICES, () => now)];
+	const server = await runServer({ feeds: [main, backup], now: () => now });
+	const feedsNow = async () => (await server.get("/health")).feeds;
+	await expect.poll(feedsNow, SOON).toMatchObject([{ ok: true }, { ok: true }]);
+
+	main.prices = { ...PRICES, USD: [45.9, 46] };
+	await expect.poll(async () => (await feedsNow())[0].withheld, SOON).toMatchObject([{ code: "USD" }]);
+	now += MINUTE;
+	await morePolls(backup, 1);
+	backup.handler = sending("", 502);
+	await expect.poll(feedsNow, SOON).toMatchObject([{ ok: true }, { ok: false }]);
+	expect(await server.quote("USD")).toMatchObject({ sell: 40 });
+
+	now += 3 * MINUTE;
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 46 });
+});
+
+test("a stand-in's own jump on a closed market fires no alarm when it takes over", async () => {
+	let now = SATURDAY;
+	const [main, backup] = [await localFeed(PRICES, () => now), await localFeed(PRICES, () => now)];
+	const server = await runServer({ feeds: [main, backup], now: () => now });
+	await expect.poll(async () => (await server.get("/health")).feeds, SOON).toMatchObject([{ ok: true }, { ok: true }]);
+	const device = deviceOf(server);
+	await device.put(alarmOf({ level: 42 }));
+
+	now += HOUR;
+	backup.prices = { ...PRICES, USD: [45.9, 46] };
+	await morePolls(main, 1);
+	main.handler = sending("", 502);
+	await expect.poll(async () => (await server.get("/health")).feeds[0].ok, SOON).toBe(false);
+	now += 3 * MINUTE;
+	await expect.poll(() => server.quote("USD"), SOON).toMatchObject({ sell: 46 });
+	await morePolls(backup, 2);
+	expect(await device.alarms()).toMatchObject([{ state: "active" }]);
 });
 
 test("after the clock has run ahead and been corrected, nothing stays in the future, and the next summary comes", async () => {

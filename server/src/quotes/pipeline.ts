@@ -5,6 +5,7 @@ import { afterClockSetBack } from "./clockSetBack";
 import { toReadings } from "./readings";
 import { screenReply } from "./screenReply";
 import { selectQuote } from "./selectQuote";
+import type { Candidate } from "./serveQuote";
 import { type FeedState, type MarketState, NEW_FEED_STATE, type Reading, type Withheld } from "./state";
 
 /** For this long, a later feed's first price is not held against a preferred feed that was slower to answer. */
@@ -58,6 +59,12 @@ export const latestReadings = ({ feeds }: MarketState, code: string): [feed: str
 		quotes[code] && delivered.includes(code) ? [[name, quotes[code]]] : [],
 	);
 
+/** The last readings of the feeds whose latest poll gave none. */
+const lapsedReadings = ({ feeds }: MarketState, code: string): [feed: string, reading: Reading][] =>
+	[...feeds].flatMap(([name, { quotes, delivered }]) =>
+		quotes[code] && !delivered.includes(code) ? [[name, quotes[code]]] : [],
+	);
+
 export const isCurrent = ({ code, updatedAt, daily }: Reading, now: number, sample: boolean): boolean =>
 	!isFrozen({ code, daily, updatedAt: toIso(updatedAt) } as Quote, now, sample);
 
@@ -69,13 +76,16 @@ export const applyPoll = (stored: MarketState, poll: Poll): PollResult => {
 
 	const selections = INSTRUMENTS.map(({ code }) => {
 		const served = state.served[code];
-		const candidates = latestReadings(state, code).map(([name, reading]) => ({
+		const toCandidate = ([name, reading]: [string, Reading]): Candidate => ({
 			feed: name,
 			reading,
 			isPreferred: served !== undefined && comesBefore(state, name, served.source),
 			isCurrent: isCurrent(reading, now, sample),
-		}));
-		return { code, ...selectQuote(candidates, served, served !== undefined && isCurrent(served, now, sample), now) };
+		});
+		const candidates = latestReadings(state, code).map(toCandidate);
+		const lapsed = lapsedReadings(state, code).map(toCandidate);
+		const isServedCurrent = served !== undefined && isCurrent(served, now, sample);
+		return { code, ...selectQuote(candidates, lapsed, served, isServedCurrent, now) };
 	});
 
 	return {

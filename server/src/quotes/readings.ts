@@ -49,6 +49,7 @@ export const toReadings = ({ rows, derived }: ScreenedReply, before: FeedState["
 			daily,
 			seenAt: now,
 			repeats: isRepeat ? (last.repeats ?? 0) + 1 : 0,
+			jumpedAt: isRepeat ? last.jumpedAt : now,
 		};
 	});
 };

@@ -2,7 +2,7 @@ import { STALE_AFTER } from "@lira/core";
 import { checkFeedChange } from "../plausibility/feedChange";
 import { checkMovement, hasMoved, isJump } from "../plausibility/movement";
 import { type Candidate, isStepBack, observe, serveFirst, serveNext } from "./serveQuote";
-import type { ServedQuote } from "./state";
+import type { Reading, ServedQuote } from "./state";
 
 /** Past this many repeats a held move is a lasting disagreement, and waits for the usual polls. */
 const MAX_RECHECKS = 4;
@@ -32,9 +32,17 @@ const inOrderOfClaim = (candidates: readonly Candidate[], served: ServedQuote): 
 		.sort(newestFirst);
 };
 
-/** Applies the rules that hold feeds against the served price: movement, and a change of feed. */
+/** A feed that answered after a jump keeps its say on it through a short outage, or one failed poll would let the jump in. */
+const stillHasSay = ({ reading: { seenAt } }: Candidate, { jumpedAt = Infinity }: Reading, now: number): boolean =>
+	seenAt > jumpedAt && now - seenAt < STALE_AFTER;
+
+/**
+ * Applies the rules that hold feeds against the served price: movement, and a change of feed.
+ * `lapsed` has the last readings of the feeds whose latest poll gave none.
+ */
 export const selectQuote = (
 	candidates: readonly Candidate[],
+	lapsed: readonly Candidate[],
 	served: ServedQuote | undefined,
 	isServedCurrent: boolean,
 	now: number,
@@ -56,7 +64,7 @@ export const selectQuote = (
 	for (const candidate of inOrderOfClaim(candidates, served)) {
 		const seen = observe(candidate, served);
 		const isSource = candidate.feed === served.source;
-		const others = candidates
+		const others = [...candidates, ...lapsed.filter((each) => stillHasSay(each, candidate.reading, now))]
 			.filter((each) => each !== candidate && each.isCurrent && !each.reading.daily)
 			.map((each) => observe(each, served));
 		const change = {

@@ -1,4 +1,4 @@
-import { DAY, STALE_AFTER } from "@lira/core";
+import { categoryOf, DAY, STALE_AFTER, wasOpenLongerThan } from "@lira/core";
 import { hasMoved, type Observation } from "../plausibility/movement";
 import { ownCloseAt } from "./previousClose";
 import type { Reading, ServedQuote, SkippedLevels } from "./state";
@@ -32,10 +32,14 @@ export const observe = (
 	};
 };
 
+/** Only open hours count, since a closed market's price is as good at any time after the close. */
+const isWellBefore = ({ code, updatedAt }: Reading, time: number): boolean =>
+	wasOpenLongerThan(STALE_AFTER, categoryOf(code), updatedAt, time);
+
 /** Its price is from well before the served one, or before the one that the served price stands in for. */
 export const isStepBack = ({ feed, reading }: Candidate, served: ServedQuote): boolean =>
 	(feed !== served.source || served.replaces !== undefined) &&
-	reading.updatedAt + STALE_AFTER < (served.replaces ?? served.updatedAt);
+	isWellBefore(reading, served.replaces ?? served.updatedAt);
 
 export const serveFirst = ({ feed, reading }: Candidate, now: number): ServedQuote => ({
 	...reading,
@@ -82,8 +86,7 @@ const changeFeed = (
 	const seen = observe(candidate, served);
 	// A move that only a stand-in has seen can't be told from its offset.
 	const isUnexplained =
-		!reading.daily &&
-		(seen.usual === undefined || (hasMoved(seen, served) && served.seenAt - served.updatedAt < STALE_AFTER));
+		!reading.daily && (seen.usual === undefined || (hasMoved(seen, served) && !isWellBefore(served, served.seenAt)));
 	const offset =
 		isUnexplained && !isPreferred
 			? reading.sell / basePriceOf(served)

@@ -13,6 +13,8 @@ export interface Reading extends Prices {
 	/** When we last got it. */
 	seenAt: number;
 	repeats?: number;
+	/** When we first got it after its last jump. */
+	jumpedAt?: number;
 }
 
 /** The alarm levels that a change of feed stepped over, which the market itself has not reached. */
