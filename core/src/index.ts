@@ -95,6 +95,7 @@ export {
 	judgeOffer,
 	marketRateOf,
 	type OfferVerdict,
+	DEAL_ON,
 } from "./converter/offer";
 export { pairHistory, pairLegs } from "./history/pairHistory";
 export { DATE_ORDERS, type DateOrder, type DateReadings, readDate } from "./dates/read";
@@ -129,8 +130,10 @@ export {
 	karatSchema,
 	pricedBy,
 	roundTripCost,
-	WORKMANSHIP_UNITS,
-	workmanshipCost,
+	newDatedOf,
+	type Jewelry,
+	CASH_UNITS,
+	netGrams,
 } from "./gold/value";
 export {
 	categoryOf,
@@ -227,3 +230,15 @@ export {
 	yearBefore,
 	istanbulWeekday,
 } from "./time";
+export { fairRangeOf, type FairRange, judgeGoldOffer, dealValue, gapTo } from "./gold/fairRange";
+export { type GoldLine, linesFrom, type GoldList, subtotalsOf, LIST_LIMITS, goldListSchema } from "./gold/lists";
+export {
+	type Workmanship,
+	readWorkmanship,
+	impliedWorkmanship,
+	MILYEM_MEANINGS,
+	WORKMANSHIP_UNITS,
+	workmanshipCost,
+} from "./gold/workmanship";
+export { tradeIn } from "./gold/tradeIn";
+export { type CsvCell, csvNumber, writeCsv } from "./csv";

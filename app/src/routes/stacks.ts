@@ -45,6 +45,7 @@ export const STACKS: Record<TabName, Partial<Record<ScreenName, string>>> = {
 		Pair: "pair/:from/:to",
 		Statistics: "statistics",
 		Indicators: "indicators",
+		Gold: "markets/gold",
 		Paywall: "markets/pro",
 	},
 	converter: { Converter: "converter", Pair: "converter/:from/:to" },

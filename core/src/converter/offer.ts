@@ -1,5 +1,5 @@
 import { Exact, type ExactLike, percentChange } from "../numbers/exact";
-import { type Book, liraPrice } from "../prices/book";
+import { type Book, liraPrice, type Side } from "../prices/book";
 import { isSameMagnitude } from "../prices/magnitude";
 import { exchangeRateOf, type Pair, rateOf, reversed } from "./convert";
 import { type Fee, feeOn } from "./fee";
@@ -7,6 +7,9 @@ import { type Fee, feeOn } from "./fee";
 export const DEAL_SIDES = ["buying", "selling"] as const;
 /** What the user does. */
 export type DealSide = (typeof DEAL_SIDES)[number];
+
+/** A user sells at the buy price, and buys at the sell price. */
+export const DEAL_ON: Record<Side, DealSide> = { buy: "selling", sell: "buying" };
 
 const HALF_A_KURUS = "0.005";
 

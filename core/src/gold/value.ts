@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
-import { instrumentOf } from "../instruments/catalog";
-import { COINS } from "../instruments/metals";
+import { categoryOf, instrumentOf, isUnit, UNITS } from "../instruments/catalog";
+import type { Instrument } from "../instruments/instrument";
+import { COINS, isOldDated, OLD_DATED } from "../instruments/metals";
 import { Exact, type ExactLike, percentChange } from "../numbers/exact";
 import { decimalSchema } from "../numbers/read";
 import { type Book, liraPrice, type Side } from "../prices/book";
@@ -17,7 +18,10 @@ export const KARAT_QUOTES: Partial<Record<Karat, string>> = { 14: "AYAR14", 18: 
 export const COIN_CODES: readonly string[] = COINS.map(({ code }) => code);
 
 export const karatSchema = z.literal(KARATS);
-export const coinSchema = z.string().check(z.refine((code) => COIN_CODES.includes(code)));
+export const coinSchema = z.string().check(z.refine((code) => COIN_CODES.includes(code) || isOldDated(code)));
+
+export const CASH_UNITS: readonly Instrument[] = UNITS.filter(({ category }) => category === "currency");
+const cashSchema = z.string().check(z.refine((code) => isUnit(code) && categoryOf(code) === "currency"));
 
 export const goldLotSchema = z.discriminatedUnion("kind", [
 	z.object({
@@ -27,21 +31,35 @@ export const goldLotSchema = z.discriminatedUnion("kind", [
 		count: decimalSchema,
 	}),
 	z.object({ kind: z.literal("coin"), code: coinSchema, count: decimalSchema }),
+	z.object({ kind: z.literal("gram"), code: z.literal("GRA"), count: decimalSchema }),
+	z.object({ kind: z.literal("cash"), code: cashSchema, count: decimalSchema }),
 ]);
 export type GoldLot = z.infer<typeof goldLotSchema>;
+export type Jewelry = Extract<GoldLot, { kind: "jewelry" }>;
+
+/** The new-dated coin of an old-dated one, and otherwise the coin itself. */
+export const newDatedOf = (code: string): string => COIN_CODES.find((coin) => OLD_DATED[coin] === code) ?? code;
+
+/** A piece's weight without its stones. Null if that leaves no gold. */
+export const netGrams = (grams: string, stones: string): string | null => {
+	const net = Exact.of(grams).minus(stones);
+	return net.sign > 0 ? net.toString() : null;
+};
 
 /** The instrument whose price an item's value rests on. */
-export const pricedBy = (item: GoldLot): string => (item.kind === "coin" ? item.code : "GRA");
+export const pricedBy = (item: GoldLot): string => (item.kind === "jewelry" ? "GRA" : item.code);
 
 export const grossGrams = (item: GoldLot): Exact =>
-	Exact.of(item.count).times(item.kind === "coin" ? (instrumentOf(item.code).goldGrams ?? 0) : item.grams);
+	Exact.of(item.count).times(item.kind === "jewelry" ? item.grams : (instrumentOf(item.code).goldGrams ?? 0));
 
 export const fineGrams = (item: GoldLot): Exact =>
-	grossGrams(item).times(item.kind === "coin" ? (instrumentOf(item.code).purity ?? 0) : Exact.of(item.karat).over(24));
+	grossGrams(item).times(
+		item.kind === "jewelry" ? Exact.of(item.karat).over(24) : (instrumentOf(item.code).purity ?? 0),
+	);
 
-/** Jewelry is worth its fine gold at the gram price. A coin is worth its own quote. */
+/** Jewelry is worth its fine gold at the gram price. All else is worth its own quote. */
 export const goldValue = (book: Book, item: GoldLot, side: Side): Exact | null =>
-	liraPrice(book, pricedBy(item), side)?.times(item.kind === "coin" ? item.count : fineGrams(item)) ?? null;
+	liraPrice(book, pricedBy(item), side)?.times(item.kind === "jewelry" ? fineGrams(item) : item.count) ?? null;
 
 /** What jewelry is worth at its karat's own market quote. Null where the karat has no quote. */
 export const karatMarketValue = (book: Book, karat: Karat, grams: ExactLike, side: Side): Exact | null => {
@@ -68,15 +86,6 @@ export const roundTripCost = (book: Book, item: GoldLot): Exact | null => {
 	return cost?.sign ? cost : null;
 };
 
-export const WORKMANSHIP_UNITS = ["lira", "milyem"] as const;
-type WorkmanshipUnit = (typeof WORKMANSHIP_UNITS)[number];
-
-/** `rate` is lira per gram, or milyem: thousandths of a gram of fine gold per gram. */
-export const workmanshipCost = (book: Book, grams: string, rate: string, unit: WorkmanshipUnit): Exact | null => {
-	const perGram = unit === "lira" ? Exact.of(rate) : liraPrice(book, "GRA", "sell")?.times(rate).over(1000);
-	return perGram?.times(grams) ?? null;
-};
-
 export interface GoldTotal {
 	/** Null if no item has a price. */
 	value: Record<Side, Exact | null>;
@@ -92,6 +101,6 @@ export const goldTotal = (book: Book, items: readonly GoldLot[]): GoldTotal => {
 		value: { buy: total("buy"), sell: total("sell") },
 		fineGrams: Exact.sum(items.map(fineGrams)),
 		grossGrams: Exact.sum(items.map(grossGrams)),
-		unpriced: [...new Set(items.map(pricedBy))].filter((code) => !book[code]),
+		unpriced: [...new Set(items.map(pricedBy))].filter((code) => !liraPrice(book, code, "sell")),
 	};
 };

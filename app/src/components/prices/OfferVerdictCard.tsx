@@ -1,42 +1,26 @@
 import { type DealSide, formatPercent, type OfferVerdict } from "@lira/core";
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { RADII } from "@/theme/metrics";
-import { useTheme } from "@/theme/theme";
-import { AppText } from "@/ui/text/AppText";
 import { FigureRow } from "@/ui/text/FigureRow";
-import { trendTint, trendTone } from "@/ui/text/trend";
+import { trendTone } from "@/ui/text/trend";
+import { Verdict } from "@/ui/text/Verdict";
 
 const SIGNS = { better: 1, same: 0, worse: -1 };
 
 interface Props {
 	verdict: OfferVerdict;
 	side: DealSide;
-	/** More lines. */
-	children?: ReactNode;
 }
 
 /** How an offer stands against the market, worded for whether the user gets the figure or pays it. */
-export const OfferVerdictCard = ({ verdict: { outcome, gap, gapPercent }, side, children }: Props): ReactElement => {
+export const OfferVerdictCard = ({ verdict: { outcome, gap, gapPercent }, side }: Props): ReactElement => {
 	const { t, money, language } = useI18n();
-	const { colors } = useTheme();
-	if (outcome === "unlikely")
-		return (
-			<AppText size="small" bold tone="warning" aria-live="polite" testID="offer-verdict">
-				{t("offer.unlikely")}
-			</AppText>
-		);
-
+	if (outcome === "unlikely") return <Verdict sign={null} text={t("offer.unlikely")} />;
 	const sign = SIGNS[outcome];
-	const box = { padding: 12, borderRadius: RADII.row, backgroundColor: colors[trendTint(sign)] };
+
 	return (
 		<>
-			<View style={box}>
-				<AppText bold tone={trendTone(sign)} aria-live="polite" testID="offer-verdict">
-					{t(`offer.${side}.${outcome}`)}
-				</AppText>
-			</View>
+			<Verdict sign={sign} text={t(`offer.${side}.${outcome}`)} />
 			<FigureRow
 				label={t("offer.gap")}
 				value={money(gap, "TRY")}
@@ -45,7 +29,6 @@ export const OfferVerdictCard = ({ verdict: { outcome, gap, gapPercent }, side, 
 				testID="offer-gap"
 			/>
 			<FigureRow label={t("offer.gapPercent")} value={formatPercent(gapPercent, language)} testID="offer-gap-percent" />
-			{children}
 		</>
 	);
 };

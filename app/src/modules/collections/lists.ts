@@ -10,3 +10,13 @@ export const inserted = <Item>(items: readonly Item[], at: number, item: Item): 
 	item,
 	...items.slice(at),
 ];
+
+/** The list with this item in place of the one with its id. A new one goes at `at`, or last. */
+export const withItem = <Item extends { id: string }>(
+	items: readonly Item[],
+	item: Item,
+	at: number = items.length,
+): Item[] =>
+	items.some(({ id }) => id === item.id)
+		? items.map((each) => (each.id === item.id ? item : each))
+		: inserted(items, at, item);

@@ -1,37 +1,35 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Page } from "@/components/page/Page";
+import { StorageNotices } from "@/components/notices/StorageNotices";
+import { ScreenFrame } from "@/components/page/ScreenFrame";
+import { StatusLine } from "@/components/prices/StatusLine";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { formChanged, GOLD_MODES, undoClosed } from "@/store/gold/goldSlice";
+import { GOLD_MODES } from "@/store/gold/goldFormat";
+import { formChanged } from "@/store/gold/goldSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { GUTTER } from "@/theme/metrics";
+import { CHROME_SCALE } from "@/theme/type";
 import { Segments } from "@/ui/buttons/Segments";
-import { UndoBar } from "@/ui/layout/UndoBar";
+import { ScrollArea } from "@/ui/layout/ScrollArea";
 import { Disclaimer } from "@/ui/text/Disclaimer";
 import { BudgetMode } from "./components/BudgetMode";
 import { CoinsMode } from "./components/CoinsMode";
 import { GramPriceCard } from "./components/GramPriceCard";
 import { JewelryMode } from "./components/JewelryMode";
 import { ListMode } from "./components/ListMode";
+import { TradeMode } from "./components/TradeMode";
 
-const PANELS = { jewelry: JewelryMode, coins: CoinsMode, budget: BudgetMode, list: ListMode };
+const PANELS = { jewelry: JewelryMode, coins: CoinsMode, budget: BudgetMode, trade: TradeMode, list: null };
 
 export const GoldScreen = (): ReactElement => {
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const mode = useAppSelector(({ gold }) => gold.form.mode);
-	const change = useAppSelector(({ gold }) => gold.undo?.change);
 	const Panel = PANELS[mode];
-	const close = (undone: boolean): void => void dispatch(undoClosed({ undone }));
 
 	return (
-		<Page
-			back
-			priced
-			title={t("gold.title")}
-			footer={change && <UndoBar text={t(`gold.${change}`)} onUndo={() => close(true)} onClose={() => close(false)} />}
-		>
-			<GramPriceCard />
+		<ScreenFrame back title={t("gold.title")}>
+			<StatusLine />
 			<Segments
 				label={t("gold.mode")}
 				values={GOLD_MODES}
@@ -39,12 +37,21 @@ export const GoldScreen = (): ReactElement => {
 				titleOf={(each) => t(`gold.modes.${each}`)}
 				onChange={(each) => dispatch(formChanged({ mode: each }))}
 				testID="gold-mode"
+				maxScale={CHROME_SCALE}
 				style={styles.modes}
 			/>
-			<Panel />
-			<Disclaimer />
-		</Page>
+			{Panel ? (
+				<ScrollArea key={mode}>
+					<StorageNotices />
+					<GramPriceCard />
+					<Panel />
+					<Disclaimer />
+				</ScrollArea>
+			) : (
+				<ListMode />
+			)}
+		</ScreenFrame>
 	);
 };
 
-const styles = StyleSheet.create({ modes: { marginHorizontal: GUTTER, marginVertical: 5 } });
+const styles = StyleSheet.create({ modes: { marginHorizontal: GUTTER, marginVertical: 3 } });

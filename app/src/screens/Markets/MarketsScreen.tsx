@@ -126,7 +126,7 @@ export const MarketsScreen = (): ReactElement => {
 								tone="gold"
 								title={t("gold.title")}
 								testID="open-gold"
-								onPress={() => navigation.navigate("more", { screen: "Gold", initial: false })}
+								onPress={() => navigation.navigate("Gold")}
 								style={styles.link}
 							/>
 						)}

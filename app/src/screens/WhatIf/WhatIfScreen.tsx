@@ -46,7 +46,7 @@ export const WhatIfScreen = (): ReactElement => {
 				<AmountField
 					required
 					label={t("whatIf.amount")}
-					unit="TRY"
+					unit="₺"
 					amount={typed}
 					onChange={(next) => dispatch(whatIfChanged({ amount: next }))}
 					testID="what-if-amount"

@@ -1,103 +1,74 @@
-import {
-	coinSchema,
-	type GoldLot,
-	goldLotSchema,
-	karatSchema,
-	NO_AMOUNT,
-	SIDES,
-	typedAmountSchema,
-	WORKMANSHIP_UNITS,
-} from "@lira/core";
+import { type GoldLine, type GoldList, NO_AMOUNT, type Side, type TypedAmount } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as z from "zod/mini";
-import type { StoredFormat } from "@/store/persistence/storedFormat";
-import { settingsChanged } from "@/store/settings/settingsSlice";
+import { shallowEqual } from "react-redux";
+import { withItem } from "@/modules/collections/lists";
+import { settingsChanged } from "../settings/settingsSlice";
+import { FIRST_LIST, GOLD_DEFAULTS, type GoldForm, type GoldState } from "./goldFormat";
 
-export const GOLD_MODES = ["jewelry", "coins", "budget", "list"] as const;
-export const MAX_LINES = 200;
+export type OfferField = "jewelryOffer" | "coinsOffer" | "listOffer" | "tradeOffer";
 
-const formSchema = z.object({
-	mode: z.enum(GOLD_MODES),
-	/** Null follows the price basis in Settings. */
-	side: z.nullable(z.enum(SIDES)),
-	karat: karatSchema,
-	grams: typedAmountSchema,
-	workmanship: typedAmountSchema,
-	workmanshipUnit: z.enum(WORKMANSHIP_UNITS),
-	coin: coinSchema,
-	count: typedAmountSchema,
-	budget: typedAmountSchema,
-	jewelryOffer: typedAmountSchema,
-	coinsOffer: typedAmountSchema,
-	listOffer: typedAmountSchema,
-});
-export type GoldForm = z.infer<typeof formSchema>;
-
-const schema = z.object({ form: formSchema, lines: z.array(goldLotSchema) });
-
-interface GoldState extends z.infer<typeof schema> {
-	/** The list before its latest change. It is not stored. */
-	undo?: { lines: GoldLot[]; change: "added" | "changed" | "removed" };
-}
-
-export const goldFormat: StoredFormat<GoldState> = { key: "gold", schema, migrations: [] };
-
-const initialState: GoldState = {
-	form: {
-		mode: "jewelry",
-		side: null,
-		karat: 22,
-		grams: { text: "10", language: "en" },
-		workmanship: NO_AMOUNT,
-		workmanshipUnit: "lira",
-		coin: "CEYREK",
-		count: { text: "1", language: "en" },
-		budget: { text: "50000", language: "en" },
-		jewelryOffer: NO_AMOUNT,
-		coinsOffer: NO_AMOUNT,
-		listOffer: NO_AMOUNT,
-	},
-	lines: [],
+/** An offer was made for one item, and goes when that changes. */
+const OFFER_FOR: Partial<Record<keyof GoldForm, OfferField>> = {
+	karat: "jewelryOffer",
+	grams: "jewelryOffer",
+	stones: "jewelryOffer",
+	coin: "coinsOffer",
+	count: "coinsOffer",
+	listId: "listOffer",
 };
+const NO_OFFERS = { jewelryOffer: NO_AMOUNT, coinsOffer: NO_AMOUNT, listOffer: NO_AMOUNT };
 
-const withLines = (state: GoldState, change: NonNullable<GoldState["undo"]>["change"], lines: GoldLot[]): void => {
-	state.undo = { lines: state.lines, change };
-	state.lines = lines;
+const changeLines = (state: GoldState, listId: string, change: (lines: GoldLine[]) => GoldLine[]): void => {
+	const traded = [state.given, state.taken].find(({ id }) => id === listId);
+	// The first list stands in when all have been removed.
+	if (!traded && !state.lists.some(({ id }) => id === listId)) state.lists.push({ ...FIRST_LIST, id: listId });
+	const list = traded ?? state.lists.find(({ id }) => id === listId);
+	if (list) list.lines = change(list.lines);
+	Object.assign(state.form, traded ? { tradeOffer: NO_AMOUNT, tradeSide: null } : { listOffer: NO_AMOUNT });
 };
 
 export const goldSlice = createSlice({
 	name: "gold",
-	initialState,
+	initialState: GOLD_DEFAULTS,
 	reducers: {
-		formChanged(state, { payload }: PayloadAction<Partial<GoldForm>>) {
-			Object.assign(state.form, payload);
+		formChanged({ form }, { payload }: PayloadAction<Partial<GoldForm>>) {
+			for (const field of Object.keys(payload) as (keyof GoldForm)[]) {
+				const offer = OFFER_FOR[field];
+				if (offer && form[offer].text && !shallowEqual(form[field], payload[field])) form[offer] = NO_AMOUNT;
+			}
+			Object.assign(form, payload);
 		},
-		lineAdded(state, { payload }: PayloadAction<GoldLot>) {
-			if (state.lines.length < MAX_LINES) withLines(state, "added", [...state.lines, payload]);
+		sideChosen(state, { payload }: PayloadAction<Side>) {
+			state.side = payload;
+			Object.assign(state.form, NO_OFFERS);
 		},
-		lineChanged(state, { payload: { at, item } }: PayloadAction<{ at: number; item: GoldLot }>) {
-			withLines(
-				state,
-				"changed",
-				state.lines.map((line, index) => (index === at ? item : line)),
-			);
+		offerTyped(
+			{ form },
+			{ payload: { field, offer, side } }: PayloadAction<{ field: OfferField; offer: TypedAmount; side: Side }>,
+		) {
+			Object.assign(form, side !== form.offerSide && NO_OFFERS, { [field]: offer, offerSide: side });
 		},
-		lineRemoved(state, { payload: at }: PayloadAction<number>) {
-			withLines(
-				state,
-				"removed",
-				state.lines.filter((_, index) => index !== at),
-			);
+		lineSaved: (
+			state,
+			{ payload: { listId, line, at } }: PayloadAction<{ listId: string; line: GoldLine; at?: number }>,
+		) => changeLines(state, listId, (lines) => withItem(lines, line, at)),
+		lineRemoved: (state, { payload: { listId, id } }: PayloadAction<{ listId: string; id: string }>) =>
+			changeLines(state, listId, (lines) => lines.filter((line) => line.id !== id)),
+		listSaved(state, { payload: { list, at } }: PayloadAction<{ list: GoldList; at?: number }>) {
+			state.lists = withItem(state.lists, list, at);
 		},
-		undoClosed(state, { payload: { undone } }: PayloadAction<{ undone: boolean }>) {
-			if (undone && state.undo) state.lines = state.undo.lines;
-			delete state.undo;
+		listRemoved(state, { payload: id }: PayloadAction<string>) {
+			state.lists = state.lists.filter((list) => list.id !== id);
+			if (id === state.form.listId) state.form.listOffer = NO_AMOUNT;
 		},
 	},
 	extraReducers: (builder) =>
 		builder.addCase(settingsChanged, (state, { payload }) => {
-			if (payload.priceBasis) state.form.side = null;
+			if (!payload.priceBasis) return;
+			delete state.side;
+			Object.assign(state.form, NO_OFFERS);
 		}),
 });
 
-export const { formChanged, lineAdded, lineChanged, lineRemoved, undoClosed } = goldSlice.actions;
+export const { formChanged, sideChosen, offerTyped, lineSaved, lineRemoved, listSaved, listRemoved } =
+	goldSlice.actions;

@@ -13,18 +13,20 @@ interface Props {
 	query: string;
 	onChange: (query: string) => void;
 	onSubmit?: () => void;
+	/** What it searches, if not instruments. */
+	hint?: string;
 	testID: string;
 	style?: StyleProp<ViewStyle>;
 }
 
-export const SearchField = ({ query, onChange, onSubmit, testID, style }: Props): ReactElement => {
+export const SearchField = ({ query, onChange, onSubmit, hint, testID, style }: Props): ReactElement => {
 	const { t } = useI18n();
 	const { cramped, fontScale } = useTheme();
 	return (
 		<TextBox
 			role="searchbox"
-			aria-label={t("search.label")}
-			placeholder={t(cramped ? "search.label" : "search.hint")}
+			aria-label={hint ?? t("search.label")}
+			placeholder={hint ?? t(cramped ? "search.label" : "search.hint")}
 			value={query}
 			onChangeText={onChange}
 			onSubmitEditing={onSubmit}

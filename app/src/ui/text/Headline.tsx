@@ -27,10 +27,15 @@ export const Headline = ({ label, figure, unit, size = "price", testID, children
 				{label}
 			</AppText>
 			<View style={styles.figures}>
+				{unit === "₺" && (
+					<AppText size="amount" tone="secondary" maxScale={1} style={styles.sign}>
+						{unit}
+					</AppText>
+				)}
 				<AppText size={size} bold maxScale={FIGURE_SCALE} fit={innerWidth - unitWidth} testID={testID}>
 					{figure}
 				</AppText>
-				{unit && (
+				{unit && unit !== "₺" && (
 					<AppText size="small" tone="secondary" maxScale={CHROME_SCALE}>
 						{unit}
 					</AppText>
@@ -43,4 +48,5 @@ export const Headline = ({ label, figure, unit, size = "price", testID, children
 
 const styles = StyleSheet.create({
 	figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: GAP },
+	sign: { marginRight: 2 - GAP },
 });

@@ -64,7 +64,7 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 				required={tried && unitCost.value.text.trim() !== ""}
 				rule="any"
 				label={t("assets.unitCost")}
-				unit="TRY"
+				unit="₺"
 				amount={unitCost.value}
 				onChange={unitCost.onChange}
 				testID="holding-cost"

@@ -26,7 +26,7 @@ export const PortfolioSummary = (): ReactElement => {
 				<Headline
 					label={t("assets.total")}
 					figure={formatAmount(value, "TRY", language)}
-					unit="TRY"
+					unit="₺"
 					testID="assets-total"
 				/>
 				<FigureRow

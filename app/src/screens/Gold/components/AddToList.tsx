@@ -1,30 +1,38 @@
+import type { GoldLot } from "@lira/core";
 import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { lineAdded, MAX_LINES } from "@/store/gold/goldSlice";
+import { selectOpenList } from "@/store/gold/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import type { Thunk } from "@/store/types";
 import { LinkButton } from "@/ui/buttons/LinkButton";
-import { Note } from "@/ui/text/Note";
 import { lotIn } from "../modules/items";
+import { listName } from "../modules/itemText";
+import { useLines } from "../modules/useLines";
+import { IfRoom } from "./IfRoom";
 
-const addTypedLot = (): Thunk => (dispatch, getState) => {
-	const lot = lotIn(getState().gold.form);
-	if (lot) dispatch(lineAdded(lot));
-};
+const typedLot: Thunk<GoldLot | null> = (_dispatch, getState) => lotIn(getState().gold.form);
 
 export const AddToList = (): ReactElement => {
-	const { t } = useI18n();
+	const i18n = useI18n();
 	const dispatch = useAppDispatch();
-	const isFull = useAppSelector(({ gold }) => gold.lines.length >= MAX_LINES);
+	const list = useAppSelector(selectOpenList);
 	const isReadable = useAppSelector(({ gold }) => lotIn(gold.form) !== null);
-	if (isFull) return <Note warning>{t("gold.listFull", { max: MAX_LINES })}</Note>;
+	const lines = useLines(list.id);
+	const add = (): void => {
+		const lot = dispatch(typedLot);
+		if (lot) lines.add({ lot });
+	};
+
 	return (
-		<LinkButton
-			icon="add-circle-outline"
-			title={t("gold.addToList")}
-			testID="gold-add"
-			disabled={!isReadable}
-			onPress={() => dispatch(addTypedLot())}
-		/>
+		<IfRoom list={list}>
+			<LinkButton
+				once
+				icon="add-circle-outline"
+				title={i18n.t("gold.addToList", { name: listName(list, i18n) })}
+				testID="gold-add"
+				disabled={!isReadable}
+				onPress={add}
+			/>
+		</IfRoom>
 	);
 };

@@ -35,7 +35,7 @@ export const BudgetMode = (): ReactElement => {
 						<AmountField
 							required
 							label={t("gold.budget")}
-							unit="TRY"
+							unit="₺"
 							amount={typed}
 							onChange={(next) => change({ budget: next })}
 							testID="gold-budget"

@@ -1,7 +1,8 @@
-import { goldValue, grossGrams } from "@lira/core";
+import { fairRangeOf } from "@lira/core";
 import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { Card } from "@/ui/layout/Card";
+import { FORM_CARD } from "../modules/formCard";
 import { coinsFrom } from "../modules/items";
 import { useDeferredField, useGoldField, useGoldForm } from "../modules/useGoldForm";
 import { AddToList } from "./AddToList";
@@ -10,6 +11,8 @@ import { CoinFacts } from "./CoinFacts";
 import { CountField } from "./CountField";
 import { GoldOffer } from "./GoldOffer";
 import { ItemResult } from "./ItemResult";
+import { OldAndNew } from "./OldAndNew";
+import { SideSwitch } from "./SideSwitch";
 import { Typed } from "./Typed";
 
 export const CoinsMode = (): ReactElement => {
@@ -20,16 +23,23 @@ export const CoinsMode = (): ReactElement => {
 
 	return (
 		<>
-			<Card>
+			<Card style={FORM_CARD}>
+				<SideSwitch />
 				<ItemResult label={t(`gold.coinWorth.${side}`)} item={item} code={coin} />
 				<Typed field="count">
 					{(count) => <CountField count={count} onChange={(typed) => change({ count: typed })} testID="gold-count" />}
 				</Typed>
 				<CoinChoice coin={coin} onChange={(chosen) => change({ coin: chosen })} scope="gold" />
+				<OldAndNew coin={coin} count={item?.count} />
 				<CoinFacts coin={coin} item={item} />
 				<AddToList />
 			</Card>
-			<GoldOffer field="coinsOffer" value={item && goldValue(book, item, side)} grams={item && grossGrams(item)} />
+			<GoldOffer
+				field="coinsOffer"
+				range={item && fairRangeOf(book, [{ lot: item }], side)}
+				names={{ value: t("gold.coinQuote") }}
+				isIncomplete={!item}
+			/>
 		</>
 	);
 };

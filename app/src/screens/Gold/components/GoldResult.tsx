@@ -11,5 +11,5 @@ interface Props {
 
 /** The headline selects its own figure, so that it follows a key ahead of the lesser figures. */
 export const GoldResult = ({ select, ...rest }: Props): ReactElement => (
-	<Headline figure={useAppSelector(select)} testID="gold-result" {...rest} />
+	<Headline size="hero" figure={useAppSelector(select)} testID="gold-result" {...rest} />
 );

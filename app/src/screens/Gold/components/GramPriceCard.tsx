@@ -1,39 +1,34 @@
-import { dailyChange, formatRate, SIDES } from "@lira/core";
+import { dailyChange } from "@lira/core";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { Segments } from "@/ui/buttons/Segments";
 import { Card } from "@/ui/layout/Card";
 import { ChangePill } from "@/ui/text/ChangePill";
-import { Headline } from "@/ui/text/Headline";
-import { useGoldForm } from "../modules/useGoldForm";
-
-const STANCES = { buy: "selling", sell: "buying" } as const;
+import { FigureText } from "@/ui/text/FigureText";
+import { Note } from "@/ui/text/Note";
+import { useGoldField, useGoldForm } from "../modules/useGoldForm";
 
 export const GramPriceCard = (): ReactElement => {
-	const { t, language } = useI18n();
-	const { book, side, change } = useGoldForm();
+	const { t, money } = useI18n();
+	const { book, side: chosen } = useGoldForm();
+	const side = useGoldField("mode") === "budget" ? "sell" : chosen;
+
 	return (
-		<Card style={{ paddingVertical: 12, gap: 4 }}>
-			<Headline
-				size="hero"
-				label={t(`gold.gramPrice.${side}`)}
-				figure={formatRate(book.GRA?.[side] ?? null, language)}
-				unit="TRY"
-				testID="gold-price"
-			>
+		<Card style={styles.card}>
+			<Note>{t(`gold.gramPrice.${side}`)}</Note>
+			<View style={styles.row}>
+				<FigureText size="title" bold tone="gold" testID="gold-price">
+					{money(book.GRA?.[side] ?? null, "TRY")}
+				</FigureText>
 				<ChangePill percent={book.GRA ? dailyChange(book.GRA) : null} testID="gold-change" />
-			</Headline>
+			</View>
 			<QuoteAge always withSource codes={["GRA"]} testID="gold-age" />
-			<Segments
-				label={t("gold.side")}
-				values={SIDES.map((each) => STANCES[each])}
-				value={STANCES[side]}
-				titleOf={(stance) => t(`gold.${stance}`)}
-				onChange={(stance) => change({ side: stance === "selling" ? "buy" : "sell" })}
-				testID="gold-side"
-				style={{ marginTop: 4 }}
-			/>
 		</Card>
 	);
 };
+
+const styles = StyleSheet.create({
+	card: { paddingVertical: 8, marginVertical: 3, gap: 0 },
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+});

@@ -1,4 +1,4 @@
-import type { GoldLot } from "@lira/core";
+import { type GoldLot, goldValue, newDatedOf } from "@lira/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { QuoteAge } from "@/components/prices/QuoteAge";
@@ -22,12 +22,14 @@ export const ItemResult = ({ label, item, code }: Props): ReactElement => {
 	const i18n = useI18n();
 	const { t, name } = i18n;
 	const { book, side } = useGoldForm();
+	const asNew = item?.kind === "coin" ? goldValue(book, { ...item, code: newDatedOf(code) }, side) : null;
+	const missing = t(asNew ? "gold.noOldQuote" : "gold.noQuote", { names: name(code), value: i18n.money(asNew, "TRY") });
 	return (
 		<View>
-			<GoldResult label={label} select={selectWorthFigure} unit="TRY" />
+			<GoldResult label={label} select={selectWorthFigure} unit="₺" />
 			<FigureText size="caption" tone={book[code] ? "secondary" : "warning"} testID="gold-working">
 				{/* A space keeps the line's height, so that the fields don't jump while one is empty. */}
-				{!book[code] ? t("gold.noQuote", { names: name(code) }) : item ? workingOf(book, item, side, i18n) : " "}
+				{!book[code] ? missing : item ? workingOf(book, item, side, i18n) : " "}
 			</FigureText>
 			<QuoteAge withSource always={code !== "GRA"} codes={[code]} />
 		</View>

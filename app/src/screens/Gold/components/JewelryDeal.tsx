@@ -1,21 +1,12 @@
-import {
-	goldValue,
-	grossGrams,
-	HALLMARKS,
-	type Karat,
-	readField,
-	WORKMANSHIP_UNITS,
-	workmanshipCost,
-} from "@lira/core";
+import { fairRangeOf, type Jewelry, type Karat, workmanshipCost } from "@lira/core";
 import type { ReactElement } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { Segments } from "@/ui/buttons/Segments";
-import { AmountField } from "@/ui/forms/AmountField";
 import { Card } from "@/ui/layout/Card";
 import { FigureRow } from "@/ui/text/FigureRow";
-import type { Jewelry } from "../modules/items";
+import { workmanshipFrom } from "../modules/items";
 import { useGoldField, useGoldForm } from "../modules/useGoldForm";
 import { GoldOffer } from "./GoldOffer";
+import { WorkmanshipFields } from "./WorkmanshipFields";
 
 interface Props {
 	karat: Karat;
@@ -26,64 +17,46 @@ interface Props {
 export const JewelryDeal = ({ karat, item }: Props): ReactElement => {
 	const { t, money } = useI18n();
 	const { change, book, side } = useGoldForm();
-	const typed = useGoldField("workmanship");
-	const workmanshipUnit = useGoldField("workmanshipUnit");
-	const value = item && goldValue(book, item, side);
-
-	const rate = side === "sell" ? readField(typed, "any").value : undefined;
-	// Jewellers also quote milyem with the hallmark included, and that would count the gold twice.
-	const includesHallmark = workmanshipUnit === "milyem" && Number(rate) >= HALLMARKS[karat];
-	const workmanship =
-		item && rate && !includesHallmark ? workmanshipCost(book, item.grams, rate, workmanshipUnit) : null;
-	const withWorkmanship = value && workmanship && value.plus(workmanship);
+	const typed = {
+		workmanship: useGoldField("workmanship"),
+		workmanshipUnit: useGoldField("workmanshipUnit"),
+		milyemMeaning: useGoldField("milyemMeaning"),
+	};
+	const isBuying = side === "sell";
+	const { workmanship, problem } = isBuying ? workmanshipFrom(typed, karat) : {};
+	const range = item && !problem ? fairRangeOf(book, [{ lot: item, workmanship }], side) : null;
 
 	return (
 		<>
-			{side === "sell" && (
+			{isBuying && (
 				<Card>
-					<AmountField
-						rule="any"
-						label={t("gold.workmanship")}
-						unit={workmanshipUnit === "lira" ? "TRY/g" : "milyem"}
-						amount={typed}
-						onChange={(next) => change({ workmanship: next })}
-						problem={
-							includesHallmark
-								? t("gold.milyemIsTotal", { hallmark: HALLMARKS[karat], example: HALLMARKS[karat] + 20 })
-								: undefined
-						}
-						testID="gold-workmanship"
-					/>
-					<Segments
-						label={t("gold.workmanshipUnit")}
-						values={WORKMANSHIP_UNITS}
-						value={workmanshipUnit}
-						titleOf={(unit) => t(`gold.units.${unit}`)}
-						onChange={(unit) => change({ workmanshipUnit: unit })}
-						testID="gold-workmanship-unit"
-					/>
-					{workmanship && (
-						<FigureRow
-							label={t("gold.workmanshipLine")}
-							value={money(workmanship, "TRY")}
-							testID="gold-workmanship-cost"
-						/>
-					)}
-					{withWorkmanship && (
-						<FigureRow
-							label={t("gold.withWorkmanship")}
-							value={money(withWorkmanship, "TRY")}
-							size="title"
-							testID="gold-with-workmanship"
-						/>
+					<WorkmanshipFields typed={typed} karat={karat} onChange={change} testID="gold-workmanship" />
+					{item && workmanship && range && (
+						<>
+							<FigureRow
+								label={t("gold.workmanshipLine")}
+								value={money(workmanshipCost(book, item, workmanship), "TRY")}
+								testID="gold-workmanship-cost"
+							/>
+							<FigureRow
+								label={t("gold.withWorkmanship")}
+								value={money(range.value, "TRY")}
+								size="title"
+								testID="gold-with-workmanship"
+							/>
+						</>
 					)}
 				</Card>
 			)}
 			<GoldOffer
 				field="jewelryOffer"
-				value={withWorkmanship ?? value}
-				valueLabel={withWorkmanship ? t("gold.withWorkmanship") : undefined}
-				grams={item && grossGrams(item)}
+				range={range}
+				isIncomplete={!item || problem !== undefined}
+				names={{
+					value: t(workmanship ? "gold.valueWithWorkmanship" : "gold.value"),
+					quoted: t("gold.karatQuote", { karat }),
+				}}
+				bought={isBuying ? item : null}
 			/>
 		</>
 	);

@@ -1,9 +1,8 @@
-import { fineGrams, goldValue, type Karat, KARAT_QUOTES, karatMarketValue } from "@lira/core";
+import { fineGrams, goldValue, type Jewelry, type Karat, KARAT_QUOTES, karatMarketValue } from "@lira/core";
 import type { ReactElement } from "react";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { FigureRow } from "@/ui/text/FigureRow";
-import type { Jewelry } from "../modules/items";
 import { gramsText } from "../modules/itemText";
 import { useGoldForm } from "../modules/useGoldForm";
 import { ForeignWorth } from "./ForeignWorth";

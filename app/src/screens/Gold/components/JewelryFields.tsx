@@ -8,7 +8,7 @@ import { Field } from "@/ui/forms/Field";
 import { ChipGrid, GROWING } from "@/ui/layout/ChipGrid";
 
 const QUICK_GRAMS = [1, 5, 10, 20, 50];
-const KARAT_ROW_WIDTH = 315;
+const KARAT_ROW_WIDTH = 298;
 
 interface Props {
 	karat: Karat;
@@ -33,19 +33,8 @@ export const JewelryFields = ({ karat, grams, onChange, scope }: Props): ReactEl
 				onChange={(typed) => onChange({ grams: typed })}
 				testID={`${scope}-grams`}
 			/>
-			<ChipGrid role="group" label={t("converter.presets")}>
-				{QUICK_GRAMS.map((quick) => (
-					<Chip
-						key={quick}
-						title={`${quick} g`}
-						testID={`${scope}-quick-${quick}`}
-						onPress={() => onChange({ grams: asTyped(quick, language) })}
-						style={GROWING}
-					/>
-				))}
-			</ChipGrid>
 			<Field label={t("gold.karat")}>
-				<ChipGrid role="radiogroup" label={t("gold.karat")}>
+				<ChipGrid tight role="radiogroup" label={t("gold.karat")}>
 					{KARATS.map((each) => (
 						<Chip
 							key={each}
@@ -61,6 +50,17 @@ export const JewelryFields = ({ karat, grams, onChange, scope }: Props): ReactEl
 					))}
 				</ChipGrid>
 			</Field>
+			<ChipGrid role="group" label={t("converter.presets")}>
+				{QUICK_GRAMS.map((quick) => (
+					<Chip
+						key={quick}
+						title={`${quick} g`}
+						testID={`${scope}-quick-${quick}`}
+						onPress={() => onChange({ grams: asTyped(quick, language) })}
+						style={GROWING}
+					/>
+				))}
+			</ChipGrid>
 		</>
 	);
 };

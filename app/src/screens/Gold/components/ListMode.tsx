@@ -1,96 +1,97 @@
-import { type GoldLot, goldTotal } from "@lira/core";
-import { type ReactElement, useState } from "react";
+import { type GoldLine, linesFrom } from "@lira/core";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { StorageNotices } from "@/components/notices/StorageNotices";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { lineAdded, lineChanged, MAX_LINES } from "@/store/gold/goldSlice";
-import { selectGoldSide } from "@/store/gold/selectors";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBook } from "@/store/prices/selectors";
+import { selectGoldSide, selectOpenList } from "@/store/gold/selectors";
+import { useAppSelector } from "@/store/hooks";
 import { GUTTER } from "@/theme/metrics";
-import { LinkButton } from "@/ui/buttons/LinkButton";
-import { Card } from "@/ui/layout/Card";
-import { useFirstScreenful } from "@/ui/layout/useFirstScreenful";
-import { AppText } from "@/ui/text/AppText";
+import { ChoiceBox } from "@/ui/forms/ChoiceBox";
+import { SearchField } from "@/ui/forms/SearchField";
+import { Disclaimer } from "@/ui/text/Disclaimer";
+import { Icon } from "@/ui/text/Icon";
 import { Note } from "@/ui/text/Note";
-import { GoldOffer } from "./GoldOffer";
+import { listName } from "../modules/itemText";
 import { LineSheet } from "./LineSheet";
 import { ListLine } from "./ListLine";
+import { ListsSheet } from "./ListsSheet";
 import { ListTotal } from "./ListTotal";
-
-const NEW_LINES: Record<"addJewelry" | "addCoins", GoldLot> = {
-	addJewelry: { kind: "jewelry", karat: 22, grams: "10", count: "1" },
-	addCoins: { kind: "coin", code: "CEYREK", count: "1" },
-};
-type Adding = keyof typeof NEW_LINES;
+import { QuickAdd } from "./QuickAdd";
 
 export const ListMode = (): ReactElement => {
-	const { t } = useI18n();
-	const dispatch = useAppDispatch();
-	const lines = useAppSelector(({ gold }) => gold.lines);
-	const mounted = useFirstScreenful(lines);
+	const i18n = useI18n();
+	const { t } = i18n;
+	const list = useAppSelector(selectOpenList);
 	const side = useAppSelector(selectGoldSide);
-	const total = goldTotal(useAppSelector(selectBook), lines);
-	const [editing, setEditing] = useState<Adding | number | null>(null);
-	const edited = typeof editing === "number" ? lines[editing] : editing && NEW_LINES[editing];
+	const [typed, setQuery] = useState("");
+	const [sheet, setSheet] = useState<GoldLine | "lists" | null>(null);
+	const close = (): void => setSheet(null);
+	const hasGivers = list.lines.some(({ giver }) => giver);
+	const query = useDeferredValue(hasGivers ? typed.trim() : "");
 
 	return (
 		<>
-			{lines.length > 0 ? (
-				<ListTotal lines={lines} total={total} />
+			<FlashList
+				testID="gold-lines"
+				data={linesFrom(list.lines, query)}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => {
+					const at = list.lines.indexOf(item);
+					return (
+						<ListLine listId={list.id} line={item} at={at} side={side} onEdit={setSheet} testID={`gold-line-${at}`} />
+					);
+				}}
+				keyboardShouldPersistTaps="handled"
+				maintainVisibleContentPosition={{ disabled: true }}
+				drawDistance={600}
+				ListHeaderComponent={
+					<>
+						<StorageNotices />
+						<View style={styles.top}>
+							<ChoiceBox
+								label={t("gold.lists")}
+								value={listName(list, i18n)}
+								before={<Icon name="albums-outline" />}
+								testID="gold-lists"
+								onPress={() => setSheet("lists")}
+							/>
+							{hasGivers && (
+								<SearchField
+									query={typed}
+									onChange={setQuery}
+									hint={t("gold.searchGiver")}
+									testID="gold-search"
+									style={styles.search}
+								/>
+							)}
+						</View>
+						{/* Hidden, not removed, so that a name that is half typed stays. */}
+						<View style={query !== "" && styles.hidden}>
+							<QuickAdd list={list} />
+							{list.lines.length > 0 && <ListTotal list={list} />}
+						</View>
+					</>
+				}
+				ListEmptyComponent={
+					<Note size="small" align="center" style={styles.empty}>
+						{t(query ? "gold.noGiver" : "gold.emptyList")}
+					</Note>
+				}
+				ListFooterComponent={Disclaimer}
+			/>
+			{sheet === "lists" ? (
+				<ListsSheet onClose={close} />
 			) : (
-				<Card>
-					<AppText size="title" bold>
-						{t("gold.emptyList")}
-					</AppText>
-					<Note size="small">{t("gold.emptyListHint")}</Note>
-				</Card>
-			)}
-			<View style={styles.actions}>
-				{lines.length >= MAX_LINES ? (
-					<Note warning>{t("gold.listFull", { max: MAX_LINES })}</Note>
-				) : (
-					(["addJewelry", "addCoins"] as const).map((adding) => (
-						<LinkButton
-							key={adding}
-							icon="add-circle-outline"
-							title={t(`gold.${adding}`)}
-							testID={`gold-add-${NEW_LINES[adding].kind}`}
-							onPress={() => setEditing(adding)}
-						/>
-					))
-				)}
-			</View>
-			{mounted.map((item, at) => (
-				<ListLine key={at} at={at} item={item} onEdit={setEditing} />
-			))}
-			{/* An offer for the whole list can't be held against a total that leaves some of it out. */}
-			{lines.length > 0 && (
-				<GoldOffer
-					field="listOffer"
-					value={total.unpriced.length > 0 ? null : total.value[side]}
-					grams={total.grossGrams}
-				/>
-			)}
-			{editing !== null && edited && (
-				<LineSheet
-					title={t(typeof editing === "number" ? "gold.edit" : `gold.${editing}`)}
-					start={edited}
-					onSave={(item) =>
-						dispatch(typeof editing === "number" ? lineChanged({ at: editing, item }) : lineAdded(item))
-					}
-					onClose={() => setEditing(null)}
-				/>
+				sheet && <LineSheet listId={list.id} start={sheet} extra="giver" onClose={close} />
 			)}
 		</>
 	);
 };
 
 const styles = StyleSheet.create({
-	actions: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		justifyContent: "space-between",
-		columnGap: 16,
-		paddingHorizontal: GUTTER + 4,
-	},
+	top: { flexDirection: "row", gap: 6, marginHorizontal: GUTTER, marginVertical: 4 },
+	search: { width: "52%" },
+	hidden: { display: "none" },
+	empty: { padding: 24 },
 });

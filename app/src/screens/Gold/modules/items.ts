@@ -1,13 +1,35 @@
-import { type GoldLot, type Karat, readField, type TypedAmount } from "@lira/core";
-import type { GoldForm } from "@/store/gold/goldSlice";
+import {
+	type GoldLot,
+	type Jewelry,
+	type Karat,
+	netGrams,
+	readField,
+	readWorkmanship,
+	type TypedAmount,
+	type Workmanship,
+} from "@lira/core";
+import type { GoldForm } from "@/store/gold/goldFormat";
 
-export type Jewelry = Extract<GoldLot, { kind: "jewelry" }>;
+export type Piece = Pick<GoldForm, "karat" | "grams" | "stones">;
+export type TypedWorkmanship = Pick<GoldForm, "workmanship" | "workmanshipUnit" | "milyemMeaning">;
+
+/** An optional field: empty is 0. */
+const readOptional = (typed: TypedAmount): string | undefined => {
+	const { value, problem } = readField(typed, "any");
+	return problem === "empty" ? "0" : value;
+};
+
+/** Undefined while a field can't be read, and null if the stones leave no gold. */
+export const goldGramsIn = (piece: Piece): string | null | undefined => {
+	const [grams, stones] = [readField(piece.grams, "positive").value, readOptional(piece.stones)];
+	return grams && stones && netGrams(grams, stones);
+};
 
 /** Null while a field can't be read. */
-export const jewelryFrom = (karat: Karat, typedGrams: TypedAmount, typedCount?: TypedAmount): Jewelry | null => {
-	const grams = readField(typedGrams, "positive").value;
+export const jewelryFrom = (piece: Piece, typedCount?: TypedAmount): Jewelry | null => {
+	const grams = goldGramsIn(piece);
 	const count = typedCount ? readField(typedCount, "count").value : "1";
-	return grams && count ? { kind: "jewelry", karat, grams, count } : null;
+	return grams && count ? { kind: "jewelry", karat: piece.karat, grams, count } : null;
 };
 
 export const coinsFrom = (code: string, typedCount: TypedAmount): GoldLot | null => {
@@ -16,5 +38,18 @@ export const coinsFrom = (code: string, typedCount: TypedAmount): GoldLot | null
 };
 
 /** What the fields of the coins' or the jewelry's mode hold. */
-export const lotIn = ({ mode, coin, count, karat, grams }: GoldForm): GoldLot | null =>
-	mode === "coins" ? coinsFrom(coin, count) : jewelryFrom(karat, grams);
+export const lotIn = (form: GoldForm): GoldLot | null =>
+	form.mode === "coins" ? coinsFrom(form.coin, form.count) : jewelryFrom(form);
+
+interface WorkmanshipReading {
+	workmanship?: Workmanship;
+	problem?: "unreadable" | "ambiguous";
+}
+
+export const workmanshipFrom = (typed: TypedWorkmanship, karat: Karat): WorkmanshipReading => {
+	const figure = readOptional(typed.workmanship);
+	if (!figure) return { problem: "unreadable" };
+	if (figure === "0") return {};
+	const workmanship = readWorkmanship(figure, typed.workmanshipUnit, karat, typed.milyemMeaning);
+	return workmanship ? { workmanship } : { problem: "ambiguous" };
+};

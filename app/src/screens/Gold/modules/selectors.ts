@@ -1,6 +1,6 @@
 import { budgetGrams, Exact, formatAmount, goldValue, readField } from "@lira/core";
 import { createSelector } from "@reduxjs/toolkit";
-import type { GoldForm } from "@/store/gold/goldSlice";
+import type { GoldForm } from "@/store/gold/goldFormat";
 import { selectGoldSide } from "@/store/gold/selectors";
 import { selectBook } from "@/store/prices/selectors";
 import { selectLanguage } from "@/store/settings/settingsSlice";

@@ -1,6 +1,7 @@
 import { type Book, codesIn, type Side } from "@lira/core";
 import { useDeferredValue } from "react";
-import { formChanged, type GoldForm } from "@/store/gold/goldSlice";
+import type { GoldForm } from "@/store/gold/goldFormat";
+import { formChanged } from "@/store/gold/goldSlice";
 import { selectGoldSide } from "@/store/gold/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useBook } from "@/store/prices/useBook";

@@ -34,7 +34,7 @@ export const WhatIfResults = ({ code, stake }: Props): ReactElement | null => {
 						<Headline
 							label={t("whatIf.today")}
 							figure={formatAmount(result.value, "TRY", language)}
-							unit="TRY"
+							unit="₺"
 							testID="what-if-value"
 						>
 							<ChangePill percent={result.change} testID="what-if-change" />
