@@ -164,6 +164,7 @@ export {
 	roundAmount,
 	shownSign,
 	writeDecimal,
+	formatListPrice,
 } from "./numbers/format";
 export {
 	type AmountProblem,

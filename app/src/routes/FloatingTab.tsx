@@ -4,7 +4,7 @@ import { useI18n } from "@/modules/i18n/useI18n";
 import { type TabName, TABS } from "@/modules/navigation/params";
 import { GUTTER, RADII } from "@/theme/metrics";
 import { makeStyles, useTheme } from "@/theme/theme";
-import { CHROME_SCALE } from "@/theme/type";
+import { CHROME_SCALE, fittedSize, TEXT_SIZES } from "@/theme/type";
 import { Touchable } from "@/ui/buttons/Touchable";
 import { AppText } from "@/ui/text/AppText";
 import { Icon, type IconName } from "@/ui/text/Icon";
@@ -25,14 +25,17 @@ interface Props {
 
 export const FloatingTab = ({ name, active, onPress }: Props): ReactElement => {
 	const styles = useStyles();
+	const { t } = useI18n();
 	const room = (useTheme().width - 2 * GUTTER) / TABS.length;
+	// All labels take the size at which the longest fits.
+	const size = Math.min(...TABS.map((tab) => fittedSize(t(`tabs.${tab}`), TEXT_SIZES.tab * CHROME_SCALE, room)));
 	return (
 		<Touchable role="tab" aria-selected={active} testID={`tab-${name}`} onPress={onPress} style={styles.tab}>
 			<View style={active ? styles.raised : styles.flat}>
 				<Icon name={ICONS[name][active ? 0 : 1]} tone={active ? "onFill" : "inactive"} />
 			</View>
-			<AppText size="tab" bold={active} tone={active ? "accent" : "inactive"} maxScale={CHROME_SCALE} fit={room}>
-				{useI18n().t(`tabs.${name}`)}
+			<AppText size="tab" bold={active} tone={active ? "accent" : "inactive"} maxScale={size / TEXT_SIZES.tab}>
+				{t(`tabs.${name}`)}
 			</AppText>
 			<View style={[styles.dot, active && styles.activeDot]} />
 		</Touchable>

@@ -6,6 +6,7 @@ import { type TabParams, TABS } from "@/modules/navigation/params";
 import { startAlarmListeners } from "@/store/alarms/listeners";
 import { startPrefetching } from "@/store/history/prefetch";
 import { useAppDispatch } from "@/store/hooks";
+import { protectUserData } from "@/store/persistence/protectUserData";
 import { startPolling } from "@/store/prices/polling";
 import { useTheme } from "@/theme/theme";
 import { AlarmNavigation } from "./AlarmNavigation";
@@ -25,6 +26,7 @@ export const Routes = ({ ignoreFirstLink }: Props): ReactElement => {
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	useEffect(() => dispatch(startPolling()), [dispatch]);
+	useEffect(() => protectUserData(dispatch), [dispatch]);
 	useEffect(() => startPrefetching(dispatch), [dispatch]);
 	useEffect(() => dispatch(startAlarmListeners()), [dispatch]);
 
@@ -37,6 +39,7 @@ export const Routes = ({ ignoreFirstLink }: Props): ReactElement => {
 			documentTitle={{ formatter: () => t("appName") }}
 		>
 			<Tabs.Navigator
+				backBehavior="history"
 				tabBar={(props) => <FloatingTabBar {...props} />}
 				screenOptions={{ headerShown: false, lazy: true, freezeOnBlur: true }}
 			>

@@ -46,6 +46,7 @@ export const STACKS: Record<TabName, Partial<Record<ScreenName, string>>> = {
 		Statistics: "statistics",
 		Indicators: "indicators",
 		Gold: "markets/gold",
+		AlarmEditor: "markets/alarm",
 		Paywall: "markets/pro",
 	},
 	converter: { Converter: "converter", Pair: "converter/:from/:to" },

@@ -22,15 +22,16 @@ export const writeDecimal = (plain: string, language: Language): string => {
 	return fraction === undefined ? grouped : grouped + decimal + fraction;
 };
 
-const withTwoDecimals = (plain: string): string => {
+const padDecimals = (plain: string, places: number = 2): string => {
 	const [whole, fraction = ""] = plain.split(".");
-	return `${whole}.${fraction.padEnd(2, "0")}`;
+	return `${whole}.${fraction.padEnd(places, "0")}`;
 };
 
-const roundForDisplay = (value: Exact, places: number, rounding?: Rounding): string => {
-	const needed = value.magnitude < 0 ? SIGNIFICANT_BELOW_ONE - 1 - value.magnitude : 0;
-	return withTwoDecimals(value.round(Math.max(places, needed), rounding));
-};
+const placesFor = ({ magnitude }: Exact, usual: number): number =>
+	Math.max(usual, magnitude < 0 ? SIGNIFICANT_BELOW_ONE - 1 - magnitude : 0);
+
+const roundForDisplay = (value: Exact, places: number, rounding?: Rounding): string =>
+	padDecimals(value.round(placesFor(value, places), rounding));
 
 /** The digits that `formatAmount` shows, as a plain decimal. */
 export const roundAmount = (value: ExactLike, unit: string, rounding?: Rounding): string =>
@@ -47,6 +48,14 @@ export const formatRate = (value: ExactLike | null, language: Language): string 
 	return writeDecimal(roundForDisplay(exact, exact.magnitude < 3 ? 4 : 2), language);
 };
 
+/** A price in a list. It keeps its zeros, so that a column lines up: 4 decimals for a currency, and 2 for the rest. */
+export const formatListPrice = (value: ExactLike | null, code: string, language: Language): string => {
+	if (value === null) return NO_FIGURE;
+	const exact = Exact.of(value);
+	const places = placesFor(exact, categoryOf(code) === "currency" ? 4 : 2);
+	return writeDecimal(padDecimals(exact.round(places), places), language);
+};
+
 /** A gain or a loss, which always shows its sign. */
 export const formatGain = (value: Exact | null, unit: string, language: Language): string =>
 	(value?.sign === 1 ? "+" : "") + formatAmount(value, unit, language);
@@ -56,7 +65,7 @@ export const shownSign = (percent: Exact | null): -1 | 0 | 1 => (percent ? Exact
 
 export const formatPercent = (percent: Exact | null, language: Language): string => {
 	if (percent === null) return NO_FIGURE;
-	const digits = writeDecimal(withTwoDecimals(percent.abs().round(2)), language);
+	const digits = writeDecimal(padDecimals(percent.abs().round(2)), language);
 	return (shownSign(percent) < 0 ? MINUS : "") + (language === "tr" ? `%${digits}` : `${digits}%`);
 };
 

@@ -23,11 +23,13 @@ export const AdSlot = (): ReactElement | null => {
 			<View style={styles.banner}>
 				{isFocused && (ads.showBanner() ?? <Note maxScale={CHROME_SCALE}>{t("pro.ad")}</Note>)}
 			</View>
-			<IconButton
-				icon="close-circle-outline"
-				label={t("pro.removeAds")}
-				onPress={() => navigation.navigate("Paywall")}
-			/>
+			<View style={styles.close}>
+				<IconButton
+					icon="close-circle-outline"
+					label={t("pro.removeAds")}
+					onPress={() => navigation.navigate("Paywall")}
+				/>
+			</View>
 		</View>
 	);
 };
@@ -37,7 +39,7 @@ const useStyles = makeStyles(({ colors }) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		marginHorizontal: GUTTER,
-		marginTop: 4,
+		marginTop: 2,
 		paddingLeft: 14,
 		borderRadius: RADII.row,
 		borderWidth: 1,
@@ -45,4 +47,5 @@ const useStyles = makeStyles(({ colors }) => ({
 		borderColor: colors.hairline,
 	},
 	banner: { flex: 1 },
+	close: { marginVertical: -5 },
 }));

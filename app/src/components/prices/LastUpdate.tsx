@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { formatClock, formatDateTime, isSameLocalDay } from "@/modules/i18n/dates";
+import { formatClock, isSameLocalDay } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
 import { selectLastUpdate, selectNow } from "@/store/prices/selectors";
@@ -10,5 +10,5 @@ export const LastUpdate = (props: AppTextProps): ReactElement | null => {
 	const { language } = useI18n();
 	const at = useAppSelector(selectLastUpdate);
 	const isToday = useAppSelector((state) => at !== null && isSameLocalDay(at, selectNow(state)));
-	return at === null ? null : <AppText {...props}>{isToday ? formatClock(at) : formatDateTime(at, language)}</AppText>;
+	return at === null ? null : <AppText {...props}>{formatClock(at, !isToday, language)}</AppText>;
 };

@@ -2,12 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { AgeWarning } from "@/components/notices/useAgeWarning";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { useAppDispatch } from "@/store/hooks";
-import { refreshPrices } from "@/store/prices/refresh";
 import { GUTTER } from "@/theme/metrics";
 import { CHROME_SCALE } from "@/theme/type";
-import { LinkButton } from "@/ui/buttons/LinkButton";
 import { AppText } from "@/ui/text/AppText";
+import { RetryButton } from "./RetryButton";
 
 interface Props {
 	warning: AgeWarning | null;
@@ -16,7 +14,6 @@ interface Props {
 
 export const StatusDetails = ({ warning, sample }: Props): ReactElement => {
 	const { t } = useI18n();
-	const dispatch = useAppDispatch();
 	const tone = warning ? (warning.urgent ? "falling" : "warning") : "secondary";
 	const small = { tone, maxScale: CHROME_SCALE } as const;
 	return (
@@ -29,14 +26,7 @@ export const StatusDetails = ({ warning, sample }: Props): ReactElement => {
 			<AppText size="caption" {...small}>
 				{[warning?.text ?? t("status.hint"), sample && t("messages.sample")].filter(Boolean).join(" ")}
 			</AppText>
-			{!warning?.passing && (
-				<LinkButton
-					icon="refresh"
-					title={t("action.retry")}
-					tone={warning ? tone : "accent"}
-					onPress={() => dispatch(refreshPrices())}
-				/>
-			)}
+			{!warning?.passing && <RetryButton tone={warning ? tone : "accent"} />}
 		</View>
 	);
 };

@@ -13,6 +13,7 @@ import { Touchable } from "@/ui/buttons/Touchable";
 import { AppText } from "@/ui/text/AppText";
 import { Icon } from "@/ui/text/Icon";
 import { LastUpdate } from "./LastUpdate";
+import { RetryButton } from "./RetryButton";
 import { ShownCodes } from "./shownCodes";
 import { StatusDetails } from "./StatusDetails";
 
@@ -20,6 +21,7 @@ const TONES: Record<Status | Closure, Tone> = {
 	live: "rising",
 	refreshing: "secondary",
 	stale: "warning",
+	noPrices: "warning",
 	offline: "falling",
 	closed: "secondary",
 	partlyClosed: "secondary",
@@ -71,15 +73,15 @@ export const StatusLine = ({ instead, children }: Props): ReactElement => {
 							</AppText>
 						)}
 					</AppText>
-					{warning && (
+					{warning?.age && (
 						<AppText {...small} bold tone={warning.urgent ? "falling" : "warning"} testID={id("status-age")}>
-							{warning.age}
+							{`· ${warning.age}`}
 						</AppText>
 					)}
 					{!instead && <LastUpdate {...small} tone="secondary" testID={id("last-update")} />}
 					{(warning ?? sample) && <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={12} />}
 				</Touchable>
-				{children}
+				{children ?? (warning?.age === null && !isOpen && <RetryButton tone="warning" />)}
 			</View>
 			{isOpen && <StatusDetails warning={warning} sample={sample} />}
 		</View>
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		alignContent: "center",
 		justifyContent: "flex-start",
-		columnGap: 6,
+		columnGap: 5,
 		paddingVertical: OVERLAP,
 	},
 	status: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useEffect } from "react";
 import { historyApi } from "@/store/history/historyApi";
 import { useAppSelector } from "@/store/hooks";
-import { ageSince, selectIsSample } from "@/store/prices/selectors";
+import { ageSince, selectHasPrices, selectIsSample } from "@/store/prices/selectors";
 
 export interface HistoryLoad {
 	/** The saved ones until new ones come, or if they don't. Undefined without either. */
@@ -22,7 +22,7 @@ export const useHistory = (code: string | undefined, range: Range): HistoryLoad 
 	const isFocused = useIsFocused();
 	const sample = useAppSelector(selectIsSample);
 	const checkedAt = useAppSelector(({ connection }) => connection.checkedAt);
-	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
+	const hasPrices = useAppSelector(selectHasPrices);
 	const { currentData, isError, refetch } = historyApi.useChartQuery(code ? { code, range, sample } : skipToken);
 	// The server has changed between sample and real prices, and the next refresh will say so.
 	const isOtherKind = hasPrices && currentData !== undefined && currentData.sample !== sample;

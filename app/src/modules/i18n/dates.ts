@@ -1,4 +1,4 @@
-import { ISTANBUL_OFFSET, istanbulDate, type Language } from "@lira/core";
+import { DAY, HOUR, ISTANBUL_OFFSET, istanbulDate, type Language } from "@lira/core";
 import type { Locale } from "date-fns";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
@@ -8,7 +8,8 @@ import { tr } from "date-fns/locale/tr";
 
 const localeOf = (language: Language): Locale => (language === "tr" ? tr : enUS);
 
-export const formatClock = (at: number): string => lightFormat(at, "HH:mm:ss");
+export const formatClock = (at: number, withDay: boolean, language: Language): string =>
+	format(at, withDay ? "d MMM HH:mm:ss" : "HH:mm:ss", { locale: localeOf(language) });
 
 export const isSameLocalDay = (one: number, other: number): boolean =>
 	lightFormat(one, "yyyy-MM-dd") === lightFormat(other, "yyyy-MM-dd");
@@ -26,9 +27,21 @@ export const middayOf = (date: string): Date => new Date(`${date}T12:00:00`);
 export const formatDay = (date: string, language: Language): string =>
 	formatShortTime(middayOf(date).getTime(), false, language);
 
-/** Such as "2 hours ago". */
+const AGE_UNITS = [
+	["year", 365 * DAY],
+	["month", 30 * DAY],
+	["day", DAY],
+	["hour", HOUR],
+] as const;
+
+/** Such as "2 hours ago". A unit is used from two of it, since 47 hours would otherwise read as one day. */
 export const formatAgo = (age: number, language: Language): string =>
-	formatDistanceStrict(0, age, { addSuffix: true, roundingMethod: "floor", locale: localeOf(language) });
+	formatDistanceStrict(0, age, {
+		addSuffix: true,
+		roundingMethod: "floor",
+		unit: AGE_UNITS.find(([, span]) => age >= 2 * span)?.[0] ?? "minute",
+		locale: localeOf(language),
+	});
 
 /** A chart's time, in Istanbul, whose days its closes belong to. */
 export const formatMarketTime = (at: number, withHours: boolean, language: Language): string => {

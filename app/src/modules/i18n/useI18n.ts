@@ -1,13 +1,16 @@
 import {
+	categoryOf,
+	Exact,
 	type ExactLike,
 	formatAmount,
+	formatListPrice,
 	formatRate,
 	instrumentOf,
-	kindOf,
 	type Language,
 	MINUTE,
 	nameOf,
 	type Pair,
+	writeDecimal,
 } from "@lira/core";
 import type { TFunction } from "i18next";
 import { createContext, useContext } from "react";
@@ -24,15 +27,25 @@ export interface I18n {
 	pairName: (pair: Pair) => string;
 	/** An amount with its unit, such as "₺4,000.00" or "100.00 USD". */
 	money: (value: ExactLike | null, unit: string) => string;
-	/** A price in an instrument's own quote unit. One in dollars says so. */
+	/** A price in an instrument's own quote unit. It has that unit's sign. */
 	price: (value: ExactLike | null, code: string) => string;
+	/** The same, with the decimals of its column in a list. */
+	listPrice: (value: ExactLike | null, code: string) => string;
+	/** An alarm's level, as it was typed. A rounded one could seem to have fired early or late. */
+	level: (value: ExactLike, code: string) => string;
 	ago: (age: number) => string;
 	/** Capitals, with Turkish's dotted İ. */
 	caps: (text: string) => string;
 }
 
-const writeUnit = (code: string, language: Language): string =>
-	kindOf(code) === "gold" ? nameOf(code, language) : code;
+/** Codes are for currencies and crypto. The rest go by name, and have none to show. */
+export const codeLabel = (code: string): string => (["currency", "crypto"].includes(categoryOf(code)) ? code : "");
+
+const writeUnit = (code: string, language: Language): string => codeLabel(code) || nameOf(code, language);
+
+/** What an instrument is quoted in. The index is in points, which have no sign. */
+export const priceSign = (code: string): string =>
+	categoryOf(code) === "index" ? "" : instrumentOf(code).quoteUnit === "USD" ? "$" : "₺";
 
 export const createI18n = (language: Language, t: TFunction = translator.getFixedT(language)): I18n => ({
 	t,
@@ -45,8 +58,9 @@ export const createI18n = (language: Language, t: TFunction = translator.getFixe
 		if (value === null) return figure;
 		return unit === "TRY" ? figure.replace(/^−?/, "$&₺") : `${figure} ${writeUnit(unit, language)}`;
 	},
-	price: (value, code) =>
-		(value !== null && instrumentOf(code).quoteUnit === "USD" ? "$" : "") + formatRate(value, language),
+	price: (value, code) => (value === null ? "" : priceSign(code)) + formatRate(value, language),
+	listPrice: (value, code) => (value === null ? "" : priceSign(code)) + formatListPrice(value, code, language),
+	level: (value, code) => priceSign(code) + writeDecimal(Exact.of(value).toString(), language),
 	ago: (age) => (age < MINUTE ? t("age.moments") : formatAgo(age, language)),
 	caps: (text) => (language === "tr" ? text.replace(/i/g, "İ") : text).toUpperCase(),
 });

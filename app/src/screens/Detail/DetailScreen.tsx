@@ -7,10 +7,11 @@ import { Page } from "@/components/page/Page";
 import { MissingPrices } from "@/components/prices/MissingPrices";
 import { QuoteAge } from "@/components/prices/QuoteAge";
 import { StarButton } from "@/components/prices/StarButton";
-import { useI18n } from "@/modules/i18n/useI18n";
+import { priceSign, useI18n } from "@/modules/i18n/useI18n";
 import type { ScreenProps } from "@/modules/navigation/params";
 import { useBook } from "@/store/prices/useBook";
 import { GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { MainButton } from "@/ui/buttons/MainButton";
 import { Card } from "@/ui/layout/Card";
@@ -23,6 +24,7 @@ import { PeriodCard } from "./components/PeriodCard";
 
 export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => {
 	const { t, name, price, language } = useI18n();
+	const { cramped } = useTheme();
 	const navigation = useNavigation();
 	const newAlarm = useNewAlarm();
 	const code = route.params.code.toUpperCase();
@@ -36,7 +38,7 @@ export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => 
 		);
 	}
 
-	const { quoteUnit, category } = instrumentOf(code);
+	const { category } = instrumentOf(code);
 	const actions = (
 		<>
 			<IconButton icon="notifications-outline" label={t("alarms.addTitle")} onPress={() => newAlarm(code)} />
@@ -44,13 +46,37 @@ export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => 
 		</>
 	);
 
+	const buttons = (
+		<View style={styles.buttons}>
+			<MainButton
+				icon="notifications"
+				title={t("detail.setAlarm")}
+				testID="detail-alarm"
+				onPress={() => newAlarm(code)}
+				style={styles.button}
+			/>
+			{isUnit(code) && (
+				<MainButton
+					icon="swap-horizontal"
+					title={t("detail.convert")}
+					testID="detail-convert"
+					onPress={() =>
+						navigation.navigate("converter", { screen: "Converter", params: { from: code, to: "TRY", amount: "1" } })
+					}
+					style={styles.button}
+				/>
+			)}
+		</View>
+	);
+
 	return (
-		<Page back priced title={name(code)} actions={actions}>
+		// With large text the buttons would leave no room, so there they scroll.
+		<Page back priced title={name(code)} actions={actions} footer={!cramped && buttons}>
 			<Card>
 				<Headline
 					label={t("side.sell")}
 					figure={formatRate(quote?.sell ?? null, language)}
-					unit={category === "index" ? undefined : quoteUnit}
+					unit={priceSign(code) || t("markets.points")}
 					testID="detail-sell"
 				>
 					<ChangePill percent={quote ? dailyChange(quote) : null} testID="detail-change" />
@@ -68,26 +94,8 @@ export const DetailScreen = ({ route }: ScreenProps<"Detail">): ReactElement => 
 				<QuoteAge always withSource codes={[code]} testID="detail-age" />
 			</Card>
 			<PeriodCard code={code} quote={quote} />
-			<View style={styles.buttons}>
-				<MainButton
-					icon="notifications"
-					title={t("detail.setAlarm")}
-					testID="detail-alarm"
-					onPress={() => newAlarm(code)}
-					style={styles.button}
-				/>
-				{isUnit(code) && (
-					<MainButton
-						icon="swap-horizontal"
-						title={t("detail.convert")}
-						testID="detail-convert"
-						onPress={() =>
-							navigation.navigate("converter", { screen: "Converter", params: { from: code, to: "TRY", amount: "1" } })
-						}
-						style={styles.button}
-					/>
-				)}
-			</View>
+
+			{cramped && buttons}
 			<Disclaimer />
 		</Page>
 	);

@@ -51,7 +51,7 @@ export const PairScreen = ({ route: { params }, navigation: own }: ScreenProps<"
 				<Headline
 					label={`1 ${unit(pair.from)}`}
 					figure={formatRate(rateOf(book, pair, "sell"), language)}
-					unit={unit(pair.to)}
+					unit={pair.to === "TRY" ? "₺" : unit(pair.to)}
 					testID="pair-rate"
 				>
 					<ChangePill percent={pairChange(book, pair)} />

@@ -15,12 +15,7 @@ import { Note } from "@/ui/text/Note";
 
 const INPUTS = Object.values(INDICATOR_INPUTS).flat();
 
-const UNITS: Partial<Record<Indicator, string>> = {
-	basket: "TRY",
-	premium: "TRY",
-	ounceInLira: "TRY",
-	indexInDollars: "USD",
-};
+const UNITS: Partial<Record<Indicator, string>> = { basket: "₺", premium: "₺", ounceInLira: "₺", indexInDollars: "$" };
 
 export const IndicatorsScreen = (): ReactElement => {
 	const { t, money, language } = useI18n();

@@ -12,6 +12,7 @@ import { selectFavorites } from "@/store/favorites/favoritesSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnlisted } from "@/store/prices/listed";
 import { refreshPrices } from "@/store/prices/refresh";
+import { selectHasPrices } from "@/store/prices/selectors";
 import { MARKET_CHIPS, type MarketChip, settingsChanged } from "@/store/settings/settingsSlice";
 import { useTheme } from "@/theme/theme";
 import { Chip } from "@/ui/buttons/Chip";
@@ -20,10 +21,10 @@ import { LinkButton } from "@/ui/buttons/LinkButton";
 import { SearchField } from "@/ui/forms/SearchField";
 import { EmptyState } from "@/ui/layout/EmptyState";
 import { Strip } from "@/ui/layout/Strip";
-import { ColumnHeads } from "./components/ColumnHeads";
 import { FavoritesList } from "./components/FavoritesList";
 import { PairRow } from "./components/PairRow";
 import { PriceList } from "./components/PriceList";
+import { SummaryCards } from "./components/SummaryCards";
 import { TickerBand } from "./components/TickerBand";
 import { codesOnChip, selectOpeningChip } from "./modules/chips";
 
@@ -32,7 +33,7 @@ export const MarketsScreen = (): ReactElement => {
 	const { cramped } = useTheme();
 	const dispatch = useAppDispatch();
 	const navigation = useNavigation();
-	const hasPrices = useAppSelector(({ snapshot }) => snapshot.saved !== null);
+	const hasPrices = useAppSelector(selectHasPrices);
 	const favorites = useAppSelector(selectFavorites);
 	const [chip, setChip] = useState(useAppSelector(selectOpeningChip));
 	const [query, setQuery] = useState("");
@@ -120,6 +121,7 @@ export const MarketsScreen = (): ReactElement => {
 					<>
 						<StorageNotices />
 						{hasPrices && cramped && <TickerBand />}
+						{hasPrices && !searching && <SummaryCards onOpen={open} />}
 						{chip === "gold" && !searching && (
 							<LinkButton
 								icon="calculator-outline"
@@ -131,7 +133,6 @@ export const MarketsScreen = (): ReactElement => {
 							/>
 						)}
 						{pair && pair.to !== "TRY" && <PairRow pair={pair} />}
-						{codes.length > 0 && <ColumnHeads />}
 					</>
 				}
 			/>

@@ -2,10 +2,11 @@ import { codesIn, marketStatistics } from "@lira/core";
 import type { ReactElement } from "react";
 import { Page } from "@/components/page/Page";
 import { ClosedMarkets } from "@/components/prices/ClosedMarkets";
+import { NoPrices } from "@/components/prices/NoPrices";
 import { ShownCodes } from "@/components/prices/shownCodes";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
-import { selectBook, selectIsSample, selectNow } from "@/store/prices/selectors";
+import { selectBook, selectHasPrices, selectIsSample, selectNow } from "@/store/prices/selectors";
 import { Card } from "@/ui/layout/Card";
 import { EmptyState } from "@/ui/layout/EmptyState";
 import { Note } from "@/ui/text/Note";
@@ -17,6 +18,7 @@ import { TodayHighlights } from "./components/TodayHighlights";
 
 export const StatisticsScreen = (): ReactElement => {
 	const { t } = useI18n();
+	const hasPrices = useAppSelector(selectHasPrices);
 	const statistics = marketStatistics(
 		useAppSelector(selectBook),
 		useAppSelector(selectNow),
@@ -29,7 +31,8 @@ export const StatisticsScreen = (): ReactElement => {
 	return (
 		<ShownCodes value={codes}>
 			<Page back priced title={t("statistics.title")}>
-				{movers.length === 0 && (
+				{!hasPrices && <NoPrices />}
+				{hasPrices && movers.length === 0 && (
 					<EmptyState icon="bar-chart-outline" title={t("statistics.empty")} hint={t("statistics.emptyHint")} />
 				)}
 				{today.length < movers.length && (

@@ -1,4 +1,4 @@
-import { addListener, createAction, isAnyOf } from "@reduxjs/toolkit";
+import { createAction, isAnyOf } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { setBackgroundTask } from "@/modules/platform/backgroundTask";
 import { readSystemPermission } from "@/modules/platform/systemNotifications";
@@ -6,15 +6,14 @@ import { pushGateway } from "@/modules/services/pushGateway";
 import { checkEntitlement } from "@/store/entitlement/purchases";
 import { selectAlarmLimit } from "@/store/entitlement/selectors";
 import { callEnded } from "@/store/prices/connectionSlice";
-import type { AppState } from "@/store/rootReducer";
 import type { AppDispatch, Select, Thunk } from "@/store/types";
+import { listen } from "../listen";
 import { alarmAdded, alarmDeleted, alarmTurned, limitApplied, permissionLearned, summaryTurned } from "./alarmsSlice";
 import { selectCanSync } from "./deviceCall";
 import { showMessage } from "./messages";
 import { selectEnabledCount, selectExpectsMessages } from "./selectors";
 import { syncAlarms } from "./sync";
 
-const listen = addListener.withTypes<AppState, AppDispatch>();
 const listenersStarted = createAction("alarms/listenersStarted");
 const WANTS_SYNC = isAnyOf(callEnded, alarmAdded, alarmTurned, alarmDeleted, limitApplied, summaryTurned);
 

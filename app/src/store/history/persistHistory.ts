@@ -6,8 +6,9 @@ import type { StoredFormat } from "@/store/persistence/storedFormat";
 import type { Vault } from "@/store/persistence/vault";
 import type { AppStore } from "@/store/types";
 import { type Chart, type ChartKey, historyApi, type LoadedRates, type RatesKey } from "./historyApi";
+import { selectChart } from "./selectors";
 
-const MAX_CHARTS = 64;
+const MAX_CHARTS = 80;
 const MAX_DAYS = 40;
 const SAVE_AFTER = 200;
 
@@ -59,8 +60,7 @@ const keyOf = ({ code, range, sample }: ChartKey): ChartKey => ({ code, range, s
 
 /** Fills the query cache from the device, and saves its latest entries there. */
 export const persistHistory = (store: AppStore, vault: Vault<SavedCharts>): void => {
-	const cached = (key: ChartKey): Chart | undefined =>
-		historyApi.endpoints.chart.select(keyOf(key))(store.getState()).data;
+	const cached = (key: ChartKey): Chart | undefined => selectChart(store.getState(), key);
 
 	const cachedDay = (key: RatesKey): LoadedRates | undefined =>
 		historyApi.endpoints.rates.select(key)(store.getState()).data;

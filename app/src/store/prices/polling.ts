@@ -1,16 +1,20 @@
 import { MINUTE, SECOND } from "@lira/core";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { AppState } from "react-native";
-import { serverNow } from "@/modules/api/serverClock";
+import { carryForward, serverNow } from "@/modules/api/serverClock";
 import type { Thunk } from "@/store/types";
 import { networkChanged, timePassed } from "./connectionSlice";
 import { refreshPrices } from "./refresh";
+import { clockCarried } from "./snapshotSlice";
 
 const POLL_EVERY = MINUTE;
 const TICK_EVERY = 5 * SECOND;
 
 const tick = (): Thunk => (dispatch, getState) => {
-	dispatch(timePassed(serverNow(getState().snapshot.clock)));
+	const { clock } = getState().snapshot;
+	const carried = clock && carryForward(clock);
+	if (carried) dispatch(clockCarried(carried));
+	dispatch(timePassed(serverNow(carried ?? clock)));
 };
 
 /** Polls while the app is in front, and at once when it or the network comes back. Returns what stops it. */

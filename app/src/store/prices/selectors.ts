@@ -20,7 +20,7 @@ import type { CallOutcome } from "./connectionSlice";
 
 export type PriceState = Pick<AppState, "snapshot" | "connection">;
 
-export type Status = "live" | "refreshing" | "stale" | "offline";
+export type Status = "live" | "refreshing" | "stale" | "offline" | "noPrices";
 /** Why the prices on screen are not live. */
 export type StaleReason = Exclude<CallOutcome, "ok"> | "feedsDown" | "frozen" | "updating";
 
@@ -30,6 +30,8 @@ export const selectBook: (state: PriceState) => Book = createSelector(
 	({ snapshot }: PriceState) => snapshot.saved,
 	(saved) => toBook(saved?.quotes ?? []),
 );
+
+export const selectHasPrices = ({ snapshot }: PriceState): boolean => snapshot.saved !== null;
 
 export const selectIsSample = ({ snapshot }: PriceState): boolean => snapshot.saved?.sample === true;
 
@@ -76,7 +78,8 @@ export const selectStatus = (state: PriceState): Status => {
 	if (refreshing || !outcome) return "refreshing";
 	const reason = selectStaleReason(state);
 	if (!reason) return "live";
-	return NO_REPLY.includes(reason) ? "offline" : "stale";
+	if (NO_REPLY.includes(reason)) return "offline";
+	return selectHasPrices(state) ? "stale" : "noPrices";
 };
 
 /** While live, the latest successful refresh. Otherwise, when the prices were fetched. */

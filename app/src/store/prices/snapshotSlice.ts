@@ -4,7 +4,12 @@ import * as z from "zod/mini";
 import type { ServerClock } from "@/modules/api/serverClock";
 import type { StoredFormat } from "@/store/persistence/storedFormat";
 
-const clockSchema = z.object({ serverTime: z.number(), deviceTime: z.number(), lastHeard: z.number() });
+const clockSchema = z.object({
+	serverTime: z.number(),
+	deviceTime: z.number(),
+	lastHeard: z.number(),
+	wasSetBack: z.optional(z.boolean()),
+});
 const schema = z.object({ saved: z.nullable(snapshotSchema), clock: z.nullable(clockSchema) });
 type SnapshotState = z.infer<typeof schema>;
 
@@ -31,7 +36,8 @@ export const snapshotSlice = createSlice({
 			saved: isOutdated(payload, saved) ? saved : mergeSnapshots(saved, payload.received),
 			clock: payload.clock,
 		}),
+		clockCarried: (state, { payload: clock }: PayloadAction<ServerClock>) => ({ ...state, clock }),
 	},
 });
 
-export const { snapshotReceived } = snapshotSlice.actions;
+export const { snapshotReceived, clockCarried } = snapshotSlice.actions;

@@ -1,4 +1,4 @@
-import { GROUPS, type Language, LANGUAGES, SIDES } from "@lira/core";
+import { GROUPS, instrumentCodeSchema, type Language, LANGUAGES, SIDES } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { getLocales } from "expo-localization";
 import * as z from "zod/mini";
@@ -15,10 +15,16 @@ const schema = z.object({
 	priceBasis: z.enum(SIDES),
 	marketChip: z.enum(MARKET_CHIPS),
 	tickerPaused: z.boolean(),
+	/** The cards at the top of Markets. Null is the usual one for that place. */
+	summaryCards: z.array(z.nullable(instrumentCodeSchema)),
 });
 type SettingsState = z.infer<typeof schema>;
 
-export const settingsFormat: StoredFormat<SettingsState> = { key: "settings", schema, migrations: [] };
+export const settingsFormat: StoredFormat<SettingsState> = {
+	key: "settings",
+	schema,
+	migrations: [(first) => ({ summaryCards: [], ...z.looseObject({}).parse(first) })],
+};
 
 const initialState: SettingsState = {
 	theme: "system",
@@ -26,6 +32,7 @@ const initialState: SettingsState = {
 	priceBasis: "sell",
 	marketChip: "currency",
 	tickerPaused: false,
+	summaryCards: [],
 };
 
 export const settingsSlice = createSlice({

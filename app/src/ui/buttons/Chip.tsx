@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { RADII } from "@/theme/metrics";
-import { makeStyles } from "@/theme/theme";
+import { makeStyles, useTheme } from "@/theme/theme";
 import { AppText } from "@/ui/text/AppText";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+/** In a narrower window, tabs take smaller text to stay in sight together. */
+const TABS_FIT_FROM = 390;
 
 interface Props extends Pick<TouchableProps, "onPress" | "testID" | "style" | "aria-label"> {
 	title: string;
@@ -17,6 +20,7 @@ interface Props extends Pick<TouchableProps, "onPress" | "testID" | "style" | "a
 
 export const Chip = ({ title, detail, chosen, role = "radio", gold, style, ...rest }: Props): ReactElement => {
 	const styles = useStyles();
+	const isTight = useTheme().width < TABS_FIT_FROM && role === "tab";
 	const state = role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen };
 	const choice = chosen === undefined ? {} : { role, ...state };
 	const tone = chosen ? "onFill" : gold ? "gold" : "text";
@@ -30,7 +34,7 @@ export const Chip = ({ title, detail, chosen, role = "radio", gold, style, ...re
 					chosen && (gold ? styles.chosenGold : styles.chosen),
 				]}
 			>
-				<AppText size="small" bold tone={tone}>
+				<AppText size={isTight ? "caption" : "small"} bold tone={tone}>
 					{title}
 				</AppText>
 				{detail && (

@@ -1,4 +1,4 @@
-import { COINS } from "@lira/core";
+import { COINS, type Instrument } from "@lira/core";
 import { METAL_SHADES } from "@/theme/colors";
 
 type Shades = (typeof METAL_SHADES)["gold"];
@@ -6,9 +6,29 @@ type Shades = (typeof METAL_SHADES)["gold"];
 const bar = ({ face, shine, edge }: Shades): string =>
 	`<g stroke="${edge}" stroke-linejoin="round"><path d="M11 10h10l2 4H9z" fill="${shine}"/><path d="M9 14h14l3 8H6z" fill="${face}"/></g>`;
 
-const coin = ({ face, shine, edge }: Shades): string =>
-	`<circle cx="16" cy="16" r="10.5" fill="${face}" stroke="${edge}"/><circle cx="16" cy="16" r="7.5" fill="${shine}" stroke="${edge}" stroke-dasharray="1 1.6"/>` +
-	`<path d="M16 11.6l1.3 2.9 3.1.3-2.4 2.1.7 3.1-2.7-1.6-2.7 1.6.7-3.1-2.4-2.1 3.1-.3z" fill="${edge}"/>`;
+const STAR = "M16 11.6l1.3 2.9 3.1.3-2.4 2.1.7 3.1-2.7-1.6-2.7 1.6.7-3.1-2.4-2.1 3.1-.3z";
+const CRESCENT = "M19.5 12.4a5 5 0 1 0 0 7.2a4 4 0 1 1 0-7.2z";
+
+/** What a coin's face shows. A quarter, a half and a full one show their share. */
+const EMBLEMS: Record<string, string> = {
+	CEYREK: "M16 16V8.5a7.5 7.5 0 0 1 7.5 7.5z",
+	YARIM: "M16 8.5a7.5 7.5 0 0 1 0 15z",
+	TAM: "M16 8.5a7.5 7.5 0 0 1 0 15a7.5 7.5 0 0 1 0-15z",
+	RESAT: CRESCENT,
+	HAMIT: CRESCENT,
+};
+
+/** A coin that weighs more than this is several in one, and is drawn as a pile. */
+const HEAVIEST_SINGLE = 8;
+
+const coin =
+	({ code, goldGrams = 0 }: Instrument) =>
+	({ face, shine, edge }: Shades): string =>
+		(goldGrams > HEAVIEST_SINGLE ? [20, 18, 16] : [16])
+			.map((y) => `<circle cx="16" cy="${y}" r="10.5" fill="${face}" stroke="${edge}"/>`)
+			.join("") +
+		`<circle cx="16" cy="16" r="7.5" fill="${shine}" stroke="${edge}" stroke-dasharray="1 1.6"/>` +
+		`<path d="${EMBLEMS[code] ?? STAR}" fill="${edge}"/>`;
 
 const bracelet = ({ face, shine, edge }: Shades): string =>
 	[
@@ -37,7 +57,8 @@ const SHADES: Record<string, Shades> = {
 const shapeOf = (code: string): ((shades: Shades) => string) => {
 	if (code === "XU100") return chart;
 	if (code.startsWith("AYAR")) return bracelet;
-	return COINS.some((each) => code.startsWith(each.code)) ? coin : bar;
+	const minted = COINS.find((each) => code.startsWith(each.code));
+	return minted ? coin(minted) : bar;
 };
 
 /** Our own drawing for a gold form, a metal or the index. */

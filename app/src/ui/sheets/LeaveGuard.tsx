@@ -1,4 +1,4 @@
-import { type NavigationAction, StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { LinkButton } from "@/ui/buttons/LinkButton";
@@ -23,8 +23,7 @@ export const LeaveGuard = ({ unsaved, done }: Props): ReactElement | null => {
 	usePreventRemove(unsaved && !done, ({ data }) => setLeaving(data.action));
 
 	useEffect(() => {
-		// The tab's home has the result, and the screen under the form may be a Paywall that was left open.
-		if (done) navigation.dispatch(StackActions.popToTop());
+		if (done) navigation.goBack();
 	}, [done, navigation]);
 
 	if (!leaving) return null;

@@ -20,6 +20,7 @@ const GAP = 8;
 /** A card's main figure. It shrinks so that its unit stays on its line, and a field under it never moves. */
 export const Headline = ({ label, figure, unit, size = "price", testID, children }: Props): ReactElement => {
 	const { innerWidth, fontScale } = useTheme();
+	const isSign = unit === "₺" || unit === "$";
 	const unitWidth = unit ? GAP + textWidth(unit, TEXT_SIZES.small * Math.min(fontScale, CHROME_SCALE)) : 0;
 	return (
 		<LiveRegion text={[label, figure, unit].filter(Boolean).join(" ")}>
@@ -27,7 +28,7 @@ export const Headline = ({ label, figure, unit, size = "price", testID, children
 				{label}
 			</AppText>
 			<View style={styles.figures}>
-				{unit === "₺" && (
+				{isSign && (
 					<AppText size="amount" tone="secondary" maxScale={1} style={styles.sign}>
 						{unit}
 					</AppText>
@@ -35,7 +36,7 @@ export const Headline = ({ label, figure, unit, size = "price", testID, children
 				<AppText size={size} bold maxScale={FIGURE_SCALE} fit={innerWidth - unitWidth} testID={testID}>
 					{figure}
 				</AppText>
-				{unit && unit !== "₺" && (
+				{unit && !isSign && (
 					<AppText size="small" tone="secondary" maxScale={CHROME_SCALE}>
 						{unit}
 					</AppText>

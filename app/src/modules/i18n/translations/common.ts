@@ -22,7 +22,7 @@ const en = {
 	disclaimer: "Prices are for information only. They may be delayed, and may differ from bank and jeweller prices.",
 	search: {
 		label: "Search",
-		hint: "Search: dollar, quarter, BTC…",
+		hint: "Search: dollar, gold, BTC…",
 		none: "Nothing matches that",
 		noneHint: "Try a name or a code, such as euro or GRA.",
 	},

@@ -16,6 +16,7 @@ import { useFirstScreenful } from "@/ui/layout/useFirstScreenful";
 import { ArrangeSheet } from "@/ui/sheets/ArrangeSheet";
 import { AppText } from "@/ui/text/AppText";
 import { Disclaimer } from "@/ui/text/Disclaimer";
+import { ColumnHeads } from "./ColumnHeads";
 import type { PriceListProps } from "./PriceList";
 import { PriceRow } from "./PriceRow";
 import { usePull } from "./usePull";
@@ -42,9 +43,13 @@ export const FavoritesList = ({ codes, onOpen, header }: PriceListProps): ReactE
 				ref={scroller}
 				refreshControl={usePull()}
 				keyboardShouldPersistTaps="handled"
+				stickyHeaderIndices={[1]}
 				testID="price-list"
 			>
-				{header}
+				<View>{header}</View>
+				<View>
+					<ColumnHeads />
+				</View>
 				<Sortable.Grid
 					// Its gestures stick once its tab has been frozen.
 					key={String(useIsFocused())}

@@ -1,8 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { Disclaimer } from "@/ui/text/Disclaimer";
+import { ColumnHeads } from "./ColumnHeads";
 import { PriceRow } from "./PriceRow";
 import { usePull } from "./usePull";
+
+/** The first item, since only an item can stay at the top. */
+const HEADS = "heads";
+const STICKY = [0];
 
 export interface PriceListProps {
 	codes: readonly string[];
@@ -14,9 +19,11 @@ export interface PriceListProps {
 export const PriceList = ({ codes, onOpen, header, empty }: PriceListProps): ReactElement => (
 	<FlashList
 		testID="price-list"
-		data={codes}
+		data={codes.length > 0 ? [HEADS, ...codes] : codes}
+		stickyHeaderIndices={codes.length > 0 ? STICKY : undefined}
+		getItemType={(item) => (item === HEADS ? HEADS : "row")}
 		keyExtractor={(code) => code}
-		renderItem={({ item }) => <PriceRow code={item} onOpen={onOpen} />}
+		renderItem={({ item }) => (item === HEADS ? <ColumnHeads /> : <PriceRow code={item} onOpen={onOpen} />)}
 		refreshControl={usePull()}
 		keyboardShouldPersistTaps="handled"
 		// It would hold the first row in place, and so push a new banner out of sight.

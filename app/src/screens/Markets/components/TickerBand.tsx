@@ -6,8 +6,11 @@ import { settingsChanged } from "@/store/settings/settingsSlice";
 import { GUTTER, TARGET } from "@/theme/metrics";
 import { makeStyles } from "@/theme/theme";
 import { useReducedMotion } from "@/theme/useReducedMotion";
-import { IconButton } from "@/ui/buttons/IconButton";
+import { Touchable } from "@/ui/buttons/Touchable";
+import { Icon } from "@/ui/text/Icon";
 import { TickerTape } from "./TickerTape";
+
+const STRIP_HEIGHT = 33;
 
 export const TickerBand = (): ReactElement => {
 	const styles = useStyles();
@@ -17,24 +20,40 @@ export const TickerBand = (): ReactElement => {
 	// The animation library is slow to load, so the rows are drawn first.
 	const isStarted = useDeferredValue(true, false);
 	const still = useReducedMotion();
-	return (
-		<View style={styles.band}>
-			<View aria-hidden style={styles.tape}>
-				{isStarted && <TickerTape paused={paused || still} />}
-			</View>
-			{!still && (
-				<IconButton
-					icon={paused ? "play" : "pause"}
-					label={t(paused ? "markets.play" : "markets.pause")}
-					testID="ticker-pause"
-					onPress={() => dispatch(settingsChanged({ tickerPaused: !paused }))}
-				/>
-			)}
+	const tape = (
+		<View aria-hidden style={styles.tape}>
+			{isStarted && <TickerTape paused={paused || still} />}
 		</View>
+	);
+	if (still) return <View style={styles.band}>{tape}</View>;
+
+	return (
+		<Touchable
+			aria-label={t(paused ? "markets.play" : "markets.pause")}
+			testID="ticker-pause"
+			onPress={() => dispatch(settingsChanged({ tickerPaused: !paused }))}
+			style={styles.band}
+		>
+			{tape}
+			<View style={styles.sign}>
+				<Icon name={paused ? "play" : "pause"} size={14} />
+			</View>
+		</Touchable>
 	);
 };
 
-const useStyles = makeStyles(({ colors }) => ({
-	band: { height: TARGET, flexDirection: "row", paddingRight: GUTTER, backgroundColor: colors.header },
-	tape: { flex: 1 },
-}));
+const useStyles = makeStyles(({ colors, cramped }) => {
+	// The whole band is the button. Under the header it shows as a thin strip.
+	const hidden = cramped ? 0 : TARGET - STRIP_HEIGHT;
+	return {
+		band: {
+			height: TARGET,
+			marginTop: -hidden,
+			paddingTop: hidden,
+			flexDirection: "row",
+			backgroundColor: colors.header,
+		},
+		tape: { flex: 1, pointerEvents: "none" },
+		sign: { width: TARGET, marginRight: GUTTER, alignItems: "center", justifyContent: "center" },
+	};
+});

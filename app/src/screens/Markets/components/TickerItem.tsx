@@ -13,7 +13,7 @@ interface Props {
 }
 
 export const TickerItem = ({ code }: Props): ReactElement | null => {
-	const { t, price, language, ago } = useI18n();
+	const { t, unit, price, language, ago } = useI18n();
 	const facts = usePrices((state) => {
 		const quote = selectBook(state)[code];
 		return quote && { sell: quote.sell, prevClose: quote.prevClose, ...ageNoteOf(state, [quote]) };
@@ -26,7 +26,7 @@ export const TickerItem = ({ code }: Props): ReactElement | null => {
 	return (
 		<View style={styles.item}>
 			<AppText {...small} tone="secondary" bold>
-				{code}
+				{unit(code)}
 			</AppText>
 			<AppText {...small} bold>
 				{price(facts.sell, code)}

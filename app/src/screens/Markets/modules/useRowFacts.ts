@@ -1,4 +1,4 @@
-import { dailyChange, type Exact, formatChange, formatRate, instrumentOf } from "@lira/core";
+import { categoryOf, dailyChange, type Exact, formatChange, formatRate, instrumentOf } from "@lira/core";
 import { ageLabels } from "@/components/prices/ageLabels";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { ageNoteOf, selectBook } from "@/store/prices/selectors";
@@ -9,7 +9,7 @@ export interface RowFacts {
 	buy: string;
 	sell: string;
 	change: Exact | null;
-	/** The code, and what else there is to say of the price. */
+	/** What else there is to say of the price. */
 	detail: string;
 	/** The quote's own age, or that its market is closed. */
 	age: string;
@@ -28,13 +28,14 @@ export const useRowFacts = (code: string): RowFacts => {
 		return { buy, sell, prevClose, usdPrice, ...ageNoteOf(state, quote ? [quote] : []) };
 	});
 
-	const { t, language, price } = i18n;
+	const { t, language, price, listPrice } = i18n;
 	const name = i18n.name(code);
 	const change = sell === null ? null : dailyChange({ sell, prevClose });
 	const age = ageLabels(note, i18n).join(" · ");
 	const remarks = [
 		sell === null && t("markets.noQuote"),
 		instrumentOf(code).quoteUnit === "USD" && t("markets.inDollars"),
+		categoryOf(code) === "index" && t("markets.points"),
 		usdPrice !== null && `$${formatRate(usdPrice, language)}`,
 	].filter(Boolean);
 	const figures = [
@@ -46,10 +47,10 @@ export const useRowFacts = (code: string): RowFacts => {
 
 	return {
 		name,
-		buy: price(buy, code),
-		sell: price(sell, code),
+		buy: listPrice(buy, code),
+		sell: listPrice(sell, code),
 		change,
-		detail: [code, ...remarks].join(" · "),
+		detail: remarks.join(" · "),
 		age,
 		frozen: note.frozen,
 		level: buy === null || sell === null ? null : buy + sell,
