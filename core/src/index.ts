@@ -1,5 +1,5 @@
 // Named one by one, because `export *` would make the app load every module, and zod, before its first screen.
-export { alarmsOverLimit, isAlarmMet } from "./alarms/rules";
+export { alarmsOverLimit, isAlarmMet, isSameCondition } from "./alarms/rules";
 export { type Indicator, INDICATOR_INPUTS, indicatorsOf } from "./analysis/indicators";
 export { type PeriodFigures, periodFigures } from "./analysis/period";
 export {
@@ -51,6 +51,7 @@ export {
 	profitPercent,
 	type Standing,
 	standingOf,
+	positionOf,
 } from "./assets/portfolio";
 export {
 	convert,
@@ -243,3 +244,4 @@ export {
 } from "./gold/workmanship";
 export { tradeIn } from "./gold/tradeIn";
 export { type CsvCell, csvNumber, writeCsv } from "./csv";
+export { groupBy } from "./groupBy";

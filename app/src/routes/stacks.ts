@@ -50,7 +50,7 @@ export const STACKS: Record<TabName, Partial<Record<ScreenName, string>>> = {
 		Paywall: "markets/pro",
 	},
 	converter: { Converter: "converter", Pair: "converter/:from/:to" },
-	assets: { Assets: "assets", HoldingEditor: "assets/edit", Paywall: "assets/pro" },
+	assets: { Assets: "assets", HoldingEditor: "assets/edit", Settings: "assets/settings", Paywall: "assets/pro" },
 	alarms: { Alarms: "alarms", AlarmEditor: "alarms/new", Paywall: "alarms/pro" },
 	more: { More: "more", Gold: "gold", WhatIf: "what-if", Settings: "settings", Paywall: "pro" },
 };

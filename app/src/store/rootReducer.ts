@@ -1,7 +1,7 @@
 import { combineReducers, type Reducer } from "@reduxjs/toolkit";
 import type { PersistState } from "redux-persist";
 import { alarmsFormat, alarmsSlice } from "./alarms/alarmsSlice";
-import { inboxSlice } from "./alarms/inboxSlice";
+import { inboxFormat, inboxSlice } from "./alarms/inboxSlice";
 import { converterFormat, converterSlice } from "./converter/converterSlice";
 import { sessionSlice } from "./converter/sessionSlice";
 import { deviceFormat, deviceSlice } from "./device/deviceSlice";
@@ -42,13 +42,13 @@ export const createRootReducer = (vaults: Vaults) => {
 		whatIf: kept(whatIfSlice, whatIfFormat),
 		holdings: kept(holdingsSlice, holdingsFormat),
 		alarms: kept(alarmsSlice, alarmsFormat),
+		inbox: kept(inboxSlice, inboxFormat),
 		entitlement: kept(entitlementSlice, entitlementFormat),
 		// A query cache. `persistHistory` keeps its latest entries.
 		history: historyApi.reducer,
 		// Gone when the app closes.
 		connection: connectionSlice.reducer,
 		converterSession: sessionSlice.reducer,
-		inbox: inboxSlice.reducer,
 		undo: undoSlice.reducer,
 		storage: storageSlice.reducer,
 	});

@@ -2,7 +2,7 @@ import { describe, expect, test } from "@jest/globals";
 import { alarm, holding, several } from "../../../e2e/support/storedData";
 import { openStore } from "../support/store";
 import {
-	alarmAdded,
+	alarmSaved,
 	alarmDeleted,
 	alarmTurned,
 	editAccepted,
@@ -25,15 +25,15 @@ describe("the alarm queue", () => {
 	const accepted = (each, edits = 1) => editAccepted({ id: each.id, edits, alarm: each });
 
 	test("an edit that is made while another is on its way stays queued", async () => {
-		const { alarms } = await after(alarmAdded(one), alarmTurned({ id: one.id, enabled: false }), accepted(one));
+		const { alarms } = await after(alarmSaved(one), alarmTurned({ id: one.id, enabled: false }), accepted(one));
 		expect(alarms).toMatchObject({ items: [{ enabled: false }], queued: { [one.id]: 2 } });
 	});
 
 	test("the server's list brings firings, and undoes no queued edit or deletion", async () => {
 		const fired = { ...two, enabled: false, state: "triggered", triggeredAt: "2027-01-06T08:00:00Z" };
 		const { alarms } = await after(
-			alarmAdded(one),
-			alarmAdded(two),
+			alarmSaved(one),
+			alarmSaved(two),
 			accepted(two),
 			alarmDeleted(one.id),
 			serverListed([one, fired]),
@@ -43,13 +43,13 @@ describe("the alarm queue", () => {
 	});
 
 	test("an alarm that the server has lost is sent again", async () => {
-		const { alarms } = await after(alarmAdded(one), accepted(one), serverListed([]));
+		const { alarms } = await after(alarmSaved(one), accepted(one), serverListed([]));
 		expect(alarms).toMatchObject({ items: [one], queued: { [one.id]: 1 } });
 	});
 
 	test("a lower limit keeps the oldest on, and queues the rest", async () => {
 		const all = several(7, alarm).reverse();
-		const { alarms } = await after(...all.flatMap((each) => [alarmAdded(each), accepted(each)]), limitApplied(5));
+		const { alarms } = await after(...all.flatMap((each) => [alarmSaved(each), accepted(each)]), limitApplied(5));
 		expect(alarms.items.map(({ enabled }) => enabled)).toEqual([false, false, true, true, true, true, true]);
 		expect(Object.keys(alarms.queued).sort()).toEqual([alarm(6).id, alarm(7).id]);
 	});

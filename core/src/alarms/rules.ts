@@ -16,3 +16,8 @@ export const alarmsOverLimit = (alarms: readonly Alarm[], limit: number): Alarm[
 		.filter(({ enabled }) => enabled)
 		.sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt))
 		.slice(limit);
+
+type Condition = Pick<Alarm, "code" | "direction" | "level">;
+
+export const isSameCondition = (one: Condition, other: Condition): boolean =>
+	one.code === other.code && one.direction === other.direction && one.level === other.level;

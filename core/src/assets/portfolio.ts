@@ -37,16 +37,45 @@ export interface Standing {
 export const profitPercent = ({ profit, cost }: Standing): Exact | null =>
 	profit && cost?.sign ? profit.over(cost).times(100) : null;
 
-export const standingOf = (book: Book, { code, quantity, unitCostTry }: Holding): Standing => {
+/** Lira has no cost, whatever was stored with it. */
+const costOf = ({ code, quantity, unitCostTry }: Holding): Exact | null =>
+	unitCostTry === null || code === "TRY" ? null : Exact.of(unitCostTry).times(quantity);
+
+export const standingOf = (book: Book, holding: Holding): Standing => {
+	const { code, quantity } = holding;
 	const value = liraPrice(book, code, "buy")?.times(quantity) ?? null;
 	const prevClose = liraPrice(book, code, "prevClose");
-	const cost = value && unitCostTry !== null ? Exact.of(unitCostTry).times(quantity) : null;
+	const cost = value && costOf(holding);
 	return {
 		value,
 		// A previous close is a sell price, so it is compared with today's sell price.
 		today: prevClose && (liraPrice(book, code, "sell")?.minus(prevClose).times(quantity) ?? null),
 		cost,
 		profit: cost && value && value.minus(cost),
+	};
+};
+
+const sumOf = (standings: readonly Standing[]): Standing => {
+	const total = (figure: keyof Standing): Exact | null => Exact.sumOfKnown(standings.map((each) => each[figure]));
+	return { value: total("value"), today: total("today"), cost: total("cost"), profit: total("profit") };
+};
+
+/** The lots of one instrument, taken together. */
+export interface Position extends Standing {
+	quantity: Exact;
+	/** Of the lots that have a cost, weighed by their quantities. */
+	averageCost: Exact | null;
+}
+
+const quantityOf = (lots: readonly Holding[]): Exact =>
+	lots.reduce((sum, { quantity }) => sum.plus(quantity), Exact.of(0));
+
+export const positionOf = (book: Book, lots: readonly Holding[]): Position => {
+	const bought = quantityOf(lots.filter(costOf));
+	return {
+		...sumOf(lots.map((lot) => standingOf(book, lot))),
+		quantity: quantityOf(lots),
+		averageCost: bought.sign ? (Exact.sumOfKnown(lots.map(costOf))?.over(bought) ?? null) : null,
 	};
 };
 
@@ -61,20 +90,16 @@ export interface Portfolio extends Standing {
 
 export const portfolioOf = (book: Book, holdings: readonly Holding[]): Portfolio => {
 	const lots = holdings.map((holding) => ({ code: holding.code, ...standingOf(book, holding) }));
-	const total = (figure: keyof Standing): Exact | null => Exact.sumOfKnown(lots.map((lot) => lot[figure]));
 	const codesOf = (some: typeof lots): string[] => [...new Set(some.map(({ code }) => code))];
 
-	const value = total("value");
+	const totals = sumOf(lots);
 	const byCode = new Map<string, Exact>();
 	for (const lot of lots) if (lot.value?.sign) byCode.set(lot.code, lot.value.plus(byCode.get(lot.code) ?? 0));
 
 	return {
-		value,
-		today: total("today"),
-		cost: total("cost"),
-		profit: total("profit"),
+		...totals,
 		allocation: [...byCode]
-			.map(([code, part]) => ({ code, value: part, share: part.over(value ?? part).times(100) }))
+			.map(([code, part]) => ({ code, value: part, share: part.over(totals.value ?? part).times(100) }))
 			.sort((one, other) => other.value.compare(one.value)),
 		unpriced: codesOf(lots.filter((lot) => !lot.value)),
 		withoutClose: codesOf(lots.filter((lot) => lot.value && !lot.today)),

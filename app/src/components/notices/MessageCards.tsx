@@ -3,19 +3,32 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { describeMessage } from "@/store/alarms/describeMessage";
-import { messageDismissed } from "@/store/alarms/inboxSlice";
+import { inboxCleared, messageDismissed } from "@/store/alarms/inboxSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { GUTTER } from "@/theme/metrics";
 import { IconButton } from "@/ui/buttons/IconButton";
+import { LinkButton } from "@/ui/buttons/LinkButton";
 import { WarningCard } from "@/ui/layout/WarningCard";
+import { LimitNotice } from "../alarms/LimitNotice";
 
 /** Alarms and summaries, on whichever screen is in front, until they are closed. */
 export const MessageCards = (): ReactElement | null => {
 	const i18n = useI18n();
 	const dispatch = useAppDispatch();
 	const messages = useAppSelector(({ inbox }) => inbox.messages);
-	if (!useIsFocused() || messages.length === 0) return null;
+	const hasLimitNews = useAppSelector(({ alarms }) => alarms.limitIsNews && alarms.overLimit.length > 0);
+	if (!useIsFocused() || (messages.length === 0 && !hasLimitNews)) return null;
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" style={styles.cards}>
+			{hasLimitNews && <LimitNotice />}
+			{messages.length > 1 && (
+				<LinkButton
+					title={i18n.t("messages.closeAll", { cards: messages.length })}
+					testID="messages-close"
+					onPress={() => dispatch(inboxCleared())}
+					style={styles.closeAll}
+				/>
+			)}
 			{messages.map((message) => {
 				const { title, body } = describeMessage(message, i18n);
 				return (
@@ -41,4 +54,7 @@ export const MessageCards = (): ReactElement | null => {
 	);
 };
 
-const styles = StyleSheet.create({ cards: { flexGrow: 0, flexShrink: 0, maxHeight: "30%" } });
+const styles = StyleSheet.create({
+	closeAll: { justifyContent: "flex-end", paddingHorizontal: GUTTER + 4 },
+	cards: { flexGrow: 0, flexShrink: 0, maxHeight: "30%" },
+});

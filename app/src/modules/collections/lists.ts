@@ -20,3 +20,16 @@ export const withItem = <Item extends { id: string }>(
 	items.some(({ id }) => id === item.id)
 		? items.map((each) => (each.id === item.id ? item : each))
 		: inserted(items, at, item);
+
+/** The items whose ids are not among the others'. */
+export const without = <Item extends { id: string }>(items: readonly Item[], others: readonly Item[]): Item[] => {
+	const ids = new Set(others.map(({ id }) => id));
+	return items.filter(({ id }) => !ids.has(id));
+};
+
+/** The list with some items added and others removed. No id is in it twice. */
+export const patched = <Item extends { id: string }>(
+	items: readonly Item[],
+	added: readonly Item[],
+	removed: readonly Item[],
+): Item[] => [...new Map([...without(items, removed), ...added].map((item) => [item.id, item])).values()];

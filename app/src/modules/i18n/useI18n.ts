@@ -22,6 +22,8 @@ export interface I18n {
 	t: TFunction;
 	language: Language;
 	name: (code: string) => string;
+	/** The first few of them, and how many more there are. */
+	names: (codes: readonly string[]) => string;
 	/** A code for currencies and crypto, and a name for gold and metals. */
 	unit: (code: string) => string;
 	pairName: (pair: Pair) => string;
@@ -47,10 +49,22 @@ const writeUnit = (code: string, language: Language): string => codeLabel(code) 
 export const priceSign = (code: string): string =>
 	categoryOf(code) === "index" ? "" : instrumentOf(code).quoteUnit === "USD" ? "$" : "₺";
 
+const MOST_NAMED = 3;
+
+export const fewOf = (texts: readonly string[], t: TFunction, between: string = ", "): string => {
+	const few = texts.slice(0, MOST_NAMED).join(between);
+	return texts.length > MOST_NAMED ? t("andMore", { few, more: texts.length - MOST_NAMED }) : few;
+};
+
 export const createI18n = (language: Language, t: TFunction = translator.getFixedT(language)): I18n => ({
 	t,
 	language,
 	name: (code) => nameOf(code, language),
+	names: (codes) =>
+		fewOf(
+			codes.map((code) => nameOf(code, language)),
+			t,
+		),
 	unit: (code) => writeUnit(code, language),
 	pairName: ({ from, to }) => `${writeUnit(from, language)}/${writeUnit(to, language)}`,
 	money(value, unit) {

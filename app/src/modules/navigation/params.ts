@@ -22,7 +22,7 @@ export type ScreenParams = {
 	Statistics: undefined;
 	Indicators: undefined;
 	HoldingEditor: { id?: string } | undefined;
-	AlarmEditor: { code?: string } | undefined;
+	AlarmEditor: { code?: string; id?: string } | undefined;
 	Gold: undefined;
 	WhatIf: undefined;
 	Settings: undefined;

@@ -2,7 +2,6 @@ import {
 	asTyped,
 	type Direction,
 	Exact,
-	instrumentOf,
 	INSTRUMENTS,
 	isAlarmMet,
 	isInstrument,
@@ -17,10 +16,10 @@ import { type ReactElement, useState } from "react";
 import { Page } from "@/components/page/Page";
 import { InstrumentField } from "@/components/pickers/InstrumentField";
 import { QuoteAge } from "@/components/prices/QuoteAge";
-import { useI18n } from "@/modules/i18n/useI18n";
+import { priceSign, useI18n } from "@/modules/i18n/useI18n";
 import type { ScreenProps } from "@/modules/navigation/params";
 import { newId } from "@/modules/platform/ids";
-import { alarmAdded } from "@/store/alarms/alarmsSlice";
+import { alarmSaved } from "@/store/alarms/alarmsSlice";
 import { askPermission } from "@/store/alarms/messages";
 import { selectCanEnableAlarm } from "@/store/alarms/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -37,20 +36,23 @@ import { DirectionCards } from "./components/DirectionCards";
 export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEditor">): ReactElement => {
 	const { t, price, language } = useI18n();
 	const dispatch = useAppDispatch();
-	const canEnable = useAppSelector(selectCanEnableAlarm);
-	const isFull = useAppSelector(({ alarms }) => alarms.items.length >= MAX_ALARMS_KEPT);
-	const code = route.params?.code && isInstrument(route.params.code) ? route.params.code : "USD";
+	const stored = useAppSelector(({ alarms }) => alarms.items.find(({ id }) => id === route.params?.id));
+	const canEnable = useAppSelector(selectCanEnableAlarm) || stored?.enabled;
+	const isFull = useAppSelector(({ alarms }) => !stored && alarms.items.length >= MAX_ALARMS_KEPT);
+	const code = route.params?.code && isInstrument(route.params.code) ? route.params.code : (stored?.code ?? "USD");
 	const sell = useBook([code])[code]?.sell;
 	const isCurrent = useAppSelector((state) => selectHasCurrentQuote(state, code));
-	const [direction, setDirection] = useState<Direction>("above");
-	// Until the user enters the field, the level follows the price.
+	const [chosenDirection, setDirection] = useState<Direction>();
+	const direction = chosenDirection ?? stored?.direction ?? "above";
+	// Until the user enters the field, a new alarm's level follows the price.
 	const [typed, setTyped] = useState<{ code: string; level: TypedAmount } | null>(null);
 	const [isEdited, setEdited] = useState(false);
 	const [done, setDone] = useState(false);
-	const [id] = useState(newId);
+	const [freshId] = useState(newId);
 
 	const current = sell === undefined ? undefined : Exact.of(sell).round(MAX_DECIMALS);
-	const amount = typed?.code === code ? typed.level : current ? asTyped(current, language) : NO_AMOUNT;
+	const untyped = stored?.code === code ? Exact.of(stored.level).toString() : current;
+	const amount = typed?.code === code ? typed.level : untyped ? asTyped(untyped, language) : NO_AMOUNT;
 	const level = readField(amount, "positive").value;
 	const isSame = level !== undefined && level === current;
 	const isTrue = level !== undefined && sell !== undefined && !isSame && isAlarmMet({ direction, level }, sell);
@@ -58,15 +60,16 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 	const save = (): void => {
 		if (!canEnable) return navigation.navigate("Paywall");
 		dispatch(
-			alarmAdded({
-				id,
+			alarmSaved({
+				id: freshId,
+				createdAt: toIso(Date.now()),
+				triggeredAt: null,
+				...stored,
 				code,
 				direction,
 				level: Number(level),
 				enabled: true,
 				state: "active",
-				createdAt: toIso(Date.now()),
-				triggeredAt: null,
 			}),
 		);
 		void dispatch(askPermission());
@@ -74,7 +77,7 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 	};
 
 	return (
-		<Page back priced title={t("alarms.addTitle")}>
+		<Page back priced title={t(stored ? "alarms.editTitle" : "alarms.addTitle")}>
 			<LeaveGuard unsaved={isEdited} done={done} />
 			<Card style={{ gap: 12 }}>
 				<InstrumentField
@@ -90,7 +93,7 @@ export const AlarmEditorScreen = ({ route, navigation }: ScreenProps<"AlarmEdito
 				<AmountField
 					required={typed !== null}
 					label={t("alarms.level")}
-					unit={instrumentOf(code).quoteUnit}
+					unit={priceSign(code) || t("markets.points")}
 					amount={amount}
 					onChange={(changed) => {
 						setTyped({ code, level: changed });

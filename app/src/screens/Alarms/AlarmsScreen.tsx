@@ -3,6 +3,8 @@ import { useFocusEffect } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { RearmOffer } from "@/components/alarms/RearmOffer";
+import { useArming } from "@/components/alarms/useArming";
 import { useNewAlarm } from "@/components/alarms/useNewAlarm";
 import { PermissionBanner } from "@/components/notices/PermissionBanner";
 import { StorageNotices } from "@/components/notices/StorageNotices";
@@ -23,6 +25,7 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const newAlarm = useNewAlarm();
+	const { arm, question } = useArming();
 	const alarms = useAppSelector((state) => state.alarms.items);
 	const used = useAppSelector(selectEnabledCount);
 	const limit = useAppSelector(selectAlarmLimit);
@@ -43,12 +46,13 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 				onLoad={showMarked}
 				data={alarms}
 				keyExtractor={({ id }) => id}
-				renderItem={({ item }) => <AlarmRow alarm={item} marked={item.id === marked} />}
+				renderItem={({ item }) => <AlarmRow alarm={item} marked={item.id === marked} onArm={arm} />}
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={
 					<>
 						<StorageNotices />
 						<PermissionBanner />
+						<RearmOffer />
 						<View style={styles.top}>
 							<AppText bold tone="secondary" testID="alarms-counter">
 								{t("alarms.counter", { used, limit })}
@@ -61,6 +65,7 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 					<EmptyState icon="notifications-outline" title={t("alarms.empty")} hint={t("alarms.emptyHint")} />
 				}
 			/>
+			{question}
 		</ScreenFrame>
 	);
 };

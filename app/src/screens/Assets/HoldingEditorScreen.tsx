@@ -5,7 +5,8 @@ import { useI18n } from "@/modules/i18n/useI18n";
 import type { ScreenProps } from "@/modules/navigation/params";
 import { newId } from "@/modules/platform/ids";
 import { selectCanAddHolding } from "@/store/entitlement/selectors";
-import { holdingDeleted, holdingSaved } from "@/store/holdings/holdingsSlice";
+import { deleteHolding } from "@/store/holdings/deleteHolding";
+import { holdingSaved } from "@/store/holdings/holdingsSlice";
 import { selectHoldings } from "@/store/holdings/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { LinkButton } from "@/ui/buttons/LinkButton";
@@ -17,7 +18,7 @@ import { HoldingFields } from "./components/HoldingFields";
 import { formOf, type HoldingForm, holdingFrom } from "./modules/holdingForm";
 
 export const HoldingEditorScreen = ({ route, navigation }: ScreenProps<"HoldingEditor">): ReactElement => {
-	const { t, language } = useI18n();
+	const { t, name, language } = useI18n();
 	const dispatch = useAppDispatch();
 	const id = route.params?.id;
 	const stored = useAppSelector((state) => selectHoldings(state).find((holding) => holding.id === id));
@@ -56,7 +57,7 @@ export const HoldingEditorScreen = ({ route, navigation }: ScreenProps<"HoldingE
 							title={t("assets.delete")}
 							testID="holding-delete"
 							onPress={() => {
-								dispatch(holdingDeleted(stored.id));
+								dispatch(deleteHolding(stored, t("assets.deleted", { name: name(stored.code) })));
 								setDone(true);
 							}}
 						/>

@@ -1,6 +1,7 @@
 import type { Plan } from "@lira/core";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { RearmOffer } from "@/components/alarms/RearmOffer";
 import { Page } from "@/components/page/Page";
 import { PlanStatus } from "@/components/plan/PlanStatus";
 import { usePurchaseFlow } from "@/components/plan/usePurchaseFlow";
@@ -55,6 +56,7 @@ export const PaywallScreen = (): ReactElement => {
 				<Note size="small">{t(isFree ? "pro.free" : "pro.atLimit")}</Note>
 				<PlanStatus />
 			</Card>
+			<RearmOffer />
 			{!billing.charges && <WarningCard icon="information-circle-outline" title={t("pro.chargesNothing")} />}
 			{products === null && <WarningCard icon="cloud-offline-outline" title={t("pro.outcomes.storeFailed")} />}
 			{products?.map((product) => (

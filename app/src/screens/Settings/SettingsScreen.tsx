@@ -17,6 +17,7 @@ import { Segments } from "@/ui/buttons/Segments";
 import { Toggle } from "@/ui/buttons/Toggle";
 import { Disclaimer } from "@/ui/text/Disclaimer";
 import { Note } from "@/ui/text/Note";
+import { BackupCard } from "./components/BackupCard";
 import { SettingCard } from "./components/SettingCard";
 
 export const SettingsScreen = ({ navigation }: ScreenProps<"Settings">): ReactElement => {
@@ -54,6 +55,7 @@ export const SettingsScreen = ({ navigation }: ScreenProps<"Settings">): ReactEl
 					testID="language"
 				/>
 			</SettingCard>
+			<BackupCard />
 			<SettingCard icon="pricetags" title={t("settings.basis")}>
 				<Segments
 					label={t("settings.basis")}

@@ -1,7 +1,9 @@
-import { type Alarm, alarmSchema, alarmsOverLimit, type Device } from "@lira/core";
+import { type Alarm, alarmSchema, alarmsOverLimit, type Device, isSameCondition, MAX_ALARMS_KEPT } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
+import { withItem } from "@/modules/collections/lists";
 import type { StoredFormat } from "@/store/persistence/storedFormat";
+import { backupMerged } from "../backup/backupMerged";
 
 const REMEMBERED_MESSAGES = 500;
 
@@ -16,10 +18,19 @@ const schema = z.object({
 	permission: z.nullable(z.enum(["granted", "denied"])),
 	/** So that a message whose acknowledgement was lost isn't shown again. */
 	shownMessages: z.array(z.string()),
+	/** The latest that were deleted. One may fire before the server hears of that, and its message isn't shown. */
+	deleted: z.array(z.string()),
+	/** Those that the tier's limit has turned off, and whether the user has yet to close the notice of it. */
+	overLimit: z.array(z.string()),
+	limitIsNews: z.boolean(),
 });
 type AlarmsState = z.infer<typeof schema>;
 
-export const alarmsFormat: StoredFormat<AlarmsState> = { key: "alarms", schema, migrations: [] };
+export const alarmsFormat: StoredFormat<AlarmsState> = {
+	key: "alarms",
+	schema,
+	migrations: [(first) => ({ deleted: [], overLimit: [], limitIsNews: false, ...z.looseObject({}).parse(first) })],
+};
 
 const initialState: AlarmsState = {
 	items: [],
@@ -29,10 +40,26 @@ const initialState: AlarmsState = {
 	pushInterests: [],
 	permission: null,
 	shownMessages: [],
+	deleted: [],
+	overLimit: [],
+	limitIsNews: false,
 };
 
 const enqueue = (state: AlarmsState, id: string): void => {
 	state.queued[id] = (state.queued[id] ?? 0) + 1;
+	state.overLimit = state.overLimit.filter((each) => each !== id);
+};
+
+const put = (state: AlarmsState, alarm: Alarm, at?: number): void => {
+	state.items = withItem(state.items, alarm, at);
+	state.deleted = state.deleted.filter((id) => id !== alarm.id);
+	enqueue(state, alarm.id);
+};
+
+const remove = (state: AlarmsState, id: string): void => {
+	state.items = state.items.filter((alarm) => alarm.id !== id);
+	state.deleted = [...state.deleted, id].slice(-MAX_ALARMS_KEPT);
+	enqueue(state, id);
 };
 
 const turn = (state: AlarmsState, alarm: Alarm, enabled: boolean): void => {
@@ -45,20 +72,23 @@ export const alarmsSlice = createSlice({
 	name: "alarms",
 	initialState,
 	reducers: {
-		alarmAdded(state, { payload }: PayloadAction<Alarm>) {
-			if (!state.items.some(({ id }) => id === payload.id)) state.items.push(payload);
-			enqueue(state, payload.id);
-		},
+		alarmSaved: (state, { payload }: PayloadAction<Alarm>) => put(state, payload),
+		alarmRestored: (state, { payload: { alarm, at } }: PayloadAction<{ alarm: Alarm; at: number }>) =>
+			put(state, alarm, at),
 		alarmTurned(state, { payload: { id, enabled } }: PayloadAction<{ id: string; enabled: boolean }>) {
 			const alarm = state.items.find((each) => each.id === id);
 			if (alarm) turn(state, alarm, enabled);
 		},
-		alarmDeleted(state, { payload }: PayloadAction<string>) {
-			state.items = state.items.filter(({ id }) => id !== payload);
-			enqueue(state, payload);
-		},
+		alarmDeleted: (state, { payload }: PayloadAction<string>) => remove(state, payload),
 		limitApplied(state, { payload: limit }: PayloadAction<number>) {
-			for (const alarm of alarmsOverLimit(state.items, limit)) turn(state, alarm, false);
+			for (const alarm of alarmsOverLimit(state.items, limit)) {
+				turn(state, alarm, false);
+				state.overLimit.push(alarm.id);
+				state.limitIsNews = true;
+			}
+		},
+		limitNoted(state) {
+			state.limitIsNews = false;
 		},
 		/** An edit that was made while this one was on its way stays queued. */
 		editAccepted(
@@ -66,6 +96,12 @@ export const alarmsSlice = createSlice({
 			{ payload: { id, edits, alarm } }: PayloadAction<{ id: string; edits: number; alarm?: Alarm }>,
 		) {
 			if (state.queued[id] !== edits) return;
+			const sent = state.items.find((each) => each.id === id);
+			// The old level fired first, and the server kept that. The new one is sent again, now naming the firing.
+			if (sent && alarm && !isSameCondition(sent, alarm)) {
+				sent.triggeredAt = alarm.triggeredAt;
+				return;
+			}
 			delete state.queued[id];
 			state.items = state.items.map((each) => (each.id === id && alarm ? alarm : each));
 		},
@@ -96,10 +132,17 @@ export const alarmsSlice = createSlice({
 			state.shownMessages = [...state.shownMessages, payload].slice(-REMEMBERED_MESSAGES);
 		},
 	},
+	extraReducers: (builder) =>
+		builder.addCase(backupMerged, (state, { payload: { added, removed } }) => {
+			for (const { id } of removed.alarms) remove(state, id);
+			for (const alarm of added.alarms) put(state, alarm);
+		}),
 });
 
 export const {
-	alarmAdded,
+	alarmSaved,
+	alarmRestored,
+	limitNoted,
 	alarmTurned,
 	alarmDeleted,
 	limitApplied,

@@ -4,7 +4,7 @@ import { selectCanSync } from "./deviceCall";
 import { collectMessages } from "./messages";
 
 const isRead = (state: AppState): boolean =>
-	[state.device, state.alarms, state.settings].every(({ _persist }) => _persist.rehydrated);
+	[state.device, state.alarms, state.inbox, state.settings].every(({ _persist }) => _persist.rehydrated);
 
 const whenRead = (store: AppStore): Promise<void> =>
 	new Promise((resolve) => {

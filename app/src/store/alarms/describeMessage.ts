@@ -3,7 +3,7 @@ import { formatShortTime } from "@/modules/i18n/dates";
 import type { I18n } from "@/modules/i18n/useI18n";
 import type { Notice } from "@/modules/platform/systemNotifications";
 
-export const describeMessage = (message: Message, { t, name, price, language }: I18n): Notice => {
+export const describeMessage = (message: Message, { t, name, price, level: writeLevel, language }: I18n): Notice => {
 	const time = (at: number): string => formatShortTime(at, true, language);
 	const notice = (title: string, lines: string[]): Notice => ({
 		title,
@@ -12,7 +12,7 @@ export const describeMessage = (message: Message, { t, name, price, language }: 
 
 	if (message.kind === "alarm") {
 		const { code, direction, level, triggeredAt } = message;
-		return notice(t(`messages.${direction}`, { name: name(code), level: price(level, code) }), [
+		return notice(t(`messages.${direction}`, { name: name(code), level: writeLevel(level, code) }), [
 			t("messages.price", { price: price(message.price, code), time: time(Date.parse(triggeredAt)) }),
 		]);
 	}

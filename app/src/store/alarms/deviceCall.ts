@@ -2,12 +2,11 @@ import type * as z from "zod/mini";
 import { type Call, callServer } from "@/modules/api/callServer";
 import type { AppState } from "@/store/rootReducer";
 import type { Thunk } from "@/store/types";
+import { selectIsUsable } from "../persistence/selectors";
 
 /** With an installId or a list that isn't the stored one, a sync would scatter alarms or undo deletions. */
 export const selectCanSync = (state: AppState): boolean =>
-	(["device", "alarms"] as const).every(
-		(key) => state[key]._persist.rehydrated && [undefined, "unsaved", "damaged"].includes(state.storage[key]),
-	);
+	(["device", "alarms"] as const).every((key) => selectIsUsable(state, key));
 
 interface Answer<Body> {
 	/** 0 if no reply came. */

@@ -1,8 +1,17 @@
-import type { Message } from "@lira/core";
+import * as z from "zod/mini";
+import { type Message, messageSchema } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { StoredFormat } from "../persistence/storedFormat";
+
+const MAX_CARDS = 200;
 
 /** The messages on screen, newest first. */
-const initialState: { messages: Message[] } = { messages: [] };
+const schema = z.object({ messages: z.array(messageSchema) });
+type InboxState = z.infer<typeof schema>;
+
+export const inboxFormat: StoredFormat<InboxState> = { key: "inbox", schema, migrations: [] };
+
+const initialState: InboxState = { messages: [] };
 
 export const inboxSlice = createSlice({
 	name: "inbox",
@@ -13,12 +22,13 @@ export const inboxSlice = createSlice({
 			messages: [
 				payload,
 				...messages.filter(({ id, kind }) => id !== payload.id && (kind === "alarm" || payload.kind === "alarm")),
-			],
+			].slice(0, MAX_CARDS),
 		}),
+		inboxCleared: () => initialState,
 		messageDismissed: ({ messages }, { payload }: PayloadAction<string>) => ({
 			messages: messages.filter(({ id }) => id !== payload),
 		}),
 	},
 });
 
-export const { messageArrived, messageDismissed } = inboxSlice.actions;
+export const { messageArrived, messageDismissed, inboxCleared } = inboxSlice.actions;

@@ -7,15 +7,33 @@ import { checkEntitlement } from "@/store/entitlement/purchases";
 import { selectAlarmLimit } from "@/store/entitlement/selectors";
 import { callEnded } from "@/store/prices/connectionSlice";
 import type { AppDispatch, Select, Thunk } from "@/store/types";
+import { backupMerged } from "../backup/backupMerged";
 import { listen } from "../listen";
-import { alarmAdded, alarmDeleted, alarmTurned, limitApplied, permissionLearned, summaryTurned } from "./alarmsSlice";
+import {
+	alarmDeleted,
+	alarmRestored,
+	alarmSaved,
+	alarmTurned,
+	limitApplied,
+	permissionLearned,
+	summaryTurned,
+} from "./alarmsSlice";
 import { selectCanSync } from "./deviceCall";
 import { showMessage } from "./messages";
 import { selectEnabledCount, selectExpectsMessages } from "./selectors";
 import { syncAlarms } from "./sync";
 
 const listenersStarted = createAction("alarms/listenersStarted");
-const WANTS_SYNC = isAnyOf(callEnded, alarmAdded, alarmTurned, alarmDeleted, limitApplied, summaryTurned);
+const WANTS_SYNC = isAnyOf(
+	callEnded,
+	backupMerged,
+	alarmSaved,
+	alarmRestored,
+	alarmTurned,
+	alarmDeleted,
+	limitApplied,
+	summaryTurned,
+);
 
 type Listener = Thunk<() => void>;
 

@@ -27,7 +27,8 @@ export const askPermission = (): Thunk<Promise<void>> => async (dispatch, getSta
 export const showMessage =
 	(message: Message): Thunk<Promise<void>> =>
 	async (dispatch, getState) => {
-		if (getState().alarms.shownMessages.includes(message.id)) return;
+		const { shownMessages, deleted } = getState().alarms;
+		if (shownMessages.includes(message.id) || (message.kind === "alarm" && deleted.includes(message.alarmId))) return;
 		dispatch(messageShown(message.id));
 		dispatch(messageArrived(message));
 		const notice = describeMessage(message, createI18n(selectLanguage(getState())));

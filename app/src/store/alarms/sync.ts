@@ -10,7 +10,7 @@ import { collectMessages } from "./messages";
 /** The server has refused an alarm for being past its limit. */
 export const limitRefused = createAction("alarms/limitRefused");
 
-const REFUSALS = [400, 422];
+const REFUSALS = [400, 409, 422];
 
 /** Each step answers whether the server dealt with it. After one that it didn't, the rest waits for the next sync. */
 type Step = Thunk<Promise<boolean>>;
@@ -25,7 +25,7 @@ const sendEdit =
 		const { status, body } = await dispatch(
 			deviceCall(`/alarms/${id}`, alarm ? { method: "PUT", data: alarm } : { method: "DELETE" }, alarmSchema),
 		);
-		if (status === 409) {
+		if (status === 409 && alarm?.enabled) {
 			dispatch(alarmTurned({ id, enabled: false }));
 			dispatch(limitRefused());
 			return true;

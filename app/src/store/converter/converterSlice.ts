@@ -75,6 +75,7 @@ export const converterSlice = createSlice({
 	name: "converter",
 	initialState,
 	reducers: {
+		converterSet: (_state, { payload }: PayloadAction<ConverterState>) => payload,
 		modeChosen(state, { payload }: PayloadAction<Mode>) {
 			state.mode = payload;
 		},
@@ -130,6 +131,7 @@ export const converterSlice = createSlice({
 });
 
 export const {
+	converterSet,
 	modeChosen,
 	entered,
 	pairChosen,

@@ -3,6 +3,7 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 import * as z from "zod/mini";
 import { inserted } from "@/modules/collections/lists";
 import type { StoredFormat } from "@/store/persistence/storedFormat";
+import { backupMerged } from "../backup/backupMerged";
 
 const schema = z.object({ items: z.array(z.object({ code: instrumentCodeSchema, position: z.int() })) });
 type FavoritesState = z.infer<typeof schema>;
@@ -28,6 +29,10 @@ export const favoritesSlice = createSlice({
 		// One that was starred elsewhere in the meantime keeps its place at the end.
 		favoritesReordered: (state, { payload }: PayloadAction<string[]>) => inOrder([...payload, ...codesOf(state)]),
 	},
+	extraReducers: (builder) =>
+		builder.addCase(backupMerged, (state, { payload: { added, removed } }) =>
+			inOrder([...codesOf(state).filter((code) => !removed.favorites.includes(code)), ...added.favorites]),
+		),
 });
 
 export const { starred, unstarred, favoriteRestored, favoritesReordered } = favoritesSlice.actions;

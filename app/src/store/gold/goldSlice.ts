@@ -1,7 +1,8 @@
 import { type GoldLine, type GoldList, NO_AMOUNT, type Side, type TypedAmount } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import { withItem } from "@/modules/collections/lists";
+import { patched, withItem, without } from "@/modules/collections/lists";
+import { backupMerged } from "../backup/backupMerged";
 import { settingsChanged } from "../settings/settingsSlice";
 import { FIRST_LIST, GOLD_DEFAULTS, type GoldForm, type GoldState } from "./goldFormat";
 
@@ -63,11 +64,22 @@ export const goldSlice = createSlice({
 		},
 	},
 	extraReducers: (builder) =>
-		builder.addCase(settingsChanged, (state, { payload }) => {
-			if (!payload.priceBasis) return;
-			delete state.side;
-			Object.assign(state.form, NO_OFFERS);
-		}),
+		builder
+			.addCase(backupMerged, (state, { payload: { added, removed } }) => {
+				for (const { id, lines, isWhole } of removed.lists) {
+					changeLines(state, id, (own) => without(own, lines));
+					if (isWhole) state.lists = state.lists.filter((list) => list.id !== id || list.lines.length > 0);
+				}
+				for (const { id, name, lines, isWhole } of added.lists) {
+					if (isWhole) state.lists = withItem(state.lists, { id, name, lines: [] });
+					changeLines(state, id, (own) => patched(own, lines, []));
+				}
+			})
+			.addCase(settingsChanged, (state, { payload }) => {
+				if (!payload.priceBasis) return;
+				delete state.side;
+				Object.assign(state.form, NO_OFFERS);
+			}),
 });
 
 export const { formChanged, sideChosen, offerTyped, lineSaved, lineRemoved, listSaved, listRemoved } =

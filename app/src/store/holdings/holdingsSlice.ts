@@ -1,14 +1,16 @@
 import { type Holding, holdingSchema } from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
-import type { StoredFormat } from "@/store/persistence/storedFormat";
+import { patched, withItem } from "@/modules/collections/lists";
+import { backupMerged } from "../backup/backupMerged";
+import type { StoredFormat } from "../persistence/storedFormat";
 
-const schema = z.object({ items: z.array(holdingSchema) });
-
-interface HoldingsState extends z.infer<typeof schema> {
-	/** The latest one deleted, and where it stood. It is not stored. */
-	undo?: { holding: Holding; at: number };
-}
+const schema = z.object({
+	items: z.array(holdingSchema),
+	/** There has been a backup, or the user has closed the note that says there hasn't. */
+	knowsOfBackup: z.optional(z.boolean()),
+});
+type HoldingsState = z.infer<typeof schema>;
 
 export const holdingsFormat: StoredFormat<HoldingsState> = { key: "holdings", schema, migrations: [] };
 
@@ -18,22 +20,24 @@ export const holdingsSlice = createSlice({
 	name: "holdings",
 	initialState,
 	reducers: {
-		// Saving ends the chance to undo, so that undoing can't take the list past its limit.
-		holdingSaved: ({ items }, { payload }: PayloadAction<Holding>) => ({
-			items: items.some(({ id }) => id === payload.id)
-				? items.map((item) => (item.id === payload.id ? payload : item))
-				: [...items, payload],
-		}),
-		holdingDeleted(state, { payload }: PayloadAction<string>) {
-			const at = state.items.findIndex(({ id }) => id === payload);
-			const [holding] = at < 0 ? [] : state.items.splice(at, 1);
-			if (holding) state.undo = { holding, at };
+		holdingSaved(state, { payload }: PayloadAction<Holding>) {
+			state.items = withItem(state.items, payload);
 		},
-		deletionClosed(state, { payload: { undone } }: PayloadAction<{ undone: boolean }>) {
-			if (undone && state.undo) state.items.splice(state.undo.at, 0, state.undo.holding);
-			delete state.undo;
+		holdingDeleted(state, { payload }: PayloadAction<string>) {
+			state.items = state.items.filter(({ id }) => id !== payload);
+		},
+		holdingRestored(state, { payload: { holding, at } }: PayloadAction<{ holding: Holding; at: number }>) {
+			state.items = withItem(state.items, holding, at);
+		},
+		backupNoted(state) {
+			state.knowsOfBackup = true;
 		},
 	},
+	extraReducers: (builder) =>
+		builder.addCase(backupMerged, (state, { payload: { added, removed } }) => {
+			state.items = patched(state.items, added.holdings, removed.holdings);
+			if (added.holdings.length > 0) state.knowsOfBackup = true;
+		}),
 });
 
-export const { holdingSaved, holdingDeleted, deletionClosed } = holdingsSlice.actions;
+export const { holdingSaved, holdingDeleted, holdingRestored, backupNoted } = holdingsSlice.actions;

@@ -9,6 +9,7 @@ export type StoredKey =
 	| "whatIf"
 	| "holdings"
 	| "alarms"
+	| "inbox"
 	| "entitlement";
 
 export const storageKeyOf = (key: StoredKey): string => `lira:${key}`;

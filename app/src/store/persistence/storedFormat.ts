@@ -23,8 +23,8 @@ export interface Decoded<State> {
 }
 
 /** Throws if it is not this format at all, or a newer version of it. */
-export const decode = <State>(format: StoredFormat<State>, text: string, defaults: State): Decoded<State> => {
-	const { version, data } = envelopeSchema.parse(JSON.parse(text));
+export const decode = <State>(format: StoredFormat<State>, envelope: unknown, defaults: State): Decoded<State> => {
+	const { version, data } = envelopeSchema.parse(envelope);
 	if (version > versionOf(format)) throw new NewerFormatError();
 	const migrated = format.migrations.slice(version - 1).reduce((older, migrate) => migrate(older), data);
 	const whole = format.schema.safeParse(migrated);
@@ -33,6 +33,11 @@ export const decode = <State>(format: StoredFormat<State>, text: string, default
 		: { state: salvage(format.schema, migrated, defaults), isDamaged: true };
 };
 
+export const envelopeOf = <State>(format: StoredFormat<State>, state: unknown): { version: number; data: State } => ({
+	version: versionOf(format),
+	data: format.schema.parse(state),
+});
+
 /** It goes through the schema, so that what is written can be read, and equal states give equal text. */
 export const encode = <State>(format: StoredFormat<State>, state: unknown): string =>
-	JSON.stringify({ version: versionOf(format), data: format.schema.parse(state) });
+	JSON.stringify(envelopeOf(format, state));

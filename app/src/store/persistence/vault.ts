@@ -44,7 +44,8 @@ export class Vault<State> {
 	/** Takes the text that the key now holds, whether we read it or another tab wrote it. */
 	adopt(text: string | null): State | undefined {
 		try {
-			const { state, isDamaged } = text === null ? NOTHING_STORED : decode(this.format, text, this.defaults);
+			const { state, isDamaged } =
+				text === null ? NOTHING_STORED : decode(this.format, JSON.parse(text), this.defaults);
 			this.held = isDamaged ? encode(this.format, state) : text;
 			this.damaged = isDamaged ? text : null;
 			this.locked = false;

@@ -1,6 +1,7 @@
 import type { Language } from "@lira/core";
 import { createInstance } from "i18next";
 import { analysis } from "./analysis";
+import { backup } from "./backup";
 import { common } from "./common";
 import { converter } from "./converter";
 import { gold } from "./gold";
@@ -15,6 +16,7 @@ const resourcesOf = (language: Language) => ({
 	...personal[language],
 	converter: converter[language],
 	gold: gold[language],
+	backup: backup[language],
 });
 
 declare module "i18next" {

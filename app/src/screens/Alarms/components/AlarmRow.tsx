@@ -1,16 +1,19 @@
-import { type Alarm, Exact, instrumentOf, writeDecimal } from "@lira/core";
+import type { Alarm } from "@lira/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { alarmsText, conditionText } from "@/components/alarms/alarmText";
 import { formatShortTime } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { alarmDeleted, alarmTurned } from "@/store/alarms/alarmsSlice";
+import { alarmTurned } from "@/store/alarms/alarmsSlice";
+import { deleteAlarm } from "@/store/alarms/deleteAlarm";
 import { selectCanEnableAlarm } from "@/store/alarms/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectHasCurrentQuote } from "@/store/prices/selectors";
 import { listRow, makeStyles, type Theme, useTheme } from "@/theme/theme";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { Toggle } from "@/ui/buttons/Toggle";
+import { Touchable } from "@/ui/buttons/Touchable";
 import { Mark } from "@/ui/marks/Mark";
 import { AppText } from "@/ui/text/AppText";
 import { FigureText } from "@/ui/text/FigureText";
@@ -19,6 +22,7 @@ const TONES = {
 	active: "rising",
 	triggered: "accent",
 	off: "secondary",
+	overLimit: "warning",
 	waiting: "warning",
 	queued: "warning",
 	leaving: "warning",
@@ -32,14 +36,14 @@ interface Props {
 	alarm: Alarm;
 	/** A notification has led to it. */
 	marked: boolean;
+	onArm: (alarms: Alarm[]) => void;
 }
 
-export const AlarmRow = ({
-	alarm: { id, code, direction, level, enabled, state, triggeredAt },
-	marked,
-}: Props): ReactElement => {
+export const AlarmRow = ({ alarm, marked, onArm }: Props): ReactElement => {
+	const { id, code, enabled, state, triggeredAt } = alarm;
 	const styles = useStyles();
-	const { t, name, language } = useI18n();
+	const i18n = useI18n();
+	const { t, name, language } = i18n;
 	const dispatch = useAppDispatch();
 	const navigation = useNavigation();
 	const isQueued = useAppSelector(({ alarms }) => id in alarms.queued);
@@ -48,39 +52,42 @@ export const AlarmRow = ({
 
 	const room = wordsWidth(useTheme());
 
-	const standing =
-		state === "triggered" ? state : enabled ? (isQueued ? "queued" : armed) : isQueued ? "leaving" : "off";
-	// The level as it was typed, since a rounded one could seem to have fired early or late.
-	const condition = `${t(`alarms.directions.${direction}`)}: ${writeDecimal(Exact.of(level).toString(), language)} ${instrumentOf(code).quoteUnit}`;
-	const whole = `${name(code)}, ${condition}`;
+	const off = useAppSelector(({ alarms }) => (alarms.overLimit.includes(id) ? "overLimit" : "off"));
+	const standing = state === "triggered" ? state : enabled ? (isQueued ? "queued" : armed) : isQueued ? "leaving" : off;
+	const whole = alarmsText([alarm], i18n);
 
 	return (
 		<View style={[styles.row, marked && styles.marked]} testID={marked ? "alarm-marked" : "alarm"}>
 			<Mark code={code} />
-			<View accessible style={styles.words}>
+			<Touchable testID="alarm-open" onPress={() => navigation.navigate("AlarmEditor", { id })} style={styles.words}>
 				<AppText bold>{name(code)}</AppText>
-				<FigureText room={room}>{condition}</FigureText>
+				<FigureText room={room}>{conditionText(alarm, i18n)}</FigureText>
 				<AppText size="caption" bold tone={TONES[standing]} testID="alarm-state">
 					{t(`alarms.states.${standing}`) +
 						(standing === "triggered" && triggeredAt
 							? ` · ${formatShortTime(Date.parse(triggeredAt), true, language)}`
 							: "")}
 				</AppText>
-			</View>
+			</Touchable>
 			<View style={styles.controls}>
 				<Toggle
 					label={t("alarms.toggle", { alarm: whole })}
 					on={enabled}
 					testID="alarm-toggle"
 					onChange={(on) =>
-						on && !canEnable ? navigation.navigate("Paywall") : dispatch(alarmTurned({ id, enabled: on }))
+						!on
+							? dispatch(alarmTurned({ id, enabled: false }))
+							: canEnable
+								? onArm([alarm])
+								: navigation.navigate("Paywall")
 					}
 				/>
 				<IconButton
+					once
 					icon="trash-outline"
 					label={t("action.remove", { name: whole })}
 					testID="alarm-delete"
-					onPress={() => dispatch(alarmDeleted(id))}
+					onPress={() => dispatch(deleteAlarm(alarm, t("assets.deleted", { name: whole })))}
 				/>
 			</View>
 		</View>

@@ -1,4 +1,4 @@
-import { HOLDING_KINDS, kindOf, UNITS } from "@lira/core";
+import { HOLDING_KINDS, kindOf, NO_AMOUNT, UNITS } from "@lira/core";
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 import { InstrumentField } from "@/components/pickers/InstrumentField";
@@ -32,6 +32,11 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 	};
 	const { field: date, fieldState } = useController({ control, name: "date", rules: { validate } });
 	const kind = kindOf(code.value);
+	// A cost is a price of one instrument.
+	const choose = (chosen: string): void => {
+		if (chosen !== code.value) unitCost.onChange(NO_AMOUNT);
+		code.onChange(chosen);
+	};
 
 	return (
 		<>
@@ -41,7 +46,7 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 					values={HOLDING_KINDS}
 					value={kind}
 					titleOf={(each) => t(`assets.kinds.${each}`)}
-					onChange={(each) => each !== kind && code.onChange(FIRST_OF_KIND[each])}
+					onChange={(each) => each !== kind && choose(FIRST_OF_KIND[each])}
 					testID="holding-kind"
 				/>
 			</Field>
@@ -49,7 +54,7 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 				label={t("assets.instrument")}
 				code={code.value}
 				among={UNITS.filter((unit) => kindOf(unit.code) === kind)}
-				onChange={code.onChange}
+				onChange={choose}
 				testID="holding-instrument"
 			/>
 			<AmountField
@@ -60,15 +65,17 @@ export const HoldingFields = ({ control, tried }: Props): ReactElement => {
 				onChange={quantity.onChange}
 				testID="holding-quantity"
 			/>
-			<AmountField
-				required={tried && unitCost.value.text.trim() !== ""}
-				rule="any"
-				label={t("assets.unitCost")}
-				unit="₺"
-				amount={unitCost.value}
-				onChange={unitCost.onChange}
-				testID="holding-cost"
-			/>
+			{code.value !== "TRY" && (
+				<AmountField
+					required={tried && unitCost.value.text.trim() !== ""}
+					rule="any"
+					label={t("assets.unitCost")}
+					unit="₺"
+					amount={unitCost.value}
+					onChange={unitCost.onChange}
+					testID="holding-cost"
+				/>
+			)}
 			<Field label={t("assets.date")} problem={fieldState.error?.message} field="holding-date">
 				<DateInput label={t("assets.date")} date={date.value} onChange={date.onChange} testID="holding-date" />
 			</Field>

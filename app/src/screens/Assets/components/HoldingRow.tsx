@@ -1,43 +1,36 @@
-import { type Holding, standingOf, writeDecimal } from "@lira/core";
+import type { Holding } from "@lira/core";
 import { memo, type ReactElement, useRef } from "react";
 import { View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { QuoteAge } from "@/components/prices/QuoteAge";
 import { formatDay } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
-import { holdingDeleted } from "@/store/holdings/holdingsSlice";
+import { deleteHolding } from "@/store/holdings/deleteHolding";
 import { useAppDispatch } from "@/store/hooks";
-import { useBook } from "@/store/prices/useBook";
 import { GUTTER, RADII } from "@/theme/metrics";
-import { listRow, makeStyles, useTheme } from "@/theme/theme";
+import { listRow, makeStyles } from "@/theme/theme";
 import { Touchable } from "@/ui/buttons/Touchable";
 import { Mark } from "@/ui/marks/Mark";
-import { AppText } from "@/ui/text/AppText";
-import { FigureText } from "@/ui/text/FigureText";
 import { Icon } from "@/ui/text/Icon";
 import { Note } from "@/ui/text/Note";
-import { trendTone } from "@/ui/text/trend";
-import { profitText } from "../modules/profitText";
-import { quantityUnit } from "../modules/quantityUnit";
+import { PositionFigures } from "./PositionFigures";
 
 const SWIPE_TO_DELETE = 80;
 
 interface Props {
 	holding: Holding;
+	/** It stands under its instrument's row. */
+	grouped: boolean;
 	onOpen: (id: string) => void;
 }
 
 /** A tap opens the editor, which has the button that a swipe stands for. */
-export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): ReactElement {
+export const HoldingRow = memo(function HoldingRow({ holding, grouped, onOpen }: Props): ReactElement {
 	const styles = useStyles();
-	const i18n = useI18n();
-	const { name, money, language } = i18n;
-	const room = useTheme().innerWidth - 36;
+	const { t, name, language } = useI18n();
 	const dispatch = useAppDispatch();
 	// A browser sends a click when a swipe is let go.
 	const wasSwiped = useRef(false);
-	const standing = standingOf(useBook([holding.code]), holding);
-	const { id, code, quantity, acquiredAt, note } = holding;
+	const { id, code, acquiredAt, note } = holding;
 
 	return (
 		<ReanimatedSwipeable
@@ -45,7 +38,7 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 			key={id}
 			rightThreshold={SWIPE_TO_DELETE}
 			onSwipeableOpenStartDrag={() => (wasSwiped.current = true)}
-			onSwipeableWillOpen={() => dispatch(holdingDeleted(id))}
+			onSwipeableWillOpen={() => dispatch(deleteHolding(holding, t("assets.deleted", { name: name(code) })))}
 			renderRightActions={() => (
 				<View style={styles.bin}>
 					<Icon name="trash" size={24} tone="falling" />
@@ -58,27 +51,18 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 				onPress={() => wasSwiped.current || onOpen(id)}
 				style={styles.row}
 			>
-				<Mark code={code} />
-				<View style={styles.words}>
-					<View style={styles.pair}>
-						<AppText bold>{name(code)}</AppText>
-						<AppText bold fit={room}>
-							{money(standing.value, "TRY")}
-						</AppText>
+				{grouped ? (
+					<View style={styles.branch}>
+						<Icon name="return-down-forward" />
 					</View>
-					<View style={styles.pair}>
-						<Note fit={room}>{`${writeDecimal(quantity, language)} ${quantityUnit(code, i18n)}`}</Note>
-						{standing.profit && (
-							<FigureText size="caption" bold tone={trendTone(standing.profit.sign)} room={room}>
-								{profitText(standing, language)}
-							</FigureText>
-						)}
-					</View>
-					{(acquiredAt ?? note) && (
+				) : (
+					<Mark code={code} />
+				)}
+				<PositionFigures code={code} lots={[holding]}>
+					{Boolean(acquiredAt ?? note) && (
 						<Note>{[acquiredAt && formatDay(acquiredAt, language), note].filter(Boolean).join(" · ")}</Note>
 					)}
-					<QuoteAge codes={[code]} />
-				</View>
+				</PositionFigures>
 			</Touchable>
 		</ReanimatedSwipeable>
 	);
@@ -86,8 +70,7 @@ export const HoldingRow = memo(function HoldingRow({ holding, onOpen }: Props): 
 
 const useStyles = makeStyles((theme) => ({
 	row: { ...listRow(theme), gap: 10, padding: 12 },
-	words: { flex: 1, gap: 2 },
-	pair: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
+	branch: { width: 32, alignItems: "center" },
 	bin: {
 		width: SWIPE_TO_DELETE,
 		marginRight: GUTTER,

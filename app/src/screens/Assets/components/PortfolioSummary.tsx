@@ -12,13 +12,13 @@ import { SectionHeader } from "@/ui/text/SectionHeader";
 import { trendTone } from "@/ui/text/trend";
 import { gainText, profitText } from "../modules/profitText";
 import { AllocationCard } from "./AllocationCard";
+import { BackupNote } from "./BackupNote";
 
 export const PortfolioSummary = (): ReactElement => {
-	const { t, name, language } = useI18n();
+	const { t, names, language } = useI18n();
 	const portfolio = useAppSelector(selectPortfolio);
 	const holdings = useAppSelector(selectHoldings);
 	const { value, today, profit, allocation, unpriced, withoutClose } = portfolio;
-	const names = (codes: string[]): { names: string } => ({ names: codes.map(name).join(", ") });
 
 	return (
 		<>
@@ -42,10 +42,11 @@ export const PortfolioSummary = (): ReactElement => {
 					testID="assets-profit"
 				/>
 				{holdings.some(({ unitCostTry }) => unitCostTry === null) && <Note>{t("assets.profitHint")}</Note>}
-				{unpriced.length > 0 && <Note warning>{t("assets.leavesOut", names(unpriced))}</Note>}
-				{withoutClose.length > 0 && <Note warning>{t("assets.noClose", names(withoutClose))}</Note>}
+				{unpriced.length > 0 && <Note warning>{t("assets.leavesOut", { names: names(unpriced) })}</Note>}
+				{withoutClose.length > 0 && <Note warning>{t("assets.noClose", { names: names(withoutClose) })}</Note>}
 				<QuoteAge codes={allocation.map(({ code }) => code)} />
 			</Card>
+			<BackupNote />
 			{allocation.length > 0 && <AllocationCard allocation={allocation} />}
 			<SectionHeader icon="wallet-outline" title={t("assets.holdings")} />
 		</>

@@ -1,0 +1,54 @@
+import { isSamePair } from "@lira/core";
+import type { UnknownAction } from "@reduxjs/toolkit";
+import { summaryTurned } from "../alarms/alarmsSlice";
+import { askPermission } from "../alarms/messages";
+import { selectExpectsMessages } from "../alarms/selectors";
+import { converterFormat, converterSet, converterSlice } from "../converter/converterSlice";
+import { formChanged } from "../gold/goldSlice";
+import { settingsChanged, settingsFormat } from "../settings/settingsSlice";
+import type { Thunk } from "../types";
+import { withUndo } from "../undo/undo";
+import { whatIfChanged, whatIfFormat } from "../whatIf/whatIfSlice";
+import type { UserData } from "./backupFile";
+import { backupMerged, NO_ENTRIES } from "./backupMerged";
+import { newEntries } from "./newEntries";
+
+const preferencesOf = ({ settings, converter, whatIf, gold }: UserData): UnknownAction[] => [
+	settingsChanged(settingsFormat.schema.parse(settings)),
+	converterSet(converterFormat.schema.parse(converter)),
+	whatIfChanged(whatIfFormat.schema.parse(whatIf)),
+	formChanged(gold.form),
+];
+
+/** Adds the entries that the phone lacks, and takes the backup's settings. `text` names it in the Undo. */
+export const restoreBackup =
+	(saved: UserData, text: string): Thunk =>
+	(dispatch, getState) => {
+		const own = getState();
+		const entries = newEntries(own, saved);
+		const { chips, units } = saved.converter;
+		const converter = {
+			...saved.converter,
+			chips: [...chips, ...own.converter.chips.filter((chip) => !chips.some((each) => isSamePair(each, chip)))],
+			units: [
+				...new Set([
+					...units,
+					...own.converter.units.filter((unit) => !converterSlice.getInitialState().units.includes(unit)),
+				]),
+			],
+		};
+		const turnsSummaryOn = saved.alarms.summaryOn && !own.alarms.summaryOn;
+
+		dispatch(
+			withUndo(
+				text,
+				backupMerged({ added: entries, removed: NO_ENTRIES }),
+				backupMerged({ added: NO_ENTRIES, removed: entries }),
+				...preferencesOf(own),
+				...(turnsSummaryOn ? [summaryTurned(false)] : []),
+			),
+		);
+		for (const action of preferencesOf({ ...saved, converter })) dispatch(action);
+		if (turnsSummaryOn) dispatch(summaryTurned(true));
+		if (selectExpectsMessages(getState())) void dispatch(askPermission());
+	};
