@@ -49,7 +49,7 @@ export const AllocationCard = ({ allocation }: Props): ReactElement => {
 					))}
 				</Svg>
 			</View>
-			<View style={[styles.legend, fillOrWrap(theme, 160)]}>
+			<View style={[styles.legend, fillOrWrap(theme, 150)]}>
 				{slices.map(({ label, share }, at) => (
 					<View key={label} style={styles.entry}>
 						<View style={[styles.dot, { backgroundColor: SERIES[at] }]} />

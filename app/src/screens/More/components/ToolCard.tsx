@@ -50,7 +50,7 @@ const useStyles = makeStyles((theme) => ({
 		...surface(theme, RADII.row),
 		flexGrow: 1,
 		minHeight: 132,
-		justifyContent: "space-between",
+		justifyContent: "flex-start",
 		gap: 10,
 		padding: 16,
 	},
