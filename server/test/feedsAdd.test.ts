@@ -1,8 +1,10 @@
 import { existsSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
+import { INSTRUMENTS } from "@lira/core";
 import { expect, test } from "vitest";
+import { sampleSell } from "../src/feeds/sample/prices";
 import { sending } from "./support/feedServer";
-import { localServer, runCommand, scratchFile, scratchFolder } from "./support/harness";
+import { localServer, NOON, runCommand, scratchFile, scratchFolder } from "./support/harness";
 import { BANK, EXCHANGE, EXCHANGE_TIME, KEYED_NUMBERS, KEYED_STRINGS } from "./support/replies";
 
 const newList = (path = join(scratchFolder(), "feeds.json")) => ({
@@ -52,6 +54,13 @@ test("polls a bulletin slowly only beside a fast feed, and puts live feeds ahead
 	]);
 	const missing = stdout.split("Still missing")[1].split(/\s+/);
 	expect(["GRA", "JPY", "BTC"].filter((code) => missing.includes(code))).toEqual(["BTC"]);
+});
+
+test("says that nothing is missing, in place of an empty list", async () => {
+	const quotes = INSTRUMENTS.map(({ code }) => ({ code, sell: sampleSell(code, NOON) }));
+	const { stdout } = await newList().add(scratchFile({ quotes }));
+	expect(stdout).toContain("The list's feeds give every instrument.");
+	expect(stdout).not.toContain("Still missing");
 });
 
 test("keeps the operator's entries as written, and names a feed that doesn't answer", async () => {

@@ -3,9 +3,9 @@ import { once } from "node:events";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { sql } from "kysely";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { alarmOf, deviceOf } from "./support/device";
-import { connectTo, newDatabase, runCommand, runServer, SOON, spawnServer } from "./support/harness";
+import { connectTo, localFeed, newDatabase, runCommand, runServer, SOON, spawnServer } from "./support/harness";
 
 test("on SIGTERM the server finishes a request under way, stores it, and exits with 0", async () => {
 	const database = await newDatabase();
@@ -31,6 +31,17 @@ test("on SIGTERM the server finishes a request under way, stores it, and exits w
 	const [response] = await once(put.end(JSON.stringify(alarm)), "response");
 	expect([await json(response), await exited]).toEqual([alarm, 0]);
 	expect(await deviceOf(await runServer({ database }), installId).alarms()).toEqual([alarm]);
+});
+
+test("the longest list of feeds starts without a warning from Node", async () => {
+	const emitWarning = vi.spyOn(process, "emitWarning");
+	onTestFinished(() => emitWarning.mockRestore());
+	const { url } = await localFeed();
+	const server = await runServer({
+		feeds: Array.from({ length: 20 }, (_, at) => ({ url, config: { name: `feed-${at}` } })),
+	});
+	await expect.poll(() => server.quote("USD"), SOON).toBeDefined();
+	expect(emitWarning.mock.calls.map(String)).toEqual([]);
 });
 
 describe("the database", () => {

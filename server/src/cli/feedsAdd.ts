@@ -44,10 +44,19 @@ const vet = (rows: FeedRow[], config: FeedConfig): FeedConfig["scale"] => {
 
 const shellWord = (word: string): string => (/^[\w./-]+$/.test(word) ? word : `'${word.replaceAll("'", "'\\''")}'`);
 
-const tellNextStep = (path: string, polled: readonly PolledFeed[]): void => {
-	console.log(`\n${writeCodes("Still missing from the list's feeds", missingFrom(polled))}`);
+const tellMissing = (polled: readonly PolledFeed[]): void => {
+	const missing = missingFrom(polled);
+	const isComplete = missing.length === 0;
+	console.log(
+		`\n${isComplete ? "The list's feeds give every instrument." : writeCodes("Still missing from the list's feeds", missing)}`,
+	);
 	for (const { feed, rows } of polled)
-		if (!rows) console.log(`"${feed.name}" gave no prices just now, and may have some of these.`);
+		if (!rows)
+			console.log(`"${feed.name}" gave no prices just now${isComplete ? "" : ", and may have some of these"}.`);
+};
+
+const tellNextStep = (path: string, polled: readonly PolledFeed[]): void => {
+	tellMissing(polled);
 	if (!polled.some(({ feed }) => keepsPricesFresh(feed)))
 		console.log(`No feed is polled in under ${STALE_AFTER / SECOND} s, so the app will call the prices stale.`);
 	const setting = `FEEDS=${shellWord(path)}`;

@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@lira/core";
 import PQueue from "p-queue";
@@ -29,6 +30,8 @@ export class Leader {
 		private readonly setup: MarketSetup,
 		private readonly market: Market,
 	) {
+		// Every feed listens for the stop, and Node takes over 10 listeners for a leak.
+		setMaxListeners(0, this.stopped.signal);
 		this.unpolledFeeds = new Set(setup.feeds);
 		this.polls = setup.feeds.map((feed) =>
 			keepPolling(feed, (outcome) => this.record(feed, outcome), this.recheck, this.stopped.signal),
