@@ -7,6 +7,7 @@ import { useI18n } from "@/modules/i18n/useI18n";
 import { selectGoldSide, selectOpenList } from "@/store/gold/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
 import { ChoiceBox } from "@/ui/forms/ChoiceBox";
 import { SearchField } from "@/ui/forms/SearchField";
 import { Disclaimer } from "@/ui/text/Disclaimer";
@@ -22,6 +23,7 @@ import { QuickAdd } from "./QuickAdd";
 export const ListMode = (): ReactElement => {
 	const i18n = useI18n();
 	const { t } = i18n;
+	const { cramped } = useTheme();
 	const list = useAppSelector(selectOpenList);
 	const side = useAppSelector(selectGoldSide);
 	const [typed, setQuery] = useState("");
@@ -48,7 +50,7 @@ export const ListMode = (): ReactElement => {
 				ListHeaderComponent={
 					<>
 						<StorageNotices />
-						<View style={styles.top}>
+						<View style={[styles.top, !cramped && styles.sideBySide]}>
 							<ChoiceBox
 								label={t("gold.lists")}
 								value={listName(list, i18n)}
@@ -62,7 +64,7 @@ export const ListMode = (): ReactElement => {
 									onChange={setQuery}
 									hint={t("gold.searchGiver")}
 									testID="gold-search"
-									style={styles.search}
+									style={!cramped && styles.search}
 								/>
 							)}
 						</View>
@@ -90,7 +92,8 @@ export const ListMode = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-	top: { flexDirection: "row", gap: 6, marginHorizontal: GUTTER, marginVertical: 4 },
+	top: { gap: 6, marginHorizontal: GUTTER, marginVertical: 4 },
+	sideBySide: { flexDirection: "row" },
 	search: { width: "52%" },
 	hidden: { display: "none" },
 	empty: { padding: 24 },
