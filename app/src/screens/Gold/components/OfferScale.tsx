@@ -81,5 +81,5 @@ export const OfferScale = ({ offer, range, names }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-	key: { position: "absolute", left: -10, top: 2, bottom: 2, width: 4, borderRadius: RADII.round },
+	key: { position: "absolute", left: 0, marginLeft: -10, top: 2, bottom: 2, width: 4, borderRadius: RADII.round },
 });
