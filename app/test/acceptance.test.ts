@@ -131,6 +131,8 @@ test("acceptance check 11: the summary arrives on a weekday at 12:00, and not on
 	await phone.open("app/settings");
 	await phone.tap("summary-toggle");
 	await phone.expectSaved("alarms", { summaryOn: true, summaryQueued: false });
+	// A sync that is still under way would collect the summary before it is seen waiting.
+	await phone.settle();
 
 	await phone.server.setTime("2027-01-08T12:00:00+03:00");
 	await until(async () => expect(await waiting()).toHaveLength(1));

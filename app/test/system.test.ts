@@ -148,6 +148,56 @@ test("the gold calculator's new result reaches a screen reader, and its list goe
 	await until(() => expect(phone.shared).toEqual([expect.stringMatching(/20 g of 22K.*60,683\.33/)]));
 });
 
+describe("files", () => {
+	const listWithGift = async (system) => {
+		const phone = await newPhone(system);
+		await phone.openLive("app/gold");
+		await phone.tap("gold-mode-list", "gold-lists");
+		await phone.type({ "list-name": "Düğün 1/2" });
+		await phone.tap("sheet-close");
+		await phone.type({ "gold-giver": "=1+1" });
+		await phone.tap("gold-add-gift");
+		return phone;
+	};
+
+	test("a gold list goes to the share sheet as CSV for Turkish Excel, and again once it has changed", async () => {
+		const phone = await listWithGift({ locale: "tr-TR" });
+		await phone.tap("gold-csv");
+		await until(() =>
+			expect(phone.sharedFiles).toMatchObject([
+				{ name: "dugun-1-2.csv", mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+			]),
+		);
+		const [header, gift] = phone.sharedFiles[0].text.split("\r\n");
+		expect(header).toMatch(/^\uFEFF"Takan";"Cinsi";"Miktar";"Ağırlık \(g\)";/);
+		expect(gift).toMatch(/^"'=1\+1";"Çeyrek Altın";1(,0+)?;1,75\d*;1,60\d*;5350(,00)?;5450(,00)?$/);
+
+		await phone.type({ "gold-giver": "Ayşe" });
+		await phone.tap("gold-add-gift", "gold-csv");
+		await until(() => expect(phone.sharedFiles[1].text).toMatch(/"Ayşe";[^]*"Toplam";.*;10700(,00)?;10900/));
+		expect(phone.files.size).toBe(1);
+	});
+
+	test("a full phone says that the file could not be saved", async () => {
+		const phone = await listWithGift({ isFull: true });
+		await phone.tap("gold-csv");
+		await phone.findText(/The file could not be saved/);
+		expect(phone.sharedFiles).toEqual([]);
+	});
+
+	test("the document picker's stand-in cancels, or gives a file that can be read", async () => {
+		const phone = await newPhone();
+		phone.startProcess();
+		const { getDocumentAsync } = require("expo-document-picker");
+		const { File } = require("expo-file-system");
+		expect(await getDocumentAsync()).toEqual({ canceled: true, assets: null });
+		phone.pickedFile = { name: "yedek.json", text: '"₺"' };
+		const [picked] = (await getDocumentAsync()).assets;
+		expect(picked).toMatchObject({ name: "yedek.json", size: 5 });
+		expect(await new File(picked.uri).text()).toBe('"₺"');
+	});
+});
+
 test("the date picker gives today for an empty field, and then another day", async () => {
 	const phone = await newPhone();
 	const pick = async (day) => {

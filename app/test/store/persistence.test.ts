@@ -4,7 +4,9 @@ import * as z from "zod/mini";
 import { holding } from "../../../e2e/support/storedData";
 import VERSION_1 from "../../../e2e/support/storedVersion1.json";
 import { keptCopies, openStore, saved } from "../support/store";
+import { NO_FEE } from "@/store/converter/converterSlice";
 import { selectFavorites, starred } from "@/store/favorites/favoritesSlice";
+import { selectOffer, selectOpenList } from "@/store/gold/selectors";
 import { historyApi } from "@/store/history/historyApi";
 import { Vault } from "@/store/persistence/vault";
 
@@ -13,20 +15,65 @@ const changed = (key, changes) => ({ [key]: { version: 1, data: { ...VERSION_1[k
 test("all that version 1 stored opens whole", async () => {
 	const state = (await openStore(VERSION_1)).getState();
 	expect(state.storage).toEqual({});
-	for (const key of [
-		"snapshot",
-		"favorites",
-		"settings",
-		"device",
-		"converter",
-		"gold",
-		"holdings",
-		"alarms",
-		"entitlement",
-	])
+	for (const key of ["snapshot", "favorites", "settings", "device", "converter", "holdings", "alarms", "entitlement"])
 		expect(state[key]).toMatchObject(VERSION_1[key].data);
+	expect(selectOpenList(state).lines.map(({ lot }) => lot)).toEqual(VERSION_1.gold.data.lines);
 	const { data } = historyApi.endpoints.chart.select({ code: "USD", range: "1D", sample: false })(state);
 	expect(data.points.map(({ close }) => close)).toEqual([39.8, 40.5, 40]);
+});
+
+describe("version 1", () => {
+	const coins = { kind: "coin", code: "CEYREK", count: "3" };
+
+	test("of gold keeps its form, and its lines become the first list", async () => {
+		const {
+			form: { side, ...form },
+			lines,
+		} = VERSION_1.gold.data;
+		const store = await openStore({ gold: VERSION_1.gold });
+		const list = selectOpenList(store.getState());
+		expect(list.lines.map(({ lot }) => lot)).toEqual(lines);
+		expect(new Set(list.lines.map(({ id }) => id)).size).toBe(lines.length);
+
+		await store.flush();
+		const gold = await saved("gold");
+		expect(gold).toMatchObject({ version: 2, data: { form: { ...form, offerSide: side }, lists: [list] } });
+		const reopened = (await openStore()).getState();
+		expect(reopened.gold).toMatchObject(gold.data);
+		expect(reopened.storage).toEqual({});
+	});
+
+	test("of gold doesn't show a seller's offer to a buyer", async () => {
+		const offerOn = async (side) => {
+			const store = await openStore(changed("gold", { form: { ...VERSION_1.gold.data.form, side } }));
+			await store.flush();
+			return selectOffer(store.getState(), "listOffer").text;
+		};
+		expect([await offerOn("sell"), await offerOn("buy")]).toEqual(["30000", ""]);
+	});
+
+	test("of gold loses only a bad line", async () => {
+		const state = (await openStore(changed("gold", { lines: [{ ...coins, code: "GONE" }, coins] }))).getState();
+		expect(selectOpenList(state).lines).toMatchObject([{ lot: coins }]);
+		expect(state.storage).toEqual({ gold: "damaged" });
+	});
+
+	test("of the converter keeps everything, and has no fee", async () => {
+		const store = await openStore({ converter: VERSION_1.converter });
+		await store.flush();
+		expect(await saved("converter")).toEqual({ version: 2, data: { ...VERSION_1.converter.data, fee: NO_FEE } });
+		expect(await keptCopies("converter")).toEqual([]);
+	});
+
+	test.each([
+		["gold", { lines: "x" }],
+		["converter", null],
+	])("of %s with %j can't be migrated, and stays as it is", async (key, data) => {
+		const store = await openStore({ [key]: { version: 1, data } });
+		await store.flush();
+		expect(store.getState().storage).toEqual({ [key]: "unreadable" });
+		expect(await saved(key)).toEqual({ version: 1, data });
+	});
 });
 
 describe("one bad value costs only itself", () => {

@@ -1,9 +1,63 @@
 // Stand-ins for native modules. Each package's own JavaScript runs on top of them.
-import { randomFillSync } from "node:crypto";
+import { Buffer } from "node:buffer";
+import { randomFillSync, randomUUID } from "node:crypto";
+import { basename, extname } from "node:path";
 import { jest } from "@jest/globals";
 import { xmlHttpRequestOn } from "./networking";
 
+const CACHE = "file:///cache/";
+
+const fileModulesOf = (phone) => {
+	const read = (uri) => {
+		if (!phone.files.has(uri)) throw new Error(`${uri}: No such file or directory`);
+		return phone.files.get(uri);
+	};
+
+	class FileSystemPath {
+		constructor(uri) {
+			this.uri = uri;
+		}
+		validatePath() {}
+	}
+
+	class FileSystemFile extends FileSystemPath {
+		create({ overwrite = false } = {}) {
+			if (phone.files.has(this.uri) && !overwrite) throw new Error("Unable to create the file: it already exists");
+			phone.files.set(this.uri, "");
+		}
+		write(text) {
+			if (phone.isFull) throw new Error("No space left on device");
+			phone.files.set(this.uri, text);
+		}
+		async text() {
+			return read(this.uri);
+		}
+	}
+
+	return {
+		FileSystem: { cacheDirectory: CACHE, FileSystemDirectory: FileSystemPath, FileSystemFile },
+		ExpoSharing: {
+			shareAsync: async (uri, options) =>
+				void phone.sharedFiles.push({ ...options, name: basename(uri), text: read(uri) }),
+		},
+		ExpoDocumentPicker: {
+			// The app gets a copy in its cache, under another name.
+			getDocumentAsync: async () => {
+				if (!phone.pickedFile) return { canceled: true, assets: null };
+				const { name, text, mimeType } = phone.pickedFile;
+				const uri = `${CACHE}DocumentPicker/${randomUUID()}${extname(name)}`;
+				phone.files.set(uri, text);
+				return {
+					canceled: false,
+					assets: [{ uri, name, mimeType, size: Buffer.byteLength(text), lastModified: Date.now() }],
+				};
+			},
+		},
+	};
+};
+
 const expoModulesOf = (phone, platform) => ({
+	...fileModulesOf(phone),
 	ExponentConstants: {
 		executionEnvironment: "bare",
 		manifest: JSON.stringify({ version: "0.0.0", scheme: "liratracker" }),

@@ -41,6 +41,12 @@ class Phone {
 	lastResponse = null;
 	tasks = new Map();
 	shared = [];
+	/** The app's files: their text by URI. */
+	files = new Map();
+	/** What the share sheet was given, as `{name, text, mimeType, UTI}`. */
+	sharedFiles = [];
+	/** What the user chooses in the document picker, as `{name, text, mimeType}`. Null cancels. */
+	pickedFile = null;
 	haptics = [];
 	spoken = [];
 	scrolls = [];

@@ -24,6 +24,8 @@ export const TOURS = {
 			await phone.tap("sheet-close");
 			phone.setOnline(false);
 			await stop("offline", "age-banner");
+			await phone.tap("status-details");
+			await stop("the cause", "status-cause");
 		},
 	},
 
@@ -49,6 +51,8 @@ export const TOURS = {
 			await phone.tapKeys(`C${LONGEST}`);
 			await stop("a long amount", "converter-result");
 			await phone.tap("converter-compare");
+			await stop("an offer without a side", "offer-no-verdict");
+			await phone.tap("offer-side-buying");
 			await phone.type(longestIn("offer-rate"));
 			await stop("offer", "offer-verdict");
 			await phone.tap("sheet-close", "pairs-arrange");
@@ -62,6 +66,35 @@ export const TOURS = {
 			await stop("multi", "multi-add");
 			await phone.tap("multi-arrange");
 			await stop("arranging units", "sheet");
+		},
+	},
+
+	"converter options": {
+		async run(phone, stop) {
+			await phone.openLive("app/converter");
+			await phone.tapKeys(LONGEST);
+			await phone.tap("converter-options", "fee-tax", "converter-date");
+			await stop("options", "options-done");
+			await phone.tap("options-done");
+			await stop("with the tax", "converter-with-fee");
+			await phone.tap("converter-compare", "offer-side-buying");
+			await phone.type({ "offer-rate": "99" });
+			await stop("an offer with the tax", "offer-fee");
+			await phone.open(`app/converter?amount=${LONGEST}&date=2026-11-25&source=bank`);
+			await phone.expectTexts({ "converter-result": /\d/ });
+			await stop("a past bulletin", "converter-live");
+		},
+	},
+
+	pair: {
+		async run(phone, stop) {
+			await phone.openLive("app/converter");
+			await phone.tap("pair-EUR-USD", "converter-chart");
+			await stop("a cross pair", "chart");
+			await phone.openLive("app/pair/CUMHURIYET/PEPE");
+			await stop("a huge rate", "chart");
+			await phone.tap("pair-swap");
+			await stop("a tiny rate", "chart");
 		},
 	},
 
@@ -83,6 +116,41 @@ export const TOURS = {
 			await stop("a jewelry line", "line-grams");
 			await phone.tap("sheet-close", "gold-add-coin");
 			await stop("a coin line", "line-coin-ATA");
+		},
+	},
+
+	"gold lists": {
+		async run(phone, stop) {
+			await phone.openLive("app/gold");
+			await phone.tap("gold-mode-list");
+			await stop("an empty list", "gold-giver");
+			await phone.type({ "gold-giver": "Bursa'dan Abdullah Karaoğlu ve eşi Şerife Gülümser Hanım" });
+			await phone.tap("gold-add-cash");
+			await phone.type(longestIn("line-amount"));
+			await stop("a cash line", "line-currency");
+			await phone.tap("line-save", "gold-add-jewelry", "line-save", "gold-lists");
+			await phone.type({ "list-name": "Zeynep ile Mehmet'in düğünü" });
+			await phone.tap("list-new");
+			await stop("the lists", "list-open-1");
+			await phone.tap("list-open-0");
+			await stop("a list with a giver", "gold-search");
+			await phone.tap("gold-compare");
+			await phone.type(longestIn("gold-offer"));
+			await stop("the list's offer", "offer-verdict");
+		},
+	},
+
+	"trade-in": {
+		async run(phone, stop) {
+			await phone.openLive("app/gold");
+			await phone.tap("gold-mode-trade");
+			await stop("empty", "trade-given-add");
+			await phone.tap("trade-given-add", "line-save", "trade-taken-add", "line-workmanship-unit-milyem");
+			await phone.type({ "line-grams": "199999999", "line-workmanship": "500" });
+			await stop("milyem that could mean either", "line-workmanship-meaning-onTop");
+			await phone.tap("line-workmanship-meaning-onTop", "line-save");
+			await phone.type(longestIn("gold-offer"));
+			await stop("the jeweller's figure", "offer-verdict");
 		},
 	},
 
