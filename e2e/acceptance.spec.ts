@@ -3,6 +3,7 @@ import { expect, open, shown, test } from "./support/fixtures";
 import {
 	addAlarm,
 	expectAmounts,
+	expectCause,
 	expectOrder,
 	expectSaved,
 	expectStatus,
@@ -83,7 +84,8 @@ test("acceptance check 3: reopened offline, it shows the saved prices and their 
 	await after.clock.install({ time: Date.now() + 2 * HOUR + MINUTE });
 	await after.goto(market.url);
 	await expectStatus(after, "Offline");
-	await expect(after.getByTestId("age-banner")).toContainText(/Offline.*2 hours ago \(6 Jan 2027 10:30:\d\d\)/);
+	await expectTexts(after, { "status-age": "2 hours ago" });
+	await expectCause(after, /Offline.*2 hours ago \(6 Jan 2027 10:30:\d\d\)/);
 	await expectFigures(after);
 	await expectTexts(after, { "age-banner": /2 hours ago/, "gold-age": /2 hours ago/ });
 	await offline.close();
@@ -144,7 +146,7 @@ test("acceptance check 9: 10 g bought at 3,000 is worth 33,000, up 3,000 or 10%"
 	await open(page, "/");
 	await tap(page, "tab-assets", "assets-add");
 	await saveHolding(page, { quantity: "10", cost: "3000" });
-	await expectTexts(page, { "assets-total": "33,000.00", "assets-profit": "+3,000.00 TRY (+10.00%)" });
+	await expectTexts(page, { "assets-total": "33,000.00", "assets-profit": "+₺3,000.00 (+10.00%)" });
 });
 
 test("acceptance check 10: a favorite dragged to the top is there after a restart", async ({ page }) => {

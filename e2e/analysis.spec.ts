@@ -87,8 +87,8 @@ test("What If uses the nearest earlier close, and that day's dollar rate", async
 		"what-if-value": "13,240.00",
 		"what-if-change": "+32.40%",
 		"what-if-then": "2,500.00",
-		"what-if-USD": /12,500\.00\sTRY\+25\.00%/,
-		"what-if-EUR": /11,000\.00\sTRY\+10\.00%/,
+		"what-if-USD": /₺12,500\.00\+25\.00%/,
+		"what-if-EUR": /₺11,000\.00\+10\.00%/,
 		"what-if-BTC": /Bitcoin——/,
 	});
 	await expect(page.getByText("Price on 5 Jun 2026")).toBeVisible();

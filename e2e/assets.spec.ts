@@ -26,8 +26,8 @@ test("the totals use buy prices, and say what they leave out", async ({ page }) 
 		// 33,000 + 2,500 × 39.95 + 7,125
 		"assets-total": "140,000.00",
 		// 10 × (3,310 - 3,290) + 2,501 × 40 - 2,490 × 39.80
-		"assets-today": "+1,138.00 TRY",
-		"assets-profit": /^[-−]2,000\.00\sTRY \([-−]5\.71%\)$/,
+		"assets-today": "+₺1,138.00",
+		"assets-profit": /^[-−]₺2,000\.00 \([-−]5\.71%\)$/,
 		"assets-allocation": "Gold Ounce71.34%Gram Gold23.57%Turkish Lira5.09%",
 		"assets-summary": /The totals leave out Ethereum/,
 	});
@@ -48,7 +48,7 @@ test("the editor refuses bad input at its field, then adds, changes and deletes"
 	await tap(page, "holding-kind-cash", "holding-instrument");
 	await pickUnit(page, "EUR");
 	await saveHolding(page, { quantity: "100", cost: "40", date: "2026-06-05", note: "Holiday" });
-	await expectTexts(page, { holding: /Euro4,390\.00\sTRY100 EUR\+390\.00\sTRY \(\+9\.75%\)5 Jun 2026 · Holiday/ });
+	await expectTexts(page, { holding: /Euro₺4,390\.00100 EUR\+₺390\.00 \(\+9\.75%\)5 Jun 2026 · Holiday/ });
 
 	await tap(page, "holding");
 	await expect(shown(page, "holding-cost")).toHaveValue("40");
@@ -106,7 +106,7 @@ test("a swipe deletes one holding, and undo puts it back in its place", async ({
 test("past the free limit, holdings are kept and can be changed, but none can be added", async ({ page }) => {
 	await startWith(page, { holdings: { items: several(11, holding) } });
 	await open(page, "/app/assets");
-	await row(page, /TRY1 g/).click();
+	await row(page, /₺3,300\.001 g/).click();
 	await saveHolding(page, { quantity: "5" });
 	await expectTexts(page, { "assets-total": "231,000.00" });
 	await tap(page, "assets-add");
@@ -126,7 +126,7 @@ test("1,000 holdings open and scroll to the end, with only those in sight drawn"
 	await shown(page, "assets-summary").hover();
 	await expect(async () => {
 		await page.mouse.wheel(0, 100_000);
-		await expect(row(page, /TRY1,?000 g/)).toBeInViewport({ timeout: 1000 });
+		await expect(row(page, /₺3,300,000\.001,?000 g/)).toBeInViewport({ timeout: 1000 });
 	}).toPass();
 	expect(await page.getByTestId("holding").count()).toBeLessThan(60);
 });

@@ -158,7 +158,7 @@ for (const { locale, figure, say } of LANGUAGES) {
 			});
 			for (const text of ["₺3,650.00", "4.8231 g"])
 				await expect(shown(page, "budget-CEYREK")).toContainText(figure(text));
-			await expect(shown(page, "budget-TAM")).toContainText(say("Short of one by", "eksik") + figure("1,600.00"));
+			await expect(shown(page, "budget-TAM")).toContainText(say("Short of one by", "eksik") + figure("₺1,600.00"));
 			const marked = page.getByTestId(/^budget-[A-Z]+$/).filter({ hasText: say("Least premium", "En düşük prim") });
 			await expect(marked).toHaveAttribute("data-testid", "budget-YARIM");
 			await type(page, "gold-budget", "22000");
@@ -324,4 +324,28 @@ test("the list of an earlier release becomes the first, and takes no more at 1,0
 		"gold-list-full": /1,000 lines/,
 	});
 	expect(await page.getByTestId(/^gold-line-/).count()).toBeLessThan(40);
+});
+
+test.describe("at 360 by 640, in Turkish", () => {
+	test.use({
+		locale: "tr-TR",
+		viewport: { width: 360, height: 640 },
+		prices: { USD: PRICES.USD, GRA: [5942.51, 5950], AYAR14: [3284.53, 4200] },
+	});
+
+	test("the weight, the karats and the result are in sight offline, and the dealer's own price is fair", async ({
+		page,
+		context,
+	}) => {
+		await open(page, "/app/gold");
+		await context.setOffline(true);
+		await tap(page, "gold-side-selling", "gold-karat-14");
+		await type(page, "gold-grams", "12,4");
+		for (const id of ["status-age", "gold-grams", "gold-karat-8", "gold-karat-24", "gold-result"])
+			await expect(shown(page, id), id).toBeInViewport({ ratio: 0.99 });
+		await type(page, "gold-offer", "40700");
+		await expectTexts(page, { "offer-value": "₺42.984,16", "offer-quoted": "₺40.728,17", "offer-verdict": /adil/ });
+		await type(page, "gold-offer", "39000");
+		await expectTexts(page, { "offer-verdict": /düşük/ });
+	});
 });

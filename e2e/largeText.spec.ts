@@ -60,6 +60,8 @@ test("with 200% text the age banner leaves the first price in sight on a small p
 	await doubleTextSize(page);
 	await open(page, "/");
 	await context.setOffline(true);
-	await expect(page.getByTestId("age-banner").getByRole("button", { name: "Retry" })).toBeInViewport();
+	await expect(page.getByTestId("status-age")).toBeInViewport();
 	await expect(page.getByTestId("row-USD").getByText("39.95")).toBeInViewport();
+	await page.getByTestId("status-details").click();
+	await expect(page.getByTestId("age-banner").getByRole("button", { name: "Retry" })).toBeInViewport();
 });

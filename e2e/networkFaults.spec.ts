@@ -1,5 +1,5 @@
 import { expect, open, PRICES, sending, snapshotOf, START, test } from "./support/fixtures";
-import { expectStatus, HOUR, MINUTE, SECOND, stored } from "./support/steps";
+import { expectCause, expectStatus, HOUR, MINUTE, SECOND, stored } from "./support/steps";
 
 const DEARER = { ...PRICES, USD: [41.9, 42, 39.8] };
 
@@ -16,7 +16,8 @@ const expectFault = async (page, url, cause, status, banner) => {
 	expect(before.quotes).toHaveLength(6);
 	await cause();
 	await expectStatus(page, status);
-	await expect(page.getByTestId("age-banner")).toContainText(banner);
+	await expect(page.getByTestId("age-banner")).toBeVisible();
+	await expectCause(page, banner);
 	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
 	expect(await savedPrices(page)).toEqual(before);
 };
@@ -148,5 +149,5 @@ test("a server restarted with its feed down serves its last prices with their tr
 	await page.goto("/");
 	await expectStatus(page, "Stale");
 	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
-	await expect(page.getByTestId("age-banner")).toContainText(/no newer prices.*2 hours ago \(6 Jan 2027 10:30/);
+	await expectCause(page, /no newer prices.*2 hours ago \(6 Jan 2027 10:30/);
 });

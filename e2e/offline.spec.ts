@@ -1,5 +1,15 @@
 import { expect, open, test } from "./support/fixtures";
-import { expectSaved, expectStatus, HOUR, leaveAndReturn, MINUTE, passTime, SECOND, setInFront } from "./support/steps";
+import {
+	expectCause,
+	expectSaved,
+	expectStatus,
+	HOUR,
+	leaveAndReturn,
+	MINUTE,
+	passTime,
+	SECOND,
+	setInFront,
+} from "./support/steps";
 
 /** Counts calls as the page starts them, so that a call that wasn't made needs no waiting for. */
 const countCalls = async (page) => {
@@ -135,7 +145,7 @@ test("the banner counts on, insists past a day, covers nothing and is heard once
 	await context.setOffline(true);
 	const banner = page.getByTestId("age-banner");
 	const announcement = page.getByTestId("age-announcement");
-	await expect(banner).toContainText(/no internet connection.*less than a minute ago \(6 Jan 2027 10:30:\d\d\).*Retry/);
+	await expectCause(page, /no internet connection.*less than a minute ago \(6 Jan 2027 10:30:\d\d\).*Retry/);
 	const heard = await announcement.textContent();
 	expect(heard).toContain("Offline: no internet connection");
 
@@ -147,7 +157,8 @@ test("the banner counts on, insists past a day, covers nothing and is heard once
 
 	await page.getByTestId("tab-converter").click();
 	await passTime(page, market, 23 * HOUR);
-	await expect(banner).toContainText(/1 day ago.*over a day old/);
+	await expect(page.getByTestId("status-age")).toHaveText("1 day ago");
+	await expectCause(page, /1 day ago.*over a day old/);
 	await page.getByTestId("converter-mode-multi").click();
 	await expect(banner).toBeInViewport();
 	await expect(announcement).toHaveText(heard);
@@ -159,5 +170,6 @@ test("prices over a day old say so at once, while the first call still hangs", a
 	await page.route("**/quotes*", () => undefined);
 	await page.clock.install({ time: Date.now() + 49 * HOUR });
 	await page.reload();
-	await expect(page.getByTestId("age-banner")).toContainText(/Getting new prices.*2 days ago.*over a day old/);
+	await expect(page.getByTestId("age-banner")).toContainText("2 days ago");
+	await expectCause(page, /Getting new prices.*2 days ago.*over a day old/);
 });

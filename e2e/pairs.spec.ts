@@ -28,7 +28,7 @@ test("each chip has its rate and its own change, and follows the Buy/Sell switch
 		"USD/TRY+0.50%40.00",
 		"EUR/TRY−0.45%44.00",
 		"GBP/TRY——No price",
-		"GRA/TRY+0.61%3,310.00",
+		"Gram Gold/TRY+0.61%3,310.00",
 		// 44 / 40 against 44.20 / 39.80.
 		"EUR/USD−0.95%1.10",
 		"BTC/TRY+2.56%4,000,000.00",
@@ -92,7 +92,7 @@ test("a pinned pair and the chips' order survive a restart, and it can be unpinn
 	await expect(page.getByTestId("pair-CEYREK-TRY")).toContainText("5,450.00");
 	await expect(page.getByTestId("pair-CEYREK-TRY")).toBeInViewport({ ratio: 0.9 });
 	await page.getByTestId("pairs-arrange").click();
-	await page.getByRole("button", { name: "Move CEYREK/TRY up" }).click();
+	await page.getByRole("button", { name: "Move Quarter Gold Coin/TRY up" }).click();
 	await page.getByRole("button", { name: "Move USD/TRY down" }).click();
 	await expect(page.getByRole("button", { name: /^Remove/ })).toHaveCount(1);
 	await expect.poll(async () => (await stored(page, "converter")).chips[0].from).toBe("EUR");

@@ -1,5 +1,5 @@
 import { expect, open, PRICES, sending, snapshotOf, START, test } from "./support/fixtures";
-import { aged, expectStatus, expectTexts, HOUR, MINUTE } from "./support/steps";
+import { aged, expectCause, expectStatus, expectTexts, HOUR, MINUTE } from "./support/steps";
 
 const rowOf = async (page, code) => {
 	await page.getByTestId("market-search").fill(code);
@@ -88,7 +88,8 @@ test("months-old quotes in a fresh reply are stale, and the banner gives their a
 		fetchedAt: new Date(START).toISOString(),
 	});
 	await page.goto(new URL("/", standIn.url).href);
-	await expectTexts(page, { status: "Stale", "age-banner": /stopped updating.*6 months ago \(5 Jul 2026/ });
+	await expectTexts(page, { status: "Stale", "status-age": "6 months ago" });
+	await expectCause(page, /stopped updating.*6 months ago \(5 Jul 2026/);
 	await context.setOffline(true);
 	await expectTexts(page, { status: "Offline", "age-banner": /no internet.*6 months ago \(5 Jul 2026/ });
 });
@@ -96,12 +97,8 @@ test("months-old quotes in a fresh reply are stale, and the banner gives their a
 test("prices dated in the future are stale, and have no age", async ({ page, standIn }) => {
 	standIn.quotes = sendingAtStart(snapshotOf(PRICES, START + 400 * 24 * HOUR));
 	await page.goto(new URL("/", standIn.url).href);
-	await expectTexts(page, {
-		status: "Stale",
-		"age-banner": /dated in the future/,
-		"row-USD": /Age unknown/,
-		"last-update": /^10 Feb 2028 10:30/,
-	});
+	await expectTexts(page, { status: "Stale", "row-USD": /Age unknown/, "last-update": /^10 Feb 2028 10:30/ });
+	await expectCause(page, "dated in the future");
 });
 
 for (const hours of [5, -5]) {
@@ -116,7 +113,7 @@ for (const hours of [5, -5]) {
 		market.setTime(market.now() + 10 * MINUTE + 5000);
 		await page.getByTestId("refresh").click();
 		await expectStatus(page, "Stale");
-		await expect(page.getByTestId("age-banner")).toContainText(/no newer prices.*10 minutes ago/);
+		await expectCause(page, /no newer prices.*10 minutes ago/);
 		await expect(page.getByTestId("last-update")).toHaveText(/^10:30:/);
 	});
 }
@@ -138,7 +135,7 @@ test.describe("on the sample market", () => {
 	test("prices are marked as samples, in the converter and offline too", async ({ page, context }) => {
 		await open(page, "/");
 		await expectStatus(page, "Live · sample");
-		await expect(page.getByTestId("sample-badge")).toHaveText("Sample prices, not real");
+		await expectCause(page, /Sample prices, not real/);
 		await page.getByTestId("tab-converter").click();
 		await expect(page.getByTestId("converter-age")).toContainText("Sample prices");
 		await context.setOffline(true);

@@ -44,6 +44,7 @@ test("all the app's traffic holds nothing but the installId, alarm rows and the 
 		"GET /history code range",
 		"GET /messages",
 		"GET /quotes",
+		"GET /rates date source",
 		"PUT /alarms/:id code createdAt direction enabled id level state triggeredAt",
 		"PUT /device summaryOn",
 	]);

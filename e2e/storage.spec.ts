@@ -64,7 +64,7 @@ test("what version 1 stored opens, with no server to ask", async ({ page }) => {
 	await expectAmounts(page, "2,5", "8.250,00");
 	await expect(page.getByTestId("pair-GRA-USD")).toBeVisible();
 	await tap(page, "tab-assets");
-	await expectTexts(page, { "assets-profit": "+3.000,00 TRY (+%10,00)", holding: /5 Haz 2026 · Düğün/ });
+	await expectTexts(page, { "assets-profit": "+₺3.000,00 (+%10,00)", holding: /5 Haz 2026 · Düğün/ });
 	await tap(page, "tab-alarms");
 	await expectTexts(page, { "alarm-state": ["Tetiklendi · 6 Oca 10:00", /^Henüz aktif değil/] });
 	await tap(page, "tab-more", "more-settings");
@@ -180,7 +180,6 @@ test("a browser that is killed while the app is saving reopens with everything w
 	await expect(notice(page)).toHaveCount(0);
 	await phone.close();
 });
-
 
 test("a list of favorites longer than a screen shows them all", async ({ page }) => {
 	const codes = UNIT_CODES.slice(1, 26);

@@ -38,7 +38,7 @@ test("Markets comes back with the new prices and the true status in its first fr
 });
 
 for (const [path, tab, shown] of [
-	["/app/converter", "tab-converter", { "converter-result": "44.00", "converter-exchange": "43.90 TRY" }],
+	["/app/converter", "tab-converter", { "converter-result": "44.00", "converter-exchange": "₺43.90" }],
 	["/app/gold", "tab-more", { "gold-result": "30,341.67", "gold-usd": "689.58 USD" }],
 ]) {
 	test(`${path} comes back with even its lesser figures new in its first frame`, async ({ page, market }) => {
@@ -58,6 +58,7 @@ test("a sheet goes behind with its screen, and comes back with what was typed an
 	await open(page, "/");
 	await page.getByTestId("tab-converter").click();
 	await page.getByTestId("converter-compare").click();
+	await page.getByTestId("offer-side-selling").click();
 	await page.getByTestId("offer-rate").fill("39");
 	await page.goBack();
 	await expect(page.getByTestId("sheet")).toHaveCount(0);

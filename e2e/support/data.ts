@@ -1,5 +1,6 @@
 import { INSTALL_ID } from "./storedData";
 import { openDatabase } from "../../server/src/database/open";
+import { saveBulletin } from "../../server/src/history/bulletins";
 import { importCloses } from "../../server/src/history/import/importCloses";
 import { readSettings } from "../../server/src/settings";
 
@@ -30,6 +31,16 @@ export const askServer = async (market, path, method = "GET", body = undefined) 
 		body: JSON.stringify(body),
 	});
 	return reply.json();
+};
+
+/** Stores the central bank's rates for the dollar, given as `{ "2026-06-05": [35.9, 36] }`. */
+export const loadBulletins = async (market, days) => {
+	const { db, close: closeDatabase } = await openDatabase(readSettings(market.settings));
+	await saveBulletin(
+		db,
+		Object.entries(days).map(([day, [buy, sell]]) => ({ day, code: "USD", buy, sell })),
+	);
+	await closeDatabase();
 };
 
 /** Imports daily closes, given as `{ USD: { "2026-06-05": 36 } }`. */

@@ -72,7 +72,7 @@ export const expectOrder = (scope, prefix, ids) => expect.poll(() => idsInOrder(
 export const star = async (page, codes) => {
 	for (const code of codes) {
 		await page.getByTestId("market-search").fill(code);
-		await page.getByTestId(`star-${code}`).click();
+		await tap(page, `star-${code}`);
 	}
 	await page.getByTestId("chip-favorites").click();
 };
@@ -131,8 +131,35 @@ export const expectTexts = async (page, texts) => {
 	for (const [testID, text] of Object.entries(texts)) await expect(shown(page, testID), testID).toHaveText(text);
 };
 
+/** The app takes a tap at the last one's place for half of a double tap, until this has passed. */
+export const outwaitDoubleTap = (page) => page.waitForTimeout(400);
+
+const lastTapped = new WeakMap();
+
+/** Separate taps, as a person makes them: never two at one place in the time of a double tap. */
 export const tap = async (page, ...testIDs) => {
-	for (const testID of testIDs) await shown(page, testID).click();
+	for (const testID of testIDs) {
+		const place = await shown(page, testID).evaluate((element) => {
+			const { x, y, width, height } = element.getBoundingClientRect();
+			return { x: x + width / 2, y: y + height / 2 };
+		});
+		const last = lastTapped.get(page);
+		if (last && Math.hypot(place.x - last.x, place.y - last.y) < 24) await outwaitDoubleTap(page);
+		await shown(page, testID).click();
+		lastTapped.set(page, place);
+	}
+};
+
+/** Opens the status line, if it is closed, and checks the cause and the date that it gives. */
+export const expectCause = async (page, text) => {
+	if ((await shown(page, "status-details").getAttribute("aria-expanded")) !== "true") await tap(page, "status-details");
+	await expect(page.getByTestId("status-cause")).toContainText(text);
+};
+
+/** Pastes into the converter. The page needs the clipboard's permissions. */
+export const paste = async (page, text) => {
+	await page.evaluate((each) => navigator.clipboard.writeText(each), text);
+	await tap(page, "converter-paste");
 };
 
 /** Saves an alarm on the dollar, from the Alarms list. */

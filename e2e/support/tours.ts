@@ -44,7 +44,11 @@ export const TOURS = {
 		await tap(page, "pair-BTC-TRY");
 		await tapKeys(page, `C${LONGEST}`);
 		await stop("quick", "converter-result");
-		await tap(page, "converter-compare");
+		await tap(page, "converter-options", "fee-tax");
+		await stop("options", "options-done");
+		await tap(page, "converter-source-bank", "options-done");
+		await stop("the central bank", "converter-live");
+		await tap(page, "converter-live", "converter-compare", "offer-side-buying");
 		await fill(page, "offer-rate");
 		await stop("offer", "offer-verdict");
 		await tap(page, "sheet-close", "pairs-arrange");
@@ -53,7 +57,9 @@ export const TOURS = {
 		await stop("picker", "picker-search");
 		await pickUnit(page, "CUMHURIYET");
 		await stop("a long code", "converter-result");
-		await tap(page, "converter-mode-multi");
+		await tap(page, "converter-chart");
+		await stop("Pair", "chart");
+		await tap(page, "back", "converter-mode-multi");
 		await tapKeys(page, LONGEST);
 		await stop("multi", "multi-add");
 	},
@@ -75,6 +81,21 @@ export const TOURS = {
 		await stop("a jewelry line", "line-grams");
 		await tap(page, "sheet-close", "gold-add-coin");
 		await stop("a coin line", "line-coin-ATA");
+		await tap(page, "sheet-close", "gold-compare");
+		await fill(page, "gold-offer");
+		await stop("a list's offer", "offer-verdict");
+		await tap(page, "sheet-close", "gold-lists", "list-new");
+		await stop("lists", "list-open-1");
+	},
+
+	async tradeIn(page, stop) {
+		await open(page, "/app/gold");
+		await tap(page, "gold-mode-trade", "trade-given-add", "line-save", "trade-taken-add");
+		await fill(page, "line-grams", "line-workmanship");
+		await stop("what is taken", "line-workmanship");
+		await tap(page, "line-save");
+		await fill(page, "gold-offer");
+		await stop("trade-in", "offer-verdict");
 	},
 
 	async assets(page, stop) {
