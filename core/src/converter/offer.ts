@@ -28,16 +28,11 @@ export interface OfferVerdict {
 export const judgeOffer = (offered: Exact, market: Exact, side: DealSide): OfferVerdict | null => {
 	if (market.sign === 0) return null;
 	const isBetter = offered.compare(market) === (side === "selling" ? 1 : -1);
+	const isSame = isMatch(offered, market);
 	return {
-		gap: offered.minus(market).abs(),
-		gapPercent: percentChange(offered, market).abs(),
-		outcome: !isSameMagnitude(offered, market)
-			? "unlikely"
-			: isMatch(offered, market)
-				? "same"
-				: isBetter
-					? "better"
-					: "worse",
+		gap: isSame ? Exact.ZERO : offered.minus(market).abs(),
+		gapPercent: isSame ? Exact.ZERO : percentChange(offered, market).abs(),
+		outcome: !isSameMagnitude(offered, market) ? "unlikely" : isSame ? "same" : isBetter ? "better" : "worse",
 	};
 };
 
