@@ -340,7 +340,9 @@ test.describe("at 360 by 640, in Turkish", () => {
 		await open(page, "/app/gold");
 		await context.setOffline(true);
 		await tap(page, "gold-side-selling", "gold-karat-14");
-		await type(page, "gold-grams", "12,4");
+		await shown(page, "gold-grams").click({ delay: 80 });
+		await page.keyboard.type("12,4");
+		await expect(shown(page, "gold-grams")).toHaveValue("12,4");
 		for (const id of ["status-age", "gold-grams", "gold-karat-8", "gold-karat-24", "gold-result"])
 			await expect(shown(page, id), id).toBeInViewport({ ratio: 0.99 });
 		await type(page, "gold-offer", "40700");

@@ -70,6 +70,8 @@ export const AmountField = ({
 				enterKeyHint="done"
 				inputAccessoryViewButtonLabel={t("action.close")}
 				value={text}
+				// Or 12.4 typed into a field that holds 10 would make 1012.4.
+				selectTextOnFocus
 				// One over the reader's limit, so that a longer paste is refused and not cut into another number.
 				maxLength={MAX_AMOUNT_LENGTH + 1}
 				onChangeText={(typed) => onChange({ text: typed, language })}
