@@ -1,4 +1,3 @@
-import { kindOf } from "@lira/core";
 import { memo, type ReactElement, type Ref } from "react";
 import { View } from "react-native";
 import { QuoteAge } from "@/components/prices/QuoteAge";
@@ -17,8 +16,8 @@ import { selectRatesKey } from "../modules/rates";
 import { selectRow } from "../modules/selectors";
 import { Caret, CARET_ROOM } from "./Caret";
 
-/** The mark, and the gaps on each side of the code. */
-const CODE_EXTRAS = 52;
+/** The mark, and the gaps on each side of the title. */
+const TITLE_EXTRAS = 52;
 
 interface Props {
 	unit: string;
@@ -34,17 +33,16 @@ interface Props {
 export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest }: Props): ReactElement {
 	const styles = useStyles();
 	const { innerWidth, fontScale } = useTheme();
-	const { name } = useI18n();
+	const { name, unit: writeUnit } = useI18n();
 	const dispatch = useAppDispatch();
 
 	const isLive = useAppSelector(selectRatesKey) === null;
-	// Gold goes by its name, which has the second line.
-	const code = kindOf(unit) === "gold" ? "" : unit;
+	const title = writeUnit(unit);
 	const selectFigure = (state: AppState): string => selectRow(state, unit).figure;
 	const wholeLine = innerWidth - CARET_ROOM;
-	const besideCode = wholeLine - CODE_EXTRAS - textWidth(code, TEXT_SIZES.body * Math.min(fontScale, CHROME_SCALE));
+	const besideTitle = wholeLine - TITLE_EXTRAS - textWidth(title, TEXT_SIZES.body * Math.min(fontScale, CHROME_SCALE));
 	const expression = useAppSelector((state) => selectRow(state, unit).expression);
-	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besideCode));
+	const stacked = useAppSelector((state) => needsOwnLine(selectFigure(state), besideTitle));
 
 	const figure = (
 		<View style={[styles.figure, stacked && styles.wide]}>
@@ -52,7 +50,7 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest
 				select={selectFigure}
 				size="title"
 				testID={`multi-${unit}`}
-				room={stacked ? wholeLine : besideCode}
+				room={stacked ? wholeLine : besideTitle}
 			/>
 			{focused && <Caret />}
 		</View>
@@ -68,15 +66,17 @@ export const UnitRow = memo(function UnitRow({ unit, focused, typedUnit, ...rest
 			<Mark code={unit} />
 			<View style={styles.lines}>
 				<View style={styles.line}>
-					<AppText bold maxScale={CHROME_SCALE}>
-						{code}
+					<AppText bold maxScale={CHROME_SCALE} style={styles.name}>
+						{title}
 					</AppText>
 					{!stacked && figure}
 				</View>
 				<View style={[styles.line, styles.wrapping]}>
-					<AppText size="caption" tone="secondary" maxScale={CHROME_SCALE} style={styles.name}>
-						{name(unit)}
-					</AppText>
+					{title !== name(unit) && (
+						<AppText size="caption" tone="secondary" maxScale={CHROME_SCALE} style={styles.name}>
+							{name(unit)}
+						</AppText>
+					)}
 					{expression && (
 						<AppText
 							size="caption"
