@@ -5,7 +5,7 @@ import { addAlarm, aged, expectSaved, expectTexts, HOUR, passTime, pickUnit, syn
 
 const WAITING = "Not yet active: waiting for the server";
 
-const row = (page, level) => shown(page, "alarm").filter({ hasText: new RegExp(`: ₺${level}(?![\\d.,])`) });
+const row = (page, level) => shown(page, "alarm").filter({ hasText: `: ${level} TRY` });
 
 const expectOnServer = (market, alarms) => expect.poll(() => askServer(market, "/alarms")).toMatchObject(alarms);
 
@@ -118,7 +118,7 @@ test("a list that was on its way neither drops a new alarm nor brings back a del
 	await addAlarm(page, "60");
 	release();
 	await expectOnServer(market, [{ level: 60 }]);
-	await expectTexts(page, { alarm: [/Above: ₺60Active/] });
+	await expectTexts(page, { alarm: [/Above: 60 TRYActive/] });
 });
 
 test("a server that has lost its data is sent the alarms and the summary flag again", async ({ page, market }) => {
@@ -194,7 +194,7 @@ test("an alarm set from Detail ends on the list, though the Paywall was left ope
 	await tap(page, "tab-markets", "row-EUR", "detail-alarm");
 	await shown(page, "alarm-level").fill("45");
 	await tap(page, "alarm-save");
-	await expectTexts(page, { alarm: /EuroAbove: ₺45Active/ });
+	await expectTexts(page, { alarm: /EuroAbove: 45 TRYActive/ });
 });
 
 test.describe("on a frozen price", () => {

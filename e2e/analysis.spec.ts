@@ -89,7 +89,7 @@ test("What If uses the nearest earlier close, and that day's dollar rate", async
 		"what-if-then": "2,500.00",
 		"what-if-USD": /₺12,500\.00\+25\.00%/,
 		"what-if-EUR": /₺11,000\.00\+10\.00%/,
-		"what-if-BTC": /Bitcoin——/,
+		"what-if-BTC": /BitcoinNo data for that date——/,
 	});
 	await expect(page.getByText("Price on 5 Jun 2026")).toBeVisible();
 

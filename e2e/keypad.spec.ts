@@ -124,10 +124,10 @@ test.describe("on a Turkish phone, with the clipboard", () => {
 		await expectAmounts(page, "100,00", "4.000");
 
 		await paste(page, "50.000");
-		await expectAmounts(page, "50.000", "2.000.000,00");
+		await expectAmounts(page, "1.250,00", "50.000");
 		await expect(page.getByTestId("other-reading")).toContainText("50000 olarak okundu.");
 		await page.getByRole("button", { name: "50 demek istedim" }).click();
-		await expectAmounts(page, "50", "2.000,00");
+		await expectAmounts(page, "1,25", "50");
 	});
 
 	test("the result is copied by its button, and the shortcuts copy and paste", async ({ page }) => {

@@ -71,7 +71,8 @@ test("what version 1 stored opens, with no server to ask", async ({ page }) => {
 	await expect(page.getByTestId("summary-toggle")).toBeChecked();
 	await expect(page.getByText("Reklamsız süre bitişi: 6 Oca 2027 13:45")).toBeVisible();
 	await tap(page, "back", "more-gold");
-	await expectTexts(page, { "gold-result": "30.341,67", "gold-line-1": /3 × Çeyrek Altın/ });
+	// At the buy price, which is the saved basis.
+	await expectTexts(page, { "gold-result": "30.250,00", "gold-line-1": /3 × Çeyrek Altın/ });
 	await tap(page, "tab-markets", "row-USD");
 	await expectTexts(page, { "period-high": "40,50", "history-failed": /2 saat önce/ });
 	await expect(notice(page)).toBeHidden();
@@ -193,6 +194,8 @@ test("a list of favorites longer than a screen shows them all", async ({ page })
 test("a full disk is reported and loses nothing, and Retry saves once there is room", async ({ page }) => {
 	await seed(page, { favorites: FAVORITES });
 	await open(page, "/");
+	// The latest bulletin is saved just after the first prices.
+	await expect.poll(() => stored(page, "charts")).toBeDefined();
 	await page.evaluate(() => {
 		for (let filler = "", size = 2 ** 23; size >= 1; size /= 2) {
 			try {

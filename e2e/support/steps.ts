@@ -153,7 +153,7 @@ export const tap = async (page, ...testIDs) => {
 /** Opens the status line, if it is closed, and checks the cause and the date that it gives. */
 export const expectCause = async (page, text) => {
 	if ((await shown(page, "status-details").getAttribute("aria-expanded")) !== "true") await tap(page, "status-details");
-	await expect(page.getByTestId("status-cause")).toContainText(text);
+	await expect(shown(page, "status-cause")).toContainText(text);
 };
 
 /** Pastes into the converter. The page needs the clipboard's permissions. */
