@@ -118,7 +118,7 @@ test("a list that was on its way neither drops a new alarm nor brings back a del
 	await addAlarm(page, "60");
 	release();
 	await expectOnServer(market, [{ level: 60 }]);
-	await expectTexts(page, { alarm: [/Above: 60 TRYActive/] });
+	await expectTexts(page, { alarm: [/Above: ₺60Active/] });
 });
 
 test("a server that has lost its data is sent the alarms and the summary flag again", async ({ page, market }) => {
@@ -194,7 +194,7 @@ test("an alarm set from Detail ends on the list, though the Paywall was left ope
 	await tap(page, "tab-markets", "row-EUR", "detail-alarm");
 	await shown(page, "alarm-level").fill("45");
 	await tap(page, "alarm-save");
-	await expectTexts(page, { alarm: /EuroAbove: 45 TRYActive/ });
+	await expectTexts(page, { alarm: /EuroAbove: ₺45Active/ });
 });
 
 test.describe("on a frozen price", () => {

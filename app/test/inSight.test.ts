@@ -10,6 +10,11 @@ const KEYS = [..."0123456789", "point", "plus", "minus", "times", "divide", "cle
 /** `shows` are testIDs. */
 const SCREENS = [
 	{
+		name: "Markets shows its summary and four whole rows",
+		path: "app/markets",
+		shows: [...["USD", "EUR", "GRA", "CEYREK"].map((code) => `summary-${code}`), "chip-crypto", "row-CHF"],
+	},
+	{
 		name: "the converter shows both amounts, the rate, a row of pairs and the keys",
 		path: "app/converter",
 		shows: [

@@ -16,7 +16,9 @@ export const TOURS = {
 	async markets(page, stop) {
 		await open(page, "/");
 		await stop("currencies", "row-USD");
-		await tap(page, "chip-favorites");
+		await tap(page, "cards-choose");
+		await stop("choosing the cards", "card-0");
+		await tap(page, "sheet-close", "chip-favorites");
 		await stop("no favorites", "chip-favorites");
 		await star(page, ["BTC", "PEPE", "BESLI"]);
 		await stop("favorites", "favorites-arrange");
@@ -111,7 +113,7 @@ export const TOURS = {
 		await stop("leaving", "discard-stay");
 		const longest = { kind: "crypto", code: "BTC", quantity: LONGEST, unitCostTry: "0.01" };
 		const dated = { code: "CUMHURIYET", unitCostTry: "50000", acquiredAt: "2026-06-05", note: "Wedding" };
-		await startWith(page, { holdings: { items: [holding(1, longest), holding(2, dated), holding(3)] } });
+		await startWith(page, { holdings: { items: [holding(1, longest), holding(2, dated), holding(3), holding(4)] } });
 		await open(page, "/app/assets");
 		await stop("holdings", "assets-allocation");
 	},

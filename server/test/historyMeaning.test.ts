@@ -77,6 +77,16 @@ describe("a file's dates", () => {
 		expect(dated(code, dates)).toBe(dates);
 		expect(() => dated(code, dates, "start")).toThrow("Leave the option out");
 	});
+
+	test("that once landed early are all moved by a forced import", async () => {
+		const days = { "2025-03-02": 36.1, "2025-03-09": 36.2, "2025-03-16": 36.3 };
+		const db = await databaseWith({ USD: days });
+		await importSeries(db, dateByClose([{ code: "USD", closes: closesOf(days) }], "start", TODAY), TODAY, {
+			force: true,
+		});
+		const dates = (await loadPoints(db, "USD", DAY, 0)).map(({ ts }) => istanbulDate(ts));
+		expect(dates).toEqual(["2025-03-07", "2025-03-14", "2025-03-21"]);
+	});
 });
 
 describe("a file over 10% from the stored closes", () => {

@@ -1,4 +1,6 @@
-import { alarm, alarmsState, holding } from "../../../e2e/support/storedData";
+import { expect } from "@jest/globals";
+import { alarm, alarmsState, holding, several } from "../../../e2e/support/storedData";
+import { until } from "./until";
 
 const LONGEST = "999999999999";
 const longestIn = (...testIDs) => Object.fromEntries(testIDs.map((testID) => [testID, LONGEST]));
@@ -12,7 +14,10 @@ export const TOURS = {
 		async run(phone, stop) {
 			await phone.openLive();
 			await stop("currencies", "row-USD");
-			await phone.tap("chip-gold");
+			await phone.tap("cards-choose", "card-1");
+			await phone.pick("BTC");
+			await stop("choosing the cards", "card-3");
+			await phone.tap("sheet-close", "chip-gold");
 			await stop("gold", "row-CUMHURIYET");
 			await phone.tap("chip-favorites");
 			await stop("no favorites", "chip-favorites");
@@ -175,12 +180,24 @@ export const TOURS = {
 					holding(1, { kind: "crypto", code: "BTC", quantity: LONGEST, unitCostTry: "0.01" }),
 					holding(2, { code: "CUMHURIYET", unitCostTry: "50000", acquiredAt: "2026-06-05", note: "Düğün" }),
 					holding(3),
+					holding(4, { quantity: LONGEST, unitCostTry: LONGEST }),
 				],
 			},
 		},
 		async run(phone, stop) {
 			await phone.openLive("app/assets");
+			await phone.tap("position-GRA");
 			await stop("holdings", "assets-allocation");
+		},
+	},
+
+	lapse: {
+		stored: { alarms: alarmsState(several(9, alarm)) },
+		async run(phone, stop) {
+			await phone.open("app/alarms");
+			await stop("notice", "alarms-over-limit");
+			await phone.tap("alarms-new", "plan-monthly");
+			await stop("offer", "alarms-rearm");
 		},
 	},
 
@@ -199,14 +216,22 @@ export const TOURS = {
 			await phone.open("app/alarms");
 			await stop("list", "message-alarm");
 			await phone.tapLabel(/^(Close|Kapat)$/);
-			await phone.tap("alarms-new");
+			await phone.findText(/^(Triggered|Tetiklendi)/);
+			await phone.tapLabel(/^Alarm: .*₺1$/);
+			await stop("arming a passed level", "arm-anyway");
+			await phone.tap("arm-not", "alarms-new");
 			await phone.type(longestIn("alarm-level"));
 			await stop("editor", "alarm-save");
 			await phone.open("app/more");
 			await stop("More", "more-gold");
 			await phone.tap("more-settings");
 			await stop("Settings", "summary-toggle");
-			await phone.tap("settings-pro");
+			await phone.tap("backup-save");
+			await until(() => expect(phone.sharedFiles).toHaveLength(1));
+			[phone.pickedFile] = phone.sharedFiles;
+			await phone.tap("backup-restore");
+			await stop("restoring", "backup-confirm");
+			await phone.tap("sheet-close", "settings-pro");
 			await stop("Paywall", "plan-lifetime");
 		},
 	},

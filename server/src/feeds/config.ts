@@ -54,7 +54,7 @@ export const applyScale = (row: FeedRow, factor: number | undefined): FeedRow =>
 };
 
 /** `base` is what a relative file: address starts from. */
-export const createFeed = (
+const createFeed = (
 	{ name, url, format, everySeconds, headers, scale, trust, archive }: FeedConfig,
 	base?: URL,
 ): Feed => ({

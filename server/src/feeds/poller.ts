@@ -13,7 +13,7 @@ export type PollOutcome = FeedRow[] | FeedError;
 export const waitAfter = (interval: number, failures: number): number =>
 	Math.max(interval, Math.min(interval * Math.min(2 ** (failures - 1), MAX_BACKOFF_FACTOR), MAX_BACKOFF));
 
-export const pollOnce = (feed: Feed, signal: AbortSignal): Promise<PollOutcome> =>
+const pollOnce = (feed: Feed, signal: AbortSignal): Promise<PollOutcome> =>
 	feed
 		.read(signal)
 		.catch((error: unknown) => (error instanceof FeedError ? error : new FeedError("the reply could not be read")));

@@ -73,7 +73,7 @@ export const selectStaleReason = (state: PriceState): StaleReason | null => {
 	return !outcome || (refreshing && isOverdue) ? "updating" : reason;
 };
 
-export const selectStatus = (state: PriceState): Status => {
+const selectStatus = (state: PriceState): Status => {
 	const { outcome, refreshing } = state.connection;
 	if (refreshing || !outcome) return "refreshing";
 	const reason = selectStaleReason(state);

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/theme/colors";
 import type { TextSize } from "@/theme/type";
-import { AppText } from "./AppText";
 import { FigureText } from "./FigureText";
 
 interface Props {
@@ -16,9 +15,9 @@ interface Props {
 /** A label and its figure. Where they don't fit side by side, the figure takes its own line. */
 export const FigureRow = ({ label, value, tone, size = "small", testID }: Props): ReactElement => (
 	<View accessible style={styles.line}>
-		<AppText size={size === "caption" ? size : "small"} tone="secondary" style={styles.label}>
+		<FigureText size={size === "caption" ? size : "small"} tone="secondary" style={styles.label}>
 			{label}
-		</AppText>
+		</FigureText>
 		<FigureText size={size} bold tone={tone} align="right" testID={testID} style={styles.value}>
 			{value}
 		</FigureText>

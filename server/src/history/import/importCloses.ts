@@ -4,7 +4,7 @@ import type { Database } from "../../database/tables";
 import { dropDailyPoint, savePoints } from "../store";
 import { checkSeries, disagrees, isOtherMagnitude } from "./checks";
 import type { DailyClose, Series } from "./series";
-import { findOverlaps, isSameDay, type Overlap } from "./storedCloses";
+import { findOverlaps, isSameDay, loadCloses, type Overlap } from "./storedCloses";
 import { type FileUnit, inferUnit, toQuoteUnit } from "./units";
 
 export interface ImportOptions {
@@ -37,6 +37,15 @@ const dropOverruled = async (
 	return overruled.filter(({ stored, given }) => stored.close !== given.close).length;
 };
 
+/** Drops the closes that an earlier import of this file left on each period's first day. */
+const dropMisdated = async (db: Database, { code, asDated = [] }: Series): Promise<number> => {
+	const given = new Map(asDated.map(({ date, close }) => [date, close]));
+	const stored = asDated[0] ? await loadCloses(db, code, asDated[0].date) : [];
+	const misdated = stored.filter(({ date, close }) => given.get(date) === close);
+	for (const { date } of misdated) await dropDailyPoint(db, code, istanbulStartOf(date));
+	return misdated.length;
+};
+
 const importOne = async (
 	db: Database,
 	given: Series,
@@ -45,9 +54,10 @@ const importOne = async (
 ): Promise<Imported> => {
 	const fileUnit = unit ?? (await inferUnit(db, given));
 	const series = await toQuoteUnit(db, given, fileUnit);
+	const misdated = force ? await dropMisdated(db, given) : 0;
 	const overlaps = await findOverlaps(db, series);
 	if (!force) checkSeries(series, overlaps);
-	const overruled = force ? await dropOverruled(db, series, overlaps, today) : 0;
+	const overruled = force ? misdated + (await dropOverruled(db, series, overlaps, today)) : 0;
 	// Today has no close yet, so its row is dated at midnight and any live price replaces it.
 	const points = series.closes.map(({ date, close }) => ({
 		code: series.code,

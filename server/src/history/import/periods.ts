@@ -77,7 +77,11 @@ const toClosingDays = ({ code, closes }: Series, { lastDay }: Period, today: str
 		istanbulDate(lastOpenAt(categoryOf(code), lastDay(istanbulStartOf(date)) + DAY - SECOND));
 	// Of two rows in one period, the later is its close. A period that hasn't ended has none.
 	const byDay = new Map(closes.map(({ date, close }) => [closingDay(date), close]));
-	return { code, closes: [...byDay].filter(([date]) => date <= today).map(([date, close]) => ({ date, close })) };
+	return {
+		code,
+		asDated: closes,
+		closes: [...byDay].filter(([date]) => date <= today).map(([date, close]) => ({ date, close })),
+	};
 };
 
 const rejectStartDates = ({ sign }: Period, { code, closes }: Series): never => {

@@ -9,6 +9,8 @@ export interface DailyClose {
 export interface Series {
 	code: string;
 	closes: readonly DailyClose[];
+	/** The closes as the file dated them, where they have been moved since. */
+	asDated?: readonly DailyClose[];
 }
 
 const DERIVED_DIGITS = 8;

@@ -11,8 +11,7 @@ export interface Overlap {
 	given: DailyClose;
 }
 
-export const timeBetween = (earlier: string, later: string): number =>
-	istanbulStartOf(later) - istanbulStartOf(earlier);
+const timeBetween = (earlier: string, later: string): number => istanbulStartOf(later) - istanbulStartOf(earlier);
 
 /** The stored closes from `reach` before a date on. Today's is the served price. */
 export const loadCloses = async (db: Database, code: string, from: string, reach: number = 0): Promise<DailyClose[]> =>
