@@ -20,6 +20,7 @@ const SERVER_LAYERS = [
 	["context.ts"],
 	["pushGateway.ts"],
 	["database"],
+	["log.ts", "preparedReply.ts"],
 	["plausibility", "settings.ts"],
 	["errors.ts"],
 ];

@@ -62,7 +62,7 @@ test("acceptance check 2: the last-update time advances after 60 s, and on a tap
 test("acceptance check 3: reopened offline, it shows the saved prices and their age", async ({ market }, testInfo) => {
 	const profile = testInfo.outputPath("profile");
 	const expectFigures = async (page) => {
-		await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+		await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 		await page.getByTestId("tab-converter").click();
 		await page.getByTestId("preset-100").click();
 		await expectAmounts(page, "100", "4,000.00");
@@ -115,7 +115,7 @@ test("acceptance check 6: an alarm just under the price notifies, and shows as t
 	await tap(page, "tab-alarms");
 	await addAlarm(page, "39.99");
 	await expectTexts(page, {
-		"message-alarm": /US Dollar is at or above 39\.99Sell price 40\.00 at 6 Jan 10:3\d/,
+		"message-alarm": /US Dollar is at or above ₺39\.99Sell price 40\.00 at 6 Jan 10:3\d/,
 		"alarm-state": /^Triggered · 6 Jan 10:3\d$/,
 		"alarms-counter": "0 / 5 enabled",
 	});

@@ -48,7 +48,7 @@ test("an alarm fires when the price reaches it, and again only after the toggle"
 	await market.setPrices({ USD: [40.9, 41] });
 	await expectOnServer(market, [{ state: "triggered" }]);
 	await syncNow(page);
-	await expectTexts(page, { "message-alarm": /at or above 41\.00/, "alarm-state": /^Triggered/ });
+	await expectTexts(page, { "message-alarm": /at or above ₺41/, "alarm-state": /^Triggered/ });
 	await expect(shown(page, "alarm-toggle")).not.toBeChecked();
 
 	await market.setPrices({ USD: [39.9, 40] });
@@ -137,7 +137,7 @@ test("an edit that the server keeps refusing holds up neither other edits nor me
 	await page.route(`**/alarms/${alarm(1).id}`, (route) => route.fulfill({ status: 422, json: {} }));
 	await startWith(page, { alarms: alarmsState([alarm(1), alarm(2, { level: 39 })]) });
 	await page.goto("/app/alarms");
-	await expectTexts(page, { "message-alarm": /at or above 39\.00/ });
+	await expectTexts(page, { "message-alarm": /at or above ₺39/ });
 	await expect(row(page, 51)).toContainText(WAITING);
 });
 
@@ -169,7 +169,7 @@ test("a denied permission shows the banner, and messages still show in the app",
 	await expect(page.getByText("No alarms yet")).toBeVisible();
 	await expect(page.getByTestId("permission-banner")).toBeHidden();
 	await addAlarm(page, "41", "below");
-	await expectTexts(page, { "permission-banner": /Notifications are turned off/, "message-alarm": /at or below 41/ });
+	await expectTexts(page, { "permission-banner": /Notifications are turned off/, "message-alarm": /at or below ₺41/ });
 	await tap(page, "tab-more", "more-settings");
 	await expect(shown(page, "permission-banner")).toBeVisible();
 });

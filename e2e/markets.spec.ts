@@ -130,7 +130,7 @@ test("a refresh flashes the three changed rows, touches no other, and keeps the 
 	const changedRows = await watchRows(page);
 	await market.setPrices({ EUR: [44.4, 44.5, 44.2], GBP: [49, 49.1, 50], CHF: [46, 46.1, 45] });
 	await leaveAndReturn(page);
-	await expect(page.getByTestId("row-EUR")).toContainText("44.4044.50");
+	await expect(page.getByTestId("row-EUR")).toContainText("₺44.4000₺44.5000");
 	await expect(page.getByTestId("price-flash")).toHaveCount(0);
 	const [green, red] = ["rgb(4, 117, 82)", "rgb(197, 30, 25)"];
 	expect(await changedRows()).toEqual({ "row-EUR": green, "row-GBP": red, "row-CHF": green });
@@ -146,7 +146,7 @@ test("behind another screen the list keeps its place, and its prices keep up", a
 	await leaveAndReturn(page);
 	await expect(page.getByTestId("pair-EUR-TRY")).toContainText("44.50");
 	await page.getByTestId("tab-markets").click();
-	await expect(page.getByTestId("row-EUR")).toContainText("44.4044.50");
+	await expect(page.getByTestId("row-EUR")).toContainText("₺44.4000₺44.5000");
 	await page.getByTestId("row-EUR").click();
 	await expect(list).toBeHidden();
 	await page.goBack();
@@ -171,7 +171,7 @@ test.describe("on a touch screen", () => {
 			await touch("touchStart", 50);
 			for (const step of [80, 130, 200]) await touch("touchMove", step);
 			await touch("touchEnd");
-			await expect(page.getByTestId("row-USD")).toContainText("40.1040.20");
+			await expect(page.getByTestId("row-USD")).toContainText("₺40.1000₺40.2000");
 			await expectStatus(page, "Live");
 		});
 	}

@@ -18,7 +18,7 @@ const expectFault = async (page, url, cause, status, banner) => {
 	await expectStatus(page, status);
 	await expect(page.getByTestId("age-banner")).toBeVisible();
 	await expectCause(page, banner);
-	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 	expect(await savedPrices(page)).toEqual(before);
 };
 
@@ -91,7 +91,7 @@ test("a missing or malformed quote keeps its last price and its own age, and unk
 	const prices = { USD: [41.9, 42, 39.8, { volume: 7 }], EUR: ["n/a", 45], XYZ: [1, 2] };
 	standIn.quotes = replyAt(later, { ...snapshotOf(prices, later), region: "TR" });
 	await page.getByTestId("refresh").click();
-	await expect(page.getByTestId("row-USD")).toContainText("41.9042.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺41.9000₺42.0000");
 	await expectStatus(page, "Live");
 	await expect(page.getByTestId("row-EUR")).toContainText(/43\.9044\.00.*3[01] minutes ago/);
 	await page.getByTestId("chip-gold").click();
@@ -148,6 +148,6 @@ test("a server restarted with its feed down serves its last prices with their tr
 	await market.start();
 	await page.goto("/");
 	await expectStatus(page, "Stale");
-	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 	await expectCause(page, /no newer prices.*2 hours ago \(6 Jan 2027 10:30/);
 });

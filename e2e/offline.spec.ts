@@ -106,7 +106,7 @@ test("a cold start shows the saved prices without waiting, and isn't live before
 	});
 	const held = new Promise((resolve) => (standIn.quotes = (...exchange) => resolve(exchange)));
 	await page.reload();
-	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 	await expectStatus(page, "Refreshing");
 	expect(await page.evaluate(() => window.wasEmpty)).toBe(false);
 	standIn.passOn(...(await held));
@@ -129,7 +129,7 @@ test("a first launch with no network shows Retry, and fills by itself when the n
 	await expectStatus(page, "Offline");
 	standIn.quotes = standIn.passOn;
 	await context.setOffline(false);
-	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 	await expectStatus(page, "Live");
 });
 

@@ -23,7 +23,7 @@ test("any link reopens with the server gone, with its fonts and icons", async ({
 		);
 	await expect.poll(loadedFonts).toEqual(["NunitoSans_400Regular", "NunitoSans_700Bold", "ionicons"]);
 	await page.goto("/app/markets");
-	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 });
 
 test("it never answers an API call", async ({ page, market }) => {
@@ -67,6 +67,6 @@ test("it picks up a new release", async ({ page, market, standIn }) => {
 	}).toPass({ timeout: 60_000, intervals: [2000] });
 	await standIn.close();
 	await page.reload();
-	await expect(page.getByTestId("row-USD")).toContainText("39.9540.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39.9500₺40.0000");
 	await expect(next).toHaveCount(1);
 });

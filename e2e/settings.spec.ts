@@ -12,7 +12,7 @@ test("the theme and the language apply at once, and outlast a restart", async ({
 
 	await open(page, "/");
 	await expect(page.getByRole("main")).toHaveCSS("background-color", "rgb(26, 31, 37)");
-	await expect(page.getByTestId("row-USD")).toContainText("39,9540,00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺39,9500₺40,0000");
 });
 
 test("the price basis is where the converter and the gold calculator start", async ({ page }) => {

@@ -32,7 +32,7 @@ test("Markets comes back with the new prices and the true status in its first fr
 	await context.setOffline(true);
 	await expectStatus(page, "Offline");
 	expect(await firstFrameAfter(page, "tab-markets", ["row-USD", "status"])).toEqual([
-		expect.stringContaining("43.9044.00"),
+		expect.stringContaining("₺43.9000₺44.0000"),
 		"Offline",
 	]);
 });
@@ -46,7 +46,7 @@ for (const [path, tab, shown] of [
 		await expect(page.getByTestId(Object.keys(shown)[1])).toBeVisible();
 		await page.getByTestId("tab-markets").click();
 		await moveDollar(page, market);
-		await expect(page.getByTestId("row-USD")).toContainText("43.9044.00");
+		await expect(page.getByTestId("row-USD")).toContainText("₺43.9000₺44.0000");
 		expect(await firstFrameAfter(page, tab, Object.keys(shown))).toEqual(Object.values(shown));
 	});
 }
@@ -63,7 +63,7 @@ test("a sheet goes behind with its screen, and comes back with what was typed an
 	await page.goBack();
 	await expect(page.getByTestId("sheet")).toHaveCount(0);
 	await moveDollar(page, market);
-	await expect(page.getByTestId("row-USD")).toContainText("43.9044.00");
+	await expect(page.getByTestId("row-USD")).toContainText("₺43.9000₺44.0000");
 	await page.getByTestId("tab-converter").click();
 	await expect(page.getByTestId("offer-rate")).toHaveValue("39");
 	await expect(page.getByTestId("offer-market")).toContainText("43.90");

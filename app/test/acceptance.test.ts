@@ -18,7 +18,7 @@ const rowsOf = (phone) => phone.all(/^row-/).map(({ props }) => props.testID.sli
 test("acceptance check 1: a fresh install shows live rows, and the empty hints", async () => {
 	const phone = await newPhone();
 	await phone.openLive();
-	await phone.expectTexts({ "row-USD": /US Dollar.*39\.950*40\.00/ });
+	await phone.expectTexts({ "row-USD": /US Dollar.*₺39\.9500₺40\.0000/ });
 	await phone.tap("chip-favorites");
 	await phone.findText("Star instruments to pin them here.");
 	await phone.tap("tab-assets");
@@ -48,7 +48,7 @@ test("acceptance check 3: reopened in airplane mode, it shows the saved prices a
 	await phone.passTime(125 * MINUTE);
 
 	await phone.open();
-	await phone.expectTexts({ status: /^Offline/, "age-banner": /2 hours ago/, "row-USD": /39\.950*40\.00/ });
+	await phone.expectTexts({ status: /^Offline/, "age-banner": /2 hours ago/, "row-USD": /₺39\.9500₺40\.0000/ });
 	await phone.tap("tab-converter", "preset-100");
 	await phone.expectTexts({ "converter-result": "4,000.00", "age-banner": /2 hours ago/ });
 });
@@ -78,8 +78,8 @@ test("acceptance check 6: an alarm just under the price notifies, and shows as t
 	await phone.openLive();
 	await phone.tap("tab-alarms");
 	await phone.addAlarm("39.99");
-	await phone.expectTexts({ "alarm-state": /^Triggered/, "message-alarm": /US Dollar is at or above 39\.99/ });
-	expect(phone.notifications).toMatchObject([{ content: { title: "US Dollar is at or above 39.99" } }]);
+	await phone.expectTexts({ "alarm-state": /^Triggered/, "message-alarm": /US Dollar is at or above ₺39\.99/ });
+	expect(phone.notifications).toMatchObject([{ content: { title: "US Dollar is at or above ₺39.99" } }]);
 });
 
 test("acceptance check 7: with 5 enabled alarms on the free tier, New shows the Paywall", async () => {

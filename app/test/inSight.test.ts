@@ -10,9 +10,10 @@ const KEYS = [..."0123456789", "point", "plus", "minus", "times", "divide", "cle
 /** `shows` are testIDs. */
 const SCREENS = [
 	{
-		name: "Markets shows its summary and four whole rows",
+		name: "Markets shows its summary and three whole rows, or four when live",
 		path: "app/markets",
-		shows: [...["USD", "EUR", "GRA", "CEYREK"].map((code) => `summary-${code}`), "chip-crypto", "row-CHF"],
+		shows: [...["USD", "EUR", "GRA", "CEYREK"].map((code) => `summary-${code}`), "chip-crypto", "row-GBP"],
+		live: ["row-CHF"],
 	},
 	{
 		name: "the converter shows both amounts, the rate, a row of pairs and the keys",
@@ -50,7 +51,8 @@ const MARKETS = { "a feed's": undefined, sample: null };
 
 describe.each(Object.keys(OPENINGS))("%s", (opening) => {
 	describe.each(Object.keys(MARKETS))("on %s prices", (market) => {
-		test.each(SCREENS)("$name", async ({ path, shows }) => {
+		test.each(SCREENS)("$name", async ({ path, shows: always, live = [] }) => {
+			const shows = opening === "live" ? [...always, ...live] : always;
 			const phone = await newPhone({ locale: "tr-TR", prices: MARKETS[market] });
 			await OPENINGS[opening](phone, path);
 			phone.setWindow({ width: 360, height: 640 });

@@ -61,7 +61,7 @@ test("a real push gateway needs only the interface: it is given the interests, a
 		sample: false,
 	};
 	for (const each of [message, message]) gateway.onReceive.mock.lastCall[0](each);
-	await phone.expectTexts({ "message-alarm": /US Dollar is at or above 51/ });
+	await phone.expectTexts({ "message-alarm": /US Dollar is at or above ₺51/ });
 	await phone.settle();
 	expect(phone.notifications).toHaveLength(1);
 });

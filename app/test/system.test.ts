@@ -102,7 +102,7 @@ describe("notifications", () => {
 		});
 		await phone.runBackgroundTask();
 		expect(phone.notifications).toMatchObject([
-			{ content: { title: expect.stringMatching(/US Dollar is at or above 40\.4/) } },
+			{ content: { title: expect.stringMatching(/US Dollar is at or above ₺40\.4/) } },
 		]);
 
 		await phone.tapNotification(phone.notifications[0]);

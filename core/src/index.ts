@@ -21,6 +21,7 @@ export {
 	type Message,
 	messageSchema,
 	SUMMARY_CODES,
+	deviceStateSchema,
 } from "./api/alarms";
 export {
 	type ArchiveHealth,

@@ -181,7 +181,7 @@ describe("reading an amount", () => {
 });
 
 test("a list's prices keep their column's decimals, and tiny ones get the digits they need", () => {
-	const prices = { USD: 42.11, EUR: 48.828, GRA: 3310, GUMUS: 75.456, IRR: 0.00116, PEPE: 0.00028615 };
+	const prices = { USD: 42.11, EUR: 48.828, GRA: 3310, GUMUS: 75.456, IDR: 0.00116, PEPE: 0.00028615 };
 	expect(Object.entries(prices).map(([code, price]) => formatListPrice(price, code, "tr"))).toEqual([
 		"42,1100",
 		"48,8280",

@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import { DatabaseFaults } from "./database/faults";
 import type { Database } from "./database/tables";
 import type { PushGateway } from "./pushGateway";
 
@@ -9,6 +10,7 @@ export interface Context {
 	locksRows: boolean;
 	push: PushGateway;
 	log: Logger;
+	faults: DatabaseFaults;
 	/** Milliseconds since the epoch. */
 	now: () => number;
 }

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@lira/core";
-import { type Logger, pino } from "pino";
+import type { Logger } from "pino";
 import { mailboxGateway } from "./alarms/mailbox";
+import { DatabaseFaults } from "./database/faults";
 import { requireMarketKind, switchToRealPrices } from "./database/marketKind";
 import { openDatabase } from "./database/open";
 import { loadFeeds } from "./feeds/config";
@@ -10,6 +11,7 @@ import type { Api } from "./http/api";
 import { createApi } from "./http/createApi";
 import { listen, requireFreePort } from "./http/listen";
 import { LeaderElection } from "./leader/election";
+import { createLog } from "./log";
 import { QuoteCache } from "./quotes/cache";
 import type { Settings } from "./settings";
 
@@ -42,17 +44,13 @@ const waitForFirstPrices = async (cache: QuoteCache): Promise<void> => {
 };
 
 export const startServer = async (settings: Settings, options: ServerOptions = {}): Promise<RunningServer> => {
-	const {
-		webRoot,
-		now = Date.now,
-		log = pino({ level: settings.LOG_LEVEL, base: null, timestamp: pino.stdTimeFunctions.isoTime }),
-	} = options;
+	const { webRoot, now = Date.now, log = createLog(settings.LOG_LEVEL) } = options;
 	const feeds = settings.FEEDS ? await loadFeeds(settings.FEEDS) : [createSampleFeed(now)];
 	const sample = !settings.FEEDS;
 	// Check the port first: a running server may share the database, and a switch to real prices can't be undone.
 	await requireFreePort(settings);
-	const { db, locksRows, leads, close } = await openDatabase(settings);
-	const context = { db, locksRows, push: mailboxGateway, log, now };
+	const { db, locksRows, leads, close } = await openDatabase(settings, { serving: true });
+	const context = { db, locksRows, push: mailboxGateway, log, now, faults: new DatabaseFaults(now) };
 	const cache = new QuoteCache();
 	const election = new LeaderElection(context, { feeds, sample, cache, archivePace: options.archivePace }, leads);
 	let api: Api | undefined;

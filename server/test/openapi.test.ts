@@ -55,6 +55,8 @@ test("every route's replies match the document", async () => {
 	await check(413, "PUT", "/device", " ".repeat(5000));
 	await check(415, "PUT", "/device", "<on/>", { "content-type": "text/xml" });
 	await check(200, "GET", "/alarms");
+	const device = await check(200, "GET", "/device");
+	await check(304, "GET", "/device", undefined, { "if-none-match": device.headers.get("etag") });
 	await check(200, "GET", "/health");
 	await check(200, "GET", "/history?code=USD&range=1D");
 	await check(400, "GET", "/history");

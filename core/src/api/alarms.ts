@@ -57,3 +57,9 @@ export const messageSchema = z.discriminatedUnion("kind", [
 	}),
 ]);
 export type Message = z.infer<typeof messageSchema>;
+
+/** All that the server holds for a device. */
+export const deviceStateSchema = z.extend(deviceSchema, {
+	alarms: z.array(alarmSchema),
+	messages: z.array(messageSchema),
+});

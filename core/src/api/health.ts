@@ -23,7 +23,11 @@ const archiveHealthSchema = z.object({
 export type ArchiveHealth = z.infer<typeof archiveHealthSchema>;
 
 export const healthSchema = z.object({
-	status: z.enum(["ok", "stale"]),
+	/** "failing" is for current prices with a database that fails, so that alarms may not fire. */
+	status: z.enum(["ok", "stale", "failing"]),
+	databaseFaults: z.array(
+		z.object({ job: z.enum(["prices", "alarms", "coordination", "requests"]), at: instantSchema, cause: z.string() }),
+	),
 	/** No feed has answered for 3 minutes, or every quote of an open market is frozen. */
 	stale: z.boolean(),
 	sample: z.boolean(),

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { type Direction, isFrozen, type Quote, type QuoteSnapshot, toIso } from "@lira/core";
+import { type Direction, DIRECTIONS, isFrozen, type Quote, type QuoteSnapshot, toIso } from "@lira/core";
 import { sql } from "kysely";
 import type { Context } from "../context";
 import type { Database } from "../database/tables";
@@ -11,11 +11,13 @@ import { interestOf } from "./interests";
 /** Small enough that SQLite, which blocks the event loop, lets requests through between batches. */
 const BATCH = 100;
 
-interface Trigger {
+export interface Trigger {
 	quote: Quote;
 	direction: Direction;
 	sample: boolean;
 	skipped?: SkippedLevels;
+	/** When it was served, for a price that is checked late. It fires no alarm that was armed after that. */
+	servedAt?: number;
 }
 
 /** Only a current quote can fire an alarm. */
@@ -25,7 +27,7 @@ export const currentQuotes = (snapshot: QuoteSnapshot | null, now: number): Quot
 /** Marks a batch of the alarms that a quote reaches, or only `one`, and sends their messages. Call it inside a transaction. */
 export const fireBatch = async (
 	{ db, locksRows, now, push }: Context,
-	{ quote, direction, sample, skipped }: Trigger,
+	{ quote, direction, sample, skipped, servedAt }: Trigger,
 	one?: { owner: string; id: string },
 ): Promise<number> => {
 	const reach = direction === "above" ? "<=" : ">=";
@@ -42,10 +44,11 @@ export const fireBatch = async (
 				or([eb("level", reach, skipped?.from ?? 0), eb("level", direction === "above" ? ">" : "<", skipped?.to ?? 0)]),
 			),
 		)
+		.$if(servedAt !== undefined, (query) => query.where("armed_at", "<=", servedAt ?? 0))
 		.limit(BATCH);
 	// PostgreSQL must lock the rows, so that one which another server changes meanwhile is judged again.
 	const claimed = locksRows ? reached.forUpdate() : reached;
-	const at = now();
+	const at = servedAt ?? now();
 	const fired = await db
 		.updateTable("alarms")
 		.set({ enabled: 0, triggered_at: at })
@@ -75,36 +78,40 @@ export const fireBatch = async (
 	return fired.length;
 };
 
-/** One statement that looks only at each instrument's nearest level above and below, by index. */
-const findReached = async (db: Database, quotes: Quote[]): Promise<{ code: string; direction: Direction }[]> => {
-	const prices = quotes.map(({ code, sell }) => sql`(${code}, cast(${sell} as double precision))`);
-	const { rows } = await sql<{ code: string; direction: Direction }>`
-		with prices (code, sell) as (values ${sql.join(prices)})
-		select code, 'above' as direction from prices
-			where sell >= (select min(level) from alarms where enabled = 1 and alarms.code = prices.code and direction = 'above')
-		union all
-		select code, 'below' as direction from prices
-			where sell <= (select max(level) from alarms where enabled = 1 and alarms.code = prices.code and direction = 'below')
+/** One statement that looks only at each instrument's nearest level, by index. */
+const findReached = async (db: Database, triggers: readonly Trigger[]): Promise<Trigger[]> => {
+	if (triggers.length === 0) return [];
+	const prices = triggers.map(
+		({ quote: { code, sell }, direction }, at) =>
+			sql`(${sql.lit(at)}, ${code}, ${direction}, cast(${sell} as double precision))`,
+	);
+	const { rows } = await sql<{ place: number }>`
+		with prices (place, code, way, sell) as (values ${sql.join(prices)})
+		select place from prices where case way
+		when 'above' then sell >= (select min(level) from alarms where enabled = 1 and alarms.code = prices.code and direction = 'above')
+		else sell <= (select max(level) from alarms where enabled = 1 and alarms.code = prices.code and direction = 'below') end
 	`.execute(db);
-	return rows;
+	return rows.flatMap(({ place }) => triggers[place] ?? []);
 };
 
-/** Fires every alarm that a snapshot reaches. A batch and its messages commit together, so a crash neither loses nor repeats one. */
-export const fireAlarms = async (context: Context, publication: Publication, signal?: AbortSignal): Promise<number> => {
+export const triggersOf = (publication: Publication, now: number): Trigger[] => {
 	const snapshot = pricesForAlarms(publication);
-	const quotes = currentQuotes(snapshot, context.now());
+	const sample = snapshot?.sample === true;
+	return currentQuotes(snapshot, now).flatMap((quote) =>
+		DIRECTIONS.map((direction) => ({ quote, direction, sample, skipped: publication.skipped?.[quote.code] })),
+	);
+};
+
+/** Fires every alarm that these prices reach. A batch and its messages commit together, so a crash neither loses nor repeats one. */
+export const fireAlarms = async (
+	context: Context,
+	triggers: readonly Trigger[],
+	signal?: AbortSignal,
+): Promise<number> => {
 	let total = 0;
-	for (const { code, direction } of quotes.length > 0 ? await findReached(context.db, quotes) : []) {
-		const quote = quotes.find((each) => each.code === code);
-		for (let fired = Infinity; quote && fired > 0 && !signal?.aborted; total += fired) {
-			fired = await context.db
-				.transaction()
-				.execute((db) =>
-					fireBatch(
-						{ ...context, db },
-						{ quote, direction, sample: snapshot?.sample === true, skipped: publication.skipped?.[code] },
-					),
-				);
+	for (const trigger of await findReached(context.db, triggers)) {
+		for (let fired = Infinity; fired > 0 && !signal?.aborted; total += fired) {
+			fired = await context.db.transaction().execute((db) => fireBatch({ ...context, db }, trigger));
 			await nextTurn();
 		}
 	}

@@ -2,6 +2,7 @@ import { CLOCK_TOLERANCE, type Message } from "@lira/core";
 import type { Context } from "../context";
 import type { Database } from "../database/tables";
 import type { PushGateway } from "../pushGateway";
+import { removeFromDevice } from "./devices";
 import { interestOf, SUMMARY_INTEREST } from "./interests";
 
 const MAX_MESSAGES_PER_CALL = 200;
@@ -57,16 +58,17 @@ export const countWaiting = async (db: Database, owner: string): Promise<number>
 	return count;
 };
 
-export const acknowledge = async ({ db }: Context, owner: string, id: string): Promise<void> => {
-	await db.deleteFrom("messages").where("interest", "=", interestOf(owner)).where("id", "=", id).execute();
-	await db
-		.updateTable("devices")
-		.set({ collected_summary: id })
-		.where("owner", "=", owner)
-		.where((where) =>
-			where.exists(
-				where.selectFrom("messages").select("id").where("interest", "=", SUMMARY_INTEREST).where("id", "=", id),
-			),
-		)
-		.execute();
-};
+export const acknowledge = (context: Context, owner: string, id: string): Promise<void> =>
+	removeFromDevice(context.db, owner, async (db) => {
+		await db.deleteFrom("messages").where("interest", "=", interestOf(owner)).where("id", "=", id).execute();
+		await db
+			.updateTable("devices")
+			.set({ collected_summary: id })
+			.where("owner", "=", owner)
+			.where((where) =>
+				where.exists(
+					where.selectFrom("messages").select("id").where("interest", "=", SUMMARY_INTEREST).where("id", "=", id),
+				),
+			)
+			.execute();
+	});

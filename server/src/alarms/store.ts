@@ -1,16 +1,16 @@
-import { type Alarm, type Device, LIMITS, MAX_ALARMS_KEPT, type QuoteSnapshot, toIso } from "@lira/core";
-import { sql } from "kysely";
+import { type Alarm, LIMITS, MAX_ALARMS_KEPT, type QuoteSnapshot, toIso } from "@lira/core";
+import type { Selectable } from "kysely";
 import type { Context } from "../context";
 import type { Database, Tables } from "../database/tables";
 import { HttpError } from "../errors";
+import { lockDevice, removeFromDevice } from "./devices";
 import { currentQuotes, fireBatch } from "./fire";
-import { interestOf, SUMMARY_INTEREST } from "./interests";
 import { countWaiting } from "./mailbox";
 
 /** Each firing stores a message until it is acknowledged. Past this many, no alarm can be enabled. */
 const MAX_MESSAGES_WAITING = 1000;
 
-type Row = Tables["alarms"];
+type Row = Selectable<Tables["alarms"]>;
 type AlarmEdit = Omit<Alarm, "state">;
 
 const toAlarm = ({ id, code, direction, level, enabled, created_at, triggered_at }: Row): Alarm => ({
@@ -31,16 +31,9 @@ export const listAlarms = async ({ db }: Context, owner: string): Promise<Alarm[
 		.sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
 
 export const deleteAlarm = async ({ db }: Context, owner: string, id: string): Promise<void> => {
-	await db.deleteFrom("alarms").where("owner", "=", owner).where("id", "=", id).execute();
-};
-
-/** Writing the device's row makes its other requests wait, so that racing ones can't pass a limit together. */
-const lockDevice = async (db: Database, owner: string): Promise<void> => {
-	await db
-		.insertInto("devices")
-		.values({ owner })
-		.onConflict((conflict) => conflict.column("owner").doUpdateSet({ owner }))
-		.execute();
+	await removeFromDevice(db, owner, (inside) =>
+		inside.deleteFrom("alarms").where("owner", "=", owner).where("id", "=", id).execute(),
+	);
 };
 
 const enforceLimits = async (db: Database, owner: string, { id, enabled }: AlarmEdit): Promise<void> => {
@@ -69,7 +62,7 @@ export const putAlarm = (
 	context.db.transaction().execute(async (db) => {
 		const { id, code, direction, level, enabled, createdAt, triggeredAt } = edit;
 		const own = db.selectFrom("alarms").selectAll().where("owner", "=", owner).where("id", "=", id);
-		await lockDevice(db, owner);
+		await lockDevice(db, owner, context.now());
 		const stored = await (context.locksRows ? own.forUpdate() : own).executeTakeFirst();
 
 		// It has fired since the sender last saw it, so this edit must not arm it again.
@@ -82,6 +75,7 @@ export const putAlarm = (
 			direction,
 			level,
 			enabled: enabled ? 1 : 0,
+			armed_at: context.now(),
 			triggered_at: enabled ? null : stored ? stored.triggered_at : seenFiring,
 		} as const;
 		await db
@@ -95,19 +89,3 @@ export const putAlarm = (
 			await fireBatch({ ...context, db }, { quote, direction, sample: snapshot?.sample === true }, { owner, id });
 		return toAlarm(await own.executeTakeFirstOrThrow());
 	});
-
-export const saveDevice = async ({ db, now }: Context, owner: string, summaryOn: boolean): Promise<Device> => {
-	await db
-		.insertInto("devices")
-		.values({ owner, summary_since: summaryOn ? now() : null })
-		// Turning it on again keeps the original time, so that a waiting summary is still delivered.
-		.onConflict((conflict) =>
-			conflict
-				.column("owner")
-				.doUpdateSet({
-					summary_since: summaryOn ? sql`coalesce(devices.summary_since, excluded.summary_since)` : null,
-				}),
-		)
-		.execute();
-	return { summaryOn, pushInterests: [interestOf(owner), ...(summaryOn ? [SUMMARY_INTEREST] : [])] };
-};

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { setFlagsFromString } from "node:v8";
+import { SECOND } from "@lira/core";
 import { Command } from "commander";
 import { startServer } from "../server";
 import { readSettings } from "../settings";
@@ -24,7 +25,12 @@ const serve = async (): Promise<void> => {
 	const settings = readSettings(process.env);
 	const { url, sample, stop } = await startServer(settings, { webRoot: existsSync(webRoot) ? webRoot : undefined });
 	let stopping: Promise<void> | undefined;
-	for (const signal of ["SIGTERM", "SIGINT"]) process.on(signal, () => void (stopping ??= stop()));
+	// Log lines that nothing reads would keep the process alive.
+	for (const signal of ["SIGTERM", "SIGINT"])
+		process.on(
+			signal,
+			() => void (stopping ??= stop().then(() => void setTimeout(() => process.exit(), SECOND).unref())),
+		);
 	if (sample) console.log("These are sample prices, not real ones. Set FEEDS for real prices.");
 	if (!settings.DATABASE_URL) console.log(`Its data is kept in ${resolve(settings.DATA_DIR)}`);
 	console.log(`Lira Tracker is running at ${url}`);

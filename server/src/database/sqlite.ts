@@ -4,6 +4,7 @@ import Sqlite from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import type { Connection } from "./connection";
 import { migrate } from "./migrations";
+import { claimDataDir, PatientDriver } from "./sqliteLocks";
 import type { Tables } from "./tables";
 
 /** SQLite can roll a migration back, but Kysely assumes not, and would leave a failed one half applied. */
@@ -13,8 +14,9 @@ class TransactionalAdapter extends SqliteAdapter {
 	}
 }
 
-export const openSqlite = async (dataDir: string): Promise<Connection> => {
+export const openSqlite = async (dataDir: string, serving: boolean): Promise<Connection> => {
 	mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+	const claim = serving ? claimDataDir(dataDir) : null;
 	const database = new Sqlite(join(dataDir, "lira-tracker.sqlite"));
 	database.pragma("journal_mode = WAL");
 	// An alarm that was acknowledged must survive a power cut.
@@ -23,7 +25,13 @@ export const openSqlite = async (dataDir: string): Promise<Connection> => {
 	database.pragma("cache_size = -2000");
 	const dialect = new SqliteDialect({ database });
 	dialect.createAdapter = () => new TransactionalAdapter();
+	dialect.createDriver = () => new PatientDriver({ database });
+	database.pragma("busy_timeout = 0");
 	const db = new Kysely<Tables>({ dialect });
-	await migrate(db);
-	return { db, locksRows: false, leads: async () => true, close: () => db.destroy() };
+	const close = (): Promise<void> => db.destroy().finally(() => claim?.close());
+	await migrate(db).catch(async (error: unknown) => {
+		await close();
+		throw error;
+	});
+	return { db, locksRows: false, leads: async () => true, close };
 };

@@ -1,5 +1,5 @@
 import type { Direction } from "@lira/core";
-import type { Kysely } from "kysely";
+import type { Generated, Kysely } from "kysely";
 
 /** Times are milliseconds since the epoch, and flags are 0 or 1, because SQLite binds neither dates nor booleans. */
 export interface Tables {
@@ -21,8 +21,14 @@ export interface Tables {
 	bulletins: { day: string; code: string; buy: number; sell: number };
 	/** The days that an archive has answered for. `archive` is a hash of its address pattern. */
 	archive_days: { archive: string; day: string; found: 0 | 1 };
-	/** `owner` is a hash of the installId, which is itself never stored. */
-	devices: { owner: string; summary_since: number | null; collected_summary: string | null };
+	/** `owner` is a hash of the installId, which is itself never stored. `revision` changes with each of its writes. */
+	devices: {
+		owner: string;
+		summary_since: number | null;
+		collected_summary: string | null;
+		seen_at: Generated<number>;
+		revision: string | null;
+	};
 	alarms: {
 		owner: string;
 		id: string;
@@ -32,6 +38,7 @@ export interface Tables {
 		enabled: 0 | 1;
 		created_at: string;
 		triggered_at: number | null;
+		armed_at: Generated<number>;
 	};
 	/** `body` is a Message, as JSON. */
 	messages: { interest: string; id: string; body: string; sent_at: number; expires_at: number | null };

@@ -19,6 +19,7 @@ import { addHistoryRoute } from "./historyRoute";
 import { answerProblems } from "./problems";
 import { addQuotesRoute } from "./quotesRoute";
 import { addRatesRoute } from "./ratesRoute";
+import { SharedReplies } from "./sharedReplies";
 import { addWebApp } from "./webApp";
 
 const MAX_BODY_BYTES = 4096;
@@ -57,19 +58,22 @@ export const createApi = async (
 	});
 
 	addQuotesRoute(api, context, cache);
-	addHistoryRoute(api, context, cache);
-	addRatesRoute(api, context, cache);
+	const shared = new SharedReplies(cache, context.now);
+	addHistoryRoute(api, context, cache, shared);
+	addRatesRoute(api, context, cache, shared);
 	addDeviceRoutes(api, context, cache);
 	api.get(
 		"/health",
 		{
 			schema: {
-				summary: "The state of the prices and of each feed",
-				response: { 200: healthSchema.check(z.describe("Also when prices are stale")) },
+				summary: "The state of the prices, each feed and the database",
+				response: { 200: healthSchema.check(z.describe("Also when prices are stale, or the database is failing")) },
 			},
 		},
 		(_request, reply) => {
-			reply.header("cache-control", "no-store").send(healthOf(cache.publication, context.now(), isPolling()));
+			reply
+				.header("cache-control", "no-store")
+				.send(healthOf(cache.publication, context.now(), isPolling(), context.faults.list()));
 		},
 	);
 	api.get("/openapi.json", { schema: { hide: true } }, () => api.swagger());

@@ -1,15 +1,18 @@
-import { alarmSchema, deviceSchema, instantSchema, messageSchema, toIso } from "@lira/core";
+import { alarmSchema, deviceSchema, deviceStateSchema, instantSchema, messageSchema, toIso } from "@lira/core";
 import * as z from "zod";
+import { createVisits, deviceOf, saveDevice } from "../alarms/devices";
 import { ownerOf } from "../alarms/interests";
 import { acknowledge, waitingMessages } from "../alarms/mailbox";
-import { deleteAlarm, listAlarms, putAlarm, saveDevice } from "../alarms/store";
+import { deleteAlarm, listAlarms, putAlarm } from "../alarms/store";
 import type { Context } from "../context";
 import { HttpError } from "../errors";
 import { isPrice } from "../plausibility/prices";
+import { prepareReply } from "../preparedReply";
 import type { QuoteCache } from "../quotes/cache";
 import { pricesForAlarms } from "../quotes/publication";
 import type { Api } from "./api";
 import { problems } from "./problems";
+import { hasCurrentCopy, sendPrepared } from "./sendPrepared";
 import { limitWrites } from "./writeLimits";
 
 const headers = z.object({
@@ -22,7 +25,10 @@ const readErrors = problems({
 	400: "The message names the field that is wrong",
 	500: "The database failed. Try again.",
 });
-const writeErrors = { ...readErrors, ...problems({ 429: "Too many writes. Retry-After gives the seconds to wait." }) };
+const writeErrors = {
+	...readErrors,
+	...problems({ 429: "Too many writes or new devices. Retry-After gives the seconds to wait." }),
+};
 const bodyErrors = { ...writeErrors, ...problems({ 413: "The body is over 4 KB", 415: "The body is not JSON" }) };
 const done = { 204: z.undefined().describe("Done, or there was none"), ...writeErrors };
 
@@ -47,7 +53,8 @@ const ownerIn = (request: { headers: z.infer<typeof headers> }): string => owner
 /** Everything here is confined to the device that X-Install-Id names. */
 export const addDeviceRoutes = (api: Api, context: Context, cache: QuoteCache): void => {
 	api.register(async (scope: Api) => {
-		await limitWrites(scope);
+		await limitWrites(scope, context);
+		const visit = createVisits(context);
 		scope.addHook("onRequest", async (request, reply) => {
 			reply.header("cache-control", "no-store");
 			// Many clients name a content type on every call, and Fastify would refuse that on a DELETE without a body.
@@ -63,7 +70,7 @@ export const addDeviceRoutes = (api: Api, context: Context, cache: QuoteCache): 
 					response: { 200: z.array(alarmSchema).describe("Oldest first"), ...readErrors },
 				},
 			},
-			(request) => listAlarms(context, ownerIn(request)),
+			(request) => visit(ownerIn(request)).then(() => listAlarms(context, ownerIn(request))),
 		);
 
 		scope.put(
@@ -108,6 +115,32 @@ export const addDeviceRoutes = (api: Api, context: Context, cache: QuoteCache): 
 			},
 		);
 
+		scope.get(
+			"/device",
+			{
+				schema: {
+					summary: "The device's summary flag, alarms and messages, in one conditional request",
+					headers,
+					response: {
+						200: z.object(deviceStateSchema.shape).describe("With an ETag"),
+						304: z.undefined().describe("If-None-Match holds the current ETag"),
+						...readErrors,
+					},
+				},
+			},
+			async (request, reply) => {
+				const owner = ownerIn(request);
+				// The ETag is read first, so that it is never newer than the content.
+				const { etag, summaryOn } = await visit(owner);
+				if (hasCurrentCopy(request, etag)) return reply.code(304).header("etag", etag).send(undefined);
+				// Messages come before the list, so that the list shows every firing that a message tells of.
+				const messages = await waitingMessages(context, owner);
+				const state = { ...deviceOf(owner, summaryOn), alarms: await listAlarms(context, owner), messages };
+				sendPrepared(reply, { ...(await prepareReply(state)), etag }, context.now(), ["cache-control", "no-store"]);
+				return reply;
+			},
+		);
+
 		scope.put(
 			"/device",
 			{
@@ -133,7 +166,7 @@ export const addDeviceRoutes = (api: Api, context: Context, cache: QuoteCache): 
 					},
 				},
 			},
-			(request) => waitingMessages(context, ownerIn(request)),
+			(request) => visit(ownerIn(request)).then(() => waitingMessages(context, ownerIn(request))),
 		);
 
 		scope.delete(

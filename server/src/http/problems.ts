@@ -18,11 +18,12 @@ const sendProblem = (reply: FastifyReply, statusCode: number, message: string): 
 };
 
 /** Every error has one shape, and none is ever cached. */
-export const answerProblems = (api: Api, { log }: Context): void => {
+export const answerProblems = (api: Api, { log, faults }: Context): void => {
 	api.setNotFoundHandler((_request, reply) => sendProblem(reply, 404, "There is no such route"));
 	api.setErrorHandler((error: FastifyError, request, reply) => {
 		const { statusCode = 500, message } = error;
 		if (statusCode < 500 || error instanceof HttpError) return sendProblem(reply, statusCode, message);
+		faults.note("requests", error);
 		// Log only the route's pattern and the stack, since a request's headers hold its installId.
 		log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);
 		return sendProblem(reply, 500, "The server could not finish the request. Try again.");

@@ -1,5 +1,4 @@
-import compress from "@fastify/compress";
-import { dayRatesSchema, isCalendarDate, istanbulDate, RATE_SOURCES } from "@lira/core";
+import { type DayRates, dayRatesSchema, isCalendarDate, istanbulDate, RATE_SOURCES } from "@lira/core";
 import * as z from "zod";
 import type { Context } from "../context";
 import { HttpError } from "../errors";
@@ -7,6 +6,8 @@ import { sampleRates, storedRates } from "../history/dayRates";
 import type { QuoteCache } from "../quotes/cache";
 import type { Api } from "./api";
 import { problems } from "./problems";
+import { sendPrepared } from "./sendPrepared";
+import { SHARED_RESPONSES, SharedReplies } from "./sharedReplies";
 
 const schema = {
 	summary: "A day's closes, or the central bank's last bulletin before that day",
@@ -20,22 +21,20 @@ const schema = {
 	}),
 	response: {
 		200: dayRatesSchema.check(z.describe("The rates, or none where there is no data")),
-		...problems({
-			400: "The date is malformed or in the future, or the source is unknown",
-			500: "The database failed. Try again.",
-		}),
+		...problems({ 400: "The date is malformed or in the future, or the source is unknown" }),
+		...SHARED_RESPONSES,
 	},
 };
 
-export const addRatesRoute = (api: Api, { db, now }: Context, cache: QuoteCache): void => {
+export const addRatesRoute = (api: Api, { db, now }: Context, cache: QuoteCache, shared: SharedReplies): void => {
 	const today = (): string => istanbulDate(now());
-	api.register(async (scope: Api) => {
-		await scope.register(compress, { encodings: ["gzip"], globalDecompression: false });
-		scope.get("/rates", { schema }, async ({ query: { date = today(), source } }, reply) => {
-			if (date > today()) throw new HttpError(400, "querystring/date must not be after today in Istanbul");
+	api.get("/rates", { schema }, async ({ query: { date = today(), source } }, response) => {
+		if (date > today()) throw new HttpError(400, "querystring/date must not be after today in Istanbul");
+		const reply = await shared.get(`${source} ${date}`, async (): Promise<DayRates> => {
 			const sample = cache.publication.snapshot?.sample ?? false;
 			const rates = sample ? sampleRates(source, date, now()) : await storedRates(db, source, date);
-			return reply.header("cache-control", "no-cache").send({ date, source, sample, rates });
+			return { date, source, sample, rates };
 		});
+		sendPrepared(response, reply, now());
 	});
 };

@@ -1,6 +1,9 @@
 import rateLimit from "@fastify/rate-limit";
-import { MINUTE } from "@lira/core";
-import type { FastifyRequest } from "fastify";
+import { DAY, MINUTE } from "@lira/core";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { isKnownDevice } from "../alarms/devices";
+import { ownerOf } from "../alarms/interests";
+import type { Context } from "../context";
 import { HttpError } from "../errors";
 import type { Api } from "./api";
 
@@ -9,8 +12,19 @@ const WRITES_PER_DEVICE = 600;
 /** Thousands of phones can share one carrier's address. */
 const WRITES_PER_ADDRESS = 60_000;
 
-/** Limits the writes per minute in a scope. */
-export const limitWrites = async (scope: Api): Promise<void> => {
+const NEW_DEVICES_A_DAY = 1000;
+
+type Limit = ReturnType<Api["createRateLimit"]>;
+
+const enforce = async (limit: Limit, what: string, reply: FastifyReply): Promise<void> => {
+	const usage = await limit(reply.request);
+	if (usage.isAllowed || !usage.isExceeded) return;
+	reply.header("retry-after", usage.ttlInSeconds);
+	throw new HttpError(429, `Over ${usage.max} ${what}. Try again in ${usage.ttlInSeconds} s.`);
+};
+
+/** Limits a scope's writes per minute, and the devices that one address adds in a day. */
+export const limitWrites = async (scope: Api, { db }: Context): Promise<void> => {
 	await scope.register(rateLimit, { global: false, timeWindow: MINUTE, cache: 20_000 });
 	const deviceOf = ({ headers }: FastifyRequest): string => String(headers["x-install-id"]).slice(0, 36).toLowerCase();
 	const limits = [
@@ -20,11 +34,12 @@ export const limitWrites = async (scope: Api): Promise<void> => {
 
 	scope.addHook("onRequest", async (request, reply) => {
 		if (request.method === "GET" || request.method === "HEAD") return;
-		for (const limit of limits) {
-			const usage = await limit(request);
-			if (usage.isAllowed || !usage.isExceeded) continue;
-			reply.header("retry-after", usage.ttlInSeconds);
-			throw new HttpError(429, `Over ${usage.max} writes in a minute. Try again in ${usage.ttlInSeconds} s.`);
-		}
+		for (const limit of limits) await enforce(limit, "writes in a minute", reply);
+	});
+
+	const newDevices = scope.createRateLimit({ max: NEW_DEVICES_A_DAY, timeWindow: DAY });
+	scope.addHook("preHandler", async (request, reply) => {
+		if (request.method === "PUT" && !(await isKnownDevice(db, ownerOf(deviceOf(request)))))
+			await enforce(newDevices, "new devices from one address in a day", reply);
 	});
 };

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
 import { SECOND } from "@lira/core";
+import { UncheckedPrices } from "../alarms/uncheckedPrices";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
 import type { MarketSetup } from "../quotes/market";
@@ -13,6 +15,8 @@ export class LeaderElection {
 	private readonly stopped = new AbortController();
 	private leader: Leader | null = null;
 	private loop: Promise<void> = Promise.resolve();
+	/** Kept here, since a database that is away also ends the lead for a while. */
+	private readonly unchecked = new UncheckedPrices();
 	private failing = false;
 
 	constructor(
@@ -41,16 +45,21 @@ export class LeaderElection {
 		while (await sleep(CHECK_EVERY, true, { signal }).catch(() => false)) await this.check();
 	}
 
+	private async leadOrFollow(): Promise<void> {
+		const leading = await this.leads().catch(async (error: unknown) => {
+			await this.stepDown();
+			throw error;
+		});
+		if (!leading) await this.stepDown();
+		if (!this.leader) await this.follow();
+		if (leading) this.leader ??= await Leader.start(this.context, this.setup, this.unchecked);
+		await this.leader?.sendDueSummary();
+		this.leader?.expireIfDue();
+	}
+
 	private async check(): Promise<void> {
 		try {
-			const leading = await this.leads().catch(async (error: unknown) => {
-				await this.stepDown();
-				throw error;
-			});
-			if (!leading) await this.stepDown();
-			if (!this.leader) await this.setup.cache.publish(await loadPublication(this.context.db));
-			if (leading) this.leader ??= await Leader.start(this.context, this.setup);
-			await this.leader?.sendDueSummary();
+			await this.context.faults.watch("coordination", this.leadOrFollow());
 			this.failing = false;
 		} catch (error) {
 			if (!this.failing) this.context.log.error(`The database doesn't answer: ${messageOf(error)}`);
@@ -58,8 +67,14 @@ export class LeaderElection {
 		}
 	}
 
+	private async follow(): Promise<void> {
+		const stored = await loadPublication(this.context.db);
+		if (!isDeepStrictEqual(stored, this.setup.cache.publication)) await this.setup.cache.publish(stored);
+	}
+
 	private async stepDown(): Promise<void> {
 		await this.leader?.stop();
 		this.leader = null;
+		this.context.faults.clear("prices", "alarms");
 	}
 }

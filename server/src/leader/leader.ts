@@ -1,18 +1,22 @@
 import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { SECOND } from "@lira/core";
+import { HOUR, SECOND } from "@lira/core";
 import PQueue from "p-queue";
-import { fireAlarms } from "../alarms/fire";
+import { dropExpired } from "../alarms/expiry";
 import { dueSummary, sendSummary } from "../alarms/summary";
+import { UncheckedPrices } from "../alarms/uncheckedPrices";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
 import { keepPolling, type PollOutcome } from "../feeds/poller";
 import { Recheck } from "../feeds/recheck";
 import type { Feed } from "../feeds/reply";
+import { healthOf } from "../quotes/health";
 import { Market, type MarketSetup } from "../quotes/market";
+import type { Publication } from "../quotes/publication";
 import { ArchiveFiller } from "./archiveFiller";
 
 const FIRST_POLL_WAIT = SECOND;
+const EXPIRE_EVERY = HOUR;
 
 /** Runs while this server leads: it polls the feeds, fills from their archives, fires the alarms and sends the summaries. */
 export class Leader {
@@ -24,11 +28,14 @@ export class Leader {
 	private readonly fills: Promise<void>[];
 	private readonly recheck = new Recheck();
 	private lastSummary: string | undefined;
+	private lastExpiry = -Infinity;
+	private expiring = Promise.resolve();
 
 	private constructor(
 		private readonly context: Context,
 		private readonly setup: MarketSetup,
 		private readonly market: Market,
+		private readonly unchecked: UncheckedPrices,
 	) {
 		// Every feed listens for the stop, and Node takes over 10 listeners for a leak.
 		setMaxListeners(0, this.stopped.signal);
@@ -39,8 +46,8 @@ export class Leader {
 		this.fills = setup.feeds.map((feed) => this.fillFromArchive(feed));
 	}
 
-	static async start(context: Context, setup: MarketSetup): Promise<Leader> {
-		return new Leader(context, setup, await Market.load(context, setup));
+	static async start(context: Context, setup: MarketSetup, unchecked: UncheckedPrices): Promise<Leader> {
+		return new Leader(context, setup, await Market.load(context, setup), unchecked);
 	}
 
 	/** Sends a summary that is due. After a start it first waits for each feed's poll, so as not to send stored prices. */
@@ -52,10 +59,28 @@ export class Leader {
 		this.lastSummary = due.id;
 	}
 
+	/** Only while a feed's current prices bear the clock out, since one that ran years ahead would expire everything. */
+	expireIfDue(): void {
+		const now = this.context.now();
+		const isDue = Math.abs(now - this.lastExpiry) >= EXPIRE_EVERY;
+		if (!isDue || healthOf(this.setup.cache.publication, now, true).stale) return;
+		this.lastExpiry = now;
+		this.expiring = this.expiring
+			.then(() => dropExpired(this.context, this.stopped.signal))
+			.catch((error: unknown) => this.context.log.error(`Expired data could not be dropped: ${messageOf(error)}`));
+	}
+
 	async stop(): Promise<void> {
 		this.stopped.abort();
-		await Promise.all([...this.polls, ...this.fills]);
+		await Promise.all([...this.polls, ...this.fills, this.expiring]);
 		await this.firing.onIdle();
+	}
+
+	private async fire(publication: Publication, servedAt: number): Promise<void> {
+		await this.unchecked.fireWith(this.context, publication, servedAt, this.stopped.signal);
+		// A read of each table that a firing needs, so that damage shows before an alarm is due.
+		for (const table of ["alarms", "messages", "devices"] as const)
+			await this.context.db.selectFrom(table).selectAll().limit(1).execute();
 	}
 
 	private async fillFromArchive(feed: Feed): Promise<void> {
@@ -83,8 +108,9 @@ export class Leader {
 		if (wantsRecheck) this.recheck.request(performance.now());
 
 		const { publication } = this.setup.cache;
+		const servedAt = this.context.now();
 		this.firing
-			.add(() => fireAlarms(this.context, publication, this.stopped.signal))
+			.add(() => this.context.faults.watch("alarms", this.fire(publication, servedAt)))
 			.catch((error: unknown) =>
 				this.context.log.error(`Alarms could not be fired, and wait for the next poll: ${messageOf(error)}`),
 			);

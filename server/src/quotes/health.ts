@@ -5,12 +5,14 @@ export const healthOf = (
 	{ snapshot, feeds, disagreements = [], archives = [] }: Publication,
 	now: number,
 	polling: boolean,
+	databaseFaults: Health["databaseFaults"] = [],
 ): Health => {
 	const { quotes = [], sample = false, fetchedAt = null } = snapshot ?? {};
 	const frozen = quotes.filter((quote) => isFrozen(quote, now, sample)).map(({ code }) => code);
 	const stale = !snapshot || isStale(snapshot, now) || isSnapshotFrozen(snapshot, now);
 	return {
-		status: stale ? "stale" : "ok",
+		status: stale ? "stale" : databaseFaults.length > 0 ? "failing" : "ok",
+		databaseFaults,
 		stale,
 		sample,
 		polling,

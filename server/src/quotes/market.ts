@@ -1,4 +1,5 @@
-import type { ArchiveHealth, FeedHealth } from "@lira/core";
+import { setTimeout as sleep } from "node:timers/promises";
+import { type ArchiveHealth, type FeedHealth, SECOND } from "@lira/core";
 import PQueue from "p-queue";
 import type { Context } from "../context";
 import { requireMarketKind } from "../database/marketKind";
@@ -12,6 +13,9 @@ import { applyPoll } from "./pipeline";
 import { type Publication, publicationOf } from "./publication";
 import type { MarketState } from "./state";
 import { loadMarketState, saveMarket, savePublication } from "./store";
+
+/** How long new prices wait for a slow or locked database before they are served anyway. */
+const STORE_WAIT = SECOND / 2;
 
 export interface MarketSetup {
 	feeds: readonly Feed[];
@@ -68,10 +72,13 @@ export class Market {
 			};
 			const health = publication.feeds.find(({ name }) => name === feed.name);
 			if (health) this.report(health, before.feeds.get(feed.name)?.delivered.length === 0);
-			await this.store(before, publication);
-			if (Array.isArray(outcome))
-				await this.bulletins.keep(feed.name, outcome, this.state.feeds.get(feed.name)?.delivered ?? []);
+			const delivered = this.state.feeds.get(feed.name)?.delivered ?? [];
+			const storing = this.store(before, publication).then(() =>
+				Array.isArray(outcome) ? this.bulletins.keep(feed.name, outcome, delivered) : undefined,
+			);
+			await Promise.race([storing, sleep(STORE_WAIT, undefined, { ref: false })]);
 			await cache.publish(publication);
+			await storing;
 			return { gavePrices: health?.ok === true, wantsRecheck: result.wantsRecheck };
 		});
 	}
@@ -95,7 +102,7 @@ export class Market {
 		const { state } = this;
 		const changedFeeds = [...state.feeds.keys()].filter((name) => state.feeds.get(name) !== before.feeds.get(name));
 		try {
-			await this.context.db.transaction().execute(async (db) => {
+			const writing = this.context.db.transaction().execute(async (db) => {
 				await requireMarketKind(db, this.setup.sample);
 				await saveMarket(db, state, changedFeeds, publication);
 				if (this.setup.sample) return;
@@ -103,6 +110,7 @@ export class Market {
 				if (isSetBack) await dropFinePointsAfter(db, state.polledAt);
 				await recordQuotes(db, publication.snapshot?.quotes ?? [], state.polledAt);
 			});
+			await this.context.faults.watch("prices", writing);
 		} catch (error) {
 			this.context.log.error({ feed: changedFeeds[0] }, `The poll could not be stored: ${messageOf(error)}`);
 		}

@@ -13,7 +13,7 @@ import { startServer } from "../../src/server";
 import { readSettings } from "../../src/settings";
 import { PRICES, sending, snapshotOf, startLocalServer } from "./feedServer";
 
-const CLI = fileURLToPath(new URL("../../../dist/cli.js", import.meta.url));
+export const CLI = fileURLToPath(new URL("../../../dist/cli.js", import.meta.url));
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 

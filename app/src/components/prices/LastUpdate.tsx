@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { formatClock, isSameLocalDay } from "@/modules/i18n/dates";
+import { formatClock } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { useAppSelector } from "@/store/hooks";
 import { selectLastUpdate, selectNow } from "@/store/prices/selectors";
@@ -8,7 +8,9 @@ import { AppText, type AppTextProps } from "@/ui/text/AppText";
 /** The time of the last update, with its date if that isn't today's. */
 export const LastUpdate = (props: AppTextProps): ReactElement | null => {
 	const { language } = useI18n();
-	const at = useAppSelector(selectLastUpdate);
-	const isToday = useAppSelector((state) => at !== null && isSameLocalDay(at, selectNow(state)));
-	return at === null ? null : <AppText {...props}>{formatClock(at, !isToday, language)}</AppText>;
+	const time = useAppSelector((state) => {
+		const at = selectLastUpdate(state);
+		return at === null ? null : formatClock(at, selectNow(state), language);
+	});
+	return time === null ? null : <AppText {...props}>{time}</AppText>;
 };

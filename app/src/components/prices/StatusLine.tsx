@@ -74,8 +74,13 @@ export const StatusLine = ({ instead, children }: Props): ReactElement => {
 						)}
 					</AppText>
 					{warning?.age && (
+						<AppText aria-hidden {...small} tone="secondary">
+							·
+						</AppText>
+					)}
+					{warning?.age && (
 						<AppText {...small} bold tone={warning.urgent ? "falling" : "warning"} testID={id("status-age")}>
-							{`· ${warning.age}`}
+							{warning.age}
 						</AppText>
 					)}
 					{!instead && <LastUpdate {...small} tone="secondary" testID={id("last-update")} />}
@@ -103,7 +108,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		alignContent: "center",
 		justifyContent: "flex-start",
-		columnGap: 5,
+		columnGap: 4,
 		paddingVertical: OVERLAP,
 	},
 	status: { flexShrink: 1 },

@@ -9,13 +9,15 @@ export type NetworkFailure = "timeout" | "unreachable" | "noServer";
 export interface Call extends Pick<AxiosRequestConfig, "method" | "params" | "data"> {
 	/** Lets the caller give the call up. */
 	attempt?: AbortController;
+	/** Makes it conditional: the reply is a 304 if this is still current. */
+	etag?: string;
 }
 
 /** A reply of any status, or why none came. It never throws. */
 export const callServer = async (
 	installId: string,
 	path: string,
-	{ attempt = new AbortController(), ...request }: Call = {},
+	{ attempt = new AbortController(), etag, ...request }: Call = {},
 ): Promise<AxiosResponse<unknown> | NetworkFailure> => {
 	const baseURL = serverUrl();
 	if (baseURL === null) return "noServer";
@@ -26,7 +28,7 @@ export const callServer = async (
 			...request,
 			baseURL,
 			url: path,
-			headers: { "X-Install-Id": installId },
+			headers: { "X-Install-Id": installId, ...(etag && { "If-None-Match": etag }) },
 			signal: attempt.signal,
 			validateStatus: null,
 		});

@@ -8,11 +8,12 @@ import { tr } from "date-fns/locale/tr";
 
 const localeOf = (language: Language): Locale => (language === "tr" ? tr : enUS);
 
-export const formatClock = (at: number, withDay: boolean, language: Language): string =>
-	format(at, withDay ? "d MMM HH:mm:ss" : "HH:mm:ss", { locale: localeOf(language) });
-
-export const isSameLocalDay = (one: number, other: number): boolean =>
-	lightFormat(one, "yyyy-MM-dd") === lightFormat(other, "yyyy-MM-dd");
+/** A time, with as much of its date as differs from now's. */
+export const formatClock = (at: number, now: number, language: Language): string => {
+	const differs = (part: string): boolean => lightFormat(at, part) !== lightFormat(now, part);
+	const date = differs("yyyy") ? "d MMM yyyy " : differs("MM-dd") ? "d MMM " : "";
+	return format(at, `${date}HH:mm:ss`, { locale: localeOf(language) });
+};
 
 export const formatDateTime = (at: number, language: Language): string =>
 	format(at, "d MMM yyyy HH:mm:ss", { locale: localeOf(language) });

@@ -1,4 +1,12 @@
-import { type Alarm, alarmSchema, alarmsOverLimit, type Device, isSameCondition, MAX_ALARMS_KEPT } from "@lira/core";
+import {
+	type Alarm,
+	alarmSchema,
+	alarmsOverLimit,
+	type Device,
+	isSameCondition,
+	MAX_ALARMS_KEPT,
+	type Message,
+} from "@lira/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 import { withItem } from "@/modules/collections/lists";
@@ -105,17 +113,18 @@ export const alarmsSlice = createSlice({
 			delete state.queued[id];
 			state.items = state.items.map((each) => (each.id === id && alarm ? alarm : each));
 		},
-		/** What is queued wins over the server's list, and an alarm that the server has lost is queued again. */
+		/** What is queued wins over the server's list, and an unfired alarm that the server has lost is queued again. */
 		serverListed(state, { payload }: PayloadAction<Alarm[]>) {
 			const listed = new Map(payload.map((alarm) => [alarm.id, alarm]));
 			const known = new Set([...state.items.map(({ id }) => id), ...Object.keys(state.queued)]);
-			const lost = state.items.filter(({ id }) => !listed.has(id) && !state.queued[id]);
+			const lost = state.items.filter(
+				(alarm) => alarm.state === "active" && !listed.has(alarm.id) && !state.queued[alarm.id],
+			);
 			state.items = [
 				...state.items.map((alarm) => (state.queued[alarm.id] ? alarm : (listed.get(alarm.id) ?? alarm))),
 				...payload.filter(({ id }) => !known.has(id)),
 			];
 			for (const { id } of lost) enqueue(state, id);
-			if (lost.length > 0 && state.summaryOn) state.summaryQueued = true;
 		},
 		summaryTurned(state, { payload }: PayloadAction<boolean>) {
 			state.summaryOn = payload;
@@ -128,8 +137,13 @@ export const alarmsSlice = createSlice({
 		permissionLearned(state, { payload }: PayloadAction<AlarmsState["permission"]>) {
 			state.permission = payload ?? state.permission;
 		},
-		messageShown(state, { payload }: PayloadAction<string>) {
-			state.shownMessages = [...state.shownMessages, payload].slice(-REMEMBERED_MESSAGES);
+		messageShown(state, { payload }: PayloadAction<Message>) {
+			state.shownMessages = [...state.shownMessages, payload.id].slice(-REMEMBERED_MESSAGES);
+			if (payload.kind !== "alarm" || state.queued[payload.alarmId]) return;
+			// Noted now, or an alarm that the server has forgotten by the next list would be sent as armed, and fire again.
+			const alarm = state.items.find(({ id }) => id === payload.alarmId);
+			if (alarm && isSameCondition(alarm, payload))
+				Object.assign(alarm, { enabled: false, state: "triggered", triggeredAt: payload.triggeredAt });
 		},
 	},
 	extraReducers: (builder) =>

@@ -13,6 +13,7 @@ interface Answer<Body> {
 	status: number;
 	/** Only from a 200 whose body is what was asked for, so that a Wi-Fi login page is no answer. */
 	body?: Body;
+	etag?: string;
 }
 
 export const deviceCall =
@@ -20,5 +21,9 @@ export const deviceCall =
 	async (_dispatch, getState) => {
 		const reply = await callServer(getState().device.installId, path, call);
 		if (typeof reply === "string") return { status: 0 };
-		return { status: reply.status, body: reply.status === 200 ? schema?.safeParse(reply.data).data : undefined };
+		return {
+			status: reply.status,
+			etag: reply.headers.etag,
+			body: reply.status === 200 ? schema?.safeParse(reply.data).data : undefined,
+		};
 	};

@@ -56,10 +56,9 @@ const whenChanged =
 		);
 	};
 
-/** A device without alarms or a summary has nothing to tell the server, or to ask it. */
-const syncIfInUse = (): Thunk => (dispatch, getState) => {
-	const { items, queued, summaryOn, summaryQueued, permission } = getState().alarms;
-	if (items.length > 0 || Object.keys(queued).length > 0 || summaryOn || summaryQueued) void dispatch(syncAlarms());
+const syncWithPermission = (): Thunk => (dispatch, getState) => {
+	const { permission } = getState().alarms;
+	void dispatch(syncAlarms());
 	// The user may have changed it in the system's settings.
 	if (permission !== null) readSystemPermission().then((current) => dispatch(permissionLearned(current)), ignore);
 };
@@ -69,7 +68,7 @@ const keepInSync: Listener = (dispatch) =>
 		listen({
 			predicate: (action, state, before) =>
 				selectCanSync(state) && (WANTS_SYNC(action) || listenersStarted.match(action) || !selectCanSync(before)),
-			effect: () => dispatch(syncIfInUse()),
+			effect: () => dispatch(syncWithPermission()),
 		}),
 	);
 

@@ -29,7 +29,7 @@ export const showMessage =
 	async (dispatch, getState) => {
 		const { shownMessages, deleted } = getState().alarms;
 		if (shownMessages.includes(message.id) || (message.kind === "alarm" && deleted.includes(message.alarmId))) return;
-		dispatch(messageShown(message.id));
+		dispatch(messageShown(message));
 		dispatch(messageArrived(message));
 		const notice = describeMessage(message, createI18n(selectLanguage(getState())));
 		// It is on screen in the app whether or not the system shows it too.
@@ -38,13 +38,22 @@ export const showMessage =
 			.catch(() => undefined);
 	};
 
-/** Shows the messages that wait on the server, and acknowledges them. One of a kind that we don't know is left. */
+/** Shows the server's messages, and answers whether it took each acknowledgement. One of a kind that we don't know is left. */
+export const deliverMessages =
+	(waiting: readonly unknown[]): Thunk<Promise<boolean>> =>
+	async (dispatch) => {
+		const messages = waiting.flatMap((each) => messageSchema.safeParse(each).data ?? []);
+		await Promise.all(messages.map((message) => dispatch(showMessage(message))));
+		if (messages.length > 0) await dispatch(flushStorage());
+		for (const { id } of messages) {
+			const { status } = await dispatch(deviceCall(`/messages/${encodeURIComponent(id)}`, { method: "DELETE" }));
+			if (status !== 204) return false;
+		}
+		return true;
+	};
+
 export const collectMessages = (): Thunk<Promise<boolean>> => async (dispatch) => {
 	const { body } = await dispatch(deviceCall("/messages", {}, z.array(z.unknown())));
-	const messages = body?.flatMap((each) => messageSchema.safeParse(each).data ?? []) ?? [];
-	await Promise.all(messages.map((message) => dispatch(showMessage(message))));
-	if (messages.length > 0) await dispatch(flushStorage());
-	for (const { id } of messages)
-		await dispatch(deviceCall(`/messages/${encodeURIComponent(id)}`, { method: "DELETE" }));
+	if (body) await dispatch(deliverMessages(body));
 	return body !== undefined;
 };

@@ -1,11 +1,12 @@
-import { alarmSchema, deviceSchema, HOUR } from "@lira/core";
+import { type Alarm, alarmSchema, deviceSchema, deviceStateSchema } from "@lira/core";
 import { createAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 import { flushStorage } from "@/store/persistence/flush";
 import type { Thunk } from "@/store/types";
+import type { AppState } from "../rootReducer";
 import { alarmTurned, deviceAccepted, editAccepted, serverListed } from "./alarmsSlice";
 import { deviceCall, selectCanSync } from "./deviceCall";
-import { collectMessages } from "./messages";
+import { deliverMessages } from "./messages";
 
 /** The server has refused an alarm for being past its limit. */
 export const limitRefused = createAction("alarms/limitRefused");
@@ -47,30 +48,37 @@ const sendQueue = (): Step => async (dispatch, getState) => {
 	return true;
 };
 
-// Without an alarm to miss, nothing shows that a server has lost its data. So it is told again each hour.
-let summarySentAt = -Infinity;
-
 const sendSummaryFlag = (): Step => async (dispatch, getState) => {
-	const { items, pushInterests, summaryOn, summaryQueued } = getState().alarms;
-	const isRecent = Math.abs(Date.now() - summarySentAt) < HOUR;
-	// The answer also names the interests that the push gateway needs.
-	const lacksInterests = items.length > 0 && pushInterests.length === 0;
-	if (!summaryQueued && !lacksInterests && (isRecent || !summaryOn)) return true;
+	const { summaryOn, summaryQueued } = getState().alarms;
+	if (!summaryQueued) return true;
 	const { body } = await dispatch(deviceCall("/device", { method: "PUT", data: { summaryOn } }, deviceSchema));
-	if (!body) return false;
-	dispatch(deviceAccepted(body));
-	summarySentAt = Date.now();
-	return true;
-};
-
-const refreshList = (): Step => async (dispatch) => {
-	const { body } = await dispatch(deviceCall("/alarms", {}, z.array(alarmSchema)));
-	if (body) dispatch(serverListed(body));
+	if (body) dispatch(deviceAccepted(body));
 	return body !== undefined;
 };
 
-// Messages come before the list, so that the list shows every firing that a message has told of.
-const STEPS = [sendQueue, sendSummaryFlag, collectMessages, refreshList, sendQueue, sendSummaryFlag];
+const stateSchema = z.extend(deviceStateSchema, { messages: z.array(z.unknown()) });
+
+/** The ETag of the server's state that was last taken in whole, and the list that came of it. */
+let taken: { etag: string | undefined; items: Alarm[] } | null = null;
+
+const takeServerState = (): Step => async (dispatch, getState) => {
+	// A list that has changed since, by a push or in another tab, is compared anew.
+	const known = taken?.items === getState().alarms.items ? taken.etag : undefined;
+	const { status, body, etag } = await dispatch(deviceCall("/device", { etag: known }, stateSchema));
+	if (!body) return status === 304;
+
+	const isDelivered = await dispatch(deliverMessages(body.messages));
+	dispatch(serverListed(body.alarms));
+	dispatch(deviceAccepted(body));
+	taken = isDelivered ? { etag, items: getState().alarms.items } : null;
+	return true;
+};
+
+const STEPS = [sendQueue, sendSummaryFlag, takeServerState, sendQueue, sendSummaryFlag];
+
+/** A device without alarms or a summary has nothing to tell the server, or to ask it. */
+const isInUse = ({ alarms: { items, queued, summaryOn, summaryQueued } }: AppState): boolean =>
+	items.length > 0 || Object.keys(queued).length > 0 || summaryOn || summaryQueued;
 
 let isRunning = false;
 let isWanted = false;
@@ -81,7 +89,7 @@ export const syncAlarms = (): Thunk<Promise<void>> => async (dispatch, getState)
 	if (isRunning) return;
 	isRunning = true;
 	try {
-		while (isWanted && selectCanSync(getState())) {
+		while (isWanted && selectCanSync(getState()) && isInUse(getState())) {
 			isWanted = false;
 			for (const step of STEPS) if (!(await dispatch(step()))) break;
 		}

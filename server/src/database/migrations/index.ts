@@ -2,6 +2,7 @@ import { type Migration, Migrator } from "kysely";
 import type { Database } from "../tables";
 import { alarms } from "./alarms";
 import { bulletins } from "./bulletins";
+import { expiry } from "./expiry";
 import { highsAndLows } from "./highsAndLows";
 import { history } from "./history";
 import { quotes } from "./quotes";
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
 	"004-served-quotes": servedQuotes,
 	"005-highs-and-lows": highsAndLows,
 	"006-bulletins": bulletins,
+	"007-expiry": expiry,
 };
 
 export const migrate = async (db: Database): Promise<void> => {

@@ -6,6 +6,7 @@ import { dealerJson } from "./dealerJson";
 import { describeReply } from "./describe";
 import { exchangeJson } from "./exchangeJson";
 import { keyedJson } from "./keyedJson";
+import { limitRows, limitValues } from "./limits";
 import { parseReply } from "./parse";
 import { rowJson } from "./rowJson";
 import { snapshot } from "./snapshot";
@@ -41,7 +42,9 @@ const formatOf = (reply: Reply, named: FormatName | undefined): FormatName => {
 
 /** A reply's rows. Without a named format, its shape tells which. It throws a FeedError if the reply doesn't fit. */
 export const readReply = (text: string, named?: FormatName): { format: FormatName; rows: FeedRow[] } => {
+	limitValues(text);
 	const reply = parseReply(text);
+	limitRows(reply);
 	const format = formatOf(reply, named);
 	return { format, rows: ADAPTERS[format].read(reply) };
 };
