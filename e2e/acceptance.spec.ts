@@ -32,7 +32,7 @@ const expectNoAds = async (page) => {
 
 test("acceptance check 1: a fresh install shows live rows, and the empty hints", async ({ page }) => {
 	await open(page, "/");
-	await expect(page.getByTestId("row-USD")).toContainText(/US Dollar39\.9540\.00.*\+0\.50%/);
+	await expect(page.getByTestId("row-USD")).toContainText("US Dollar+0.50%USD₺39.9500₺40.0000");
 	await page.getByTestId("chip-favorites").click();
 	await expect(page.getByText("Star instruments to pin them here.")).toBeVisible();
 	await page.getByTestId("tab-assets").click();
@@ -115,7 +115,7 @@ test("acceptance check 6: an alarm just under the price notifies, and shows as t
 	await tap(page, "tab-alarms");
 	await addAlarm(page, "39.99");
 	await expectTexts(page, {
-		"message-alarm": /US Dollar is at or above ₺39\.99Sell price 40\.00 at 6 Jan 10:3\d/,
+		"message-alarm": /US Dollar is at or above ₺39\.99Sell price ₺40\.00 at 6 Jan 10:3\d/,
 		"alarm-state": /^Triggered · 6 Jan 10:3\d$/,
 		"alarms-counter": "0 / 5 enabled",
 	});
@@ -197,7 +197,7 @@ test("acceptance check 11: the summary arrives on a weekday at 12:00, and not on
 	await syncNow(page);
 	await expectTexts(page, {
 		"message-summary":
-			/Market summary, 8 Jan 12:00US Dollar 40\.20 \(\+0\.50%\)\sEuro 44\.00.*\sGram Gold 3,310\.00.*\sBitcoin 4,000,000\.00/,
+			/Market summary, 8 Jan 12:00US Dollar ₺40\.20 \(\+0\.50%\)\sEuro ₺44\.00.*\sGram Gold ₺3,310\.00.*\sBitcoin ₺4,000,000\.00/,
 	});
 	await shown(page, "message-summary").getByRole("button", { name: "Close" }).click();
 

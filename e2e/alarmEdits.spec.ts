@@ -42,6 +42,7 @@ test("a double tap deletes one alarm, and that can be undone", async ({ page, ma
 test("cards outlast a restart and close together, and arming a passed level asks first", async ({ page }) => {
 	await openWith(page, [alarm(1, { level: 0.00028615 }), alarm(2, { level: 1 })]);
 	await expectSaved(page, "inbox", { messages: [{}, {}] });
+	await expectSaved(page, "snapshot", { saved: { quotes: expect.any(Array) } });
 	await page.reload();
 	await expect(shown(page, "message-alarm").filter({ hasText: "at or above ₺0.00028615" })).toBeVisible();
 	await tap(page, "messages-close");

@@ -48,7 +48,9 @@ test("the editor refuses bad input at its field, then adds, changes and deletes"
 	await tap(page, "holding-kind-cash", "holding-instrument");
 	await pickUnit(page, "EUR");
 	await saveHolding(page, { quantity: "100", cost: "40", date: "2026-06-05", note: "Holiday" });
-	await expectTexts(page, { holding: /Euro₺4,390\.00100 EUR\+₺390\.00 \(\+9\.75%\)5 Jun 2026 · Holiday/ });
+	await expectTexts(page, {
+		holding: /Euro₺4,390\.00100 EUR\+₺390\.00 \(\+9\.75%\)Unit cost ₺40\.005 Jun 2026 · Holiday/,
+	});
 
 	await tap(page, "holding");
 	await expect(shown(page, "holding-cost")).toHaveValue("40");
@@ -93,8 +95,10 @@ test("a link to a holding opens it filled in", async ({ page }) => {
 test("a swipe deletes one holding, and undo puts it back in its place", async ({ page }) => {
 	await startWith(page, { holdings: { items: several(3, holding) } });
 	await open(page, "/app/assets");
+	await tap(page, "position-GRA");
 	await swipeLeft(page, row(page, "2 g"), 200);
 	await expectTexts(page, { "assets-total": "13,200.00" });
+	await row(page, "3 g").scrollIntoViewIfNeeded();
 	await expect(row(page, "3 g")).toBeInViewport({ ratio: 0.9 });
 	await tap(page, "undo");
 	await expectTexts(page, { "assets-total": "19,800.00" });
@@ -106,6 +110,7 @@ test("a swipe deletes one holding, and undo puts it back in its place", async ({
 test("past the free limit, holdings are kept and can be changed, but none can be added", async ({ page }) => {
 	await startWith(page, { holdings: { items: several(11, holding) } });
 	await open(page, "/app/assets");
+	await tap(page, "position-GRA");
 	await row(page, /₺3,300\.001 g/).click();
 	await saveHolding(page, { quantity: "5" });
 	await expectTexts(page, { "assets-total": "231,000.00" });
@@ -123,7 +128,7 @@ test("1,000 holdings open and scroll to the end, with only those in sight drawn"
 	await open(page, "/app/assets");
 	// 500,500 g at 3,300
 	await expectTexts(page, { "assets-total": "1,651,650,000.00" });
-	await shown(page, "assets-summary").hover();
+	await tap(page, "position-GRA");
 	await expect(async () => {
 		await page.mouse.wheel(0, 100_000);
 		await expect(row(page, /₺3,300,000\.001,?000 g/)).toBeInViewport({ timeout: 1000 });

@@ -80,7 +80,7 @@ const tickerMoves = (page) =>
 
 test("the ticker moves, and stays paused across a restart until it is started", async ({ page }) => {
 	await open(page, "/");
-	await expect(page.getByTestId("ticker")).toContainText("USD40.00+0.50%");
+	await expect(page.getByTestId("ticker")).toContainText("USD₺40.00+0.50%");
 	await expect.poll(() => tickerMoves(page)).toBe(true);
 	await page.getByRole("button", { name: "Pause the ticker" }).click();
 	await expect.poll(() => tickerMoves(page)).toBe(false);
@@ -188,6 +188,7 @@ for (const locale of ["en-US", "tr-TR"]) {
 				await page.getByTestId(`chip-${chip}`).click();
 				const row = page.getByTestId(`row-${code}`);
 				await expect(row.getByText(/^(Sell|Satış)$/)).toHaveCSS("font-size", "24px");
+				await row.scrollIntoViewIfNeeded();
 				await expect(page.getByTestId(`star-${code}`)).toBeInViewport();
 				expect(await brokenFigures(row)).toEqual([]);
 			}

@@ -93,7 +93,7 @@ test("a missing or malformed quote keeps its last price and its own age, and unk
 	await page.getByTestId("refresh").click();
 	await expect(page.getByTestId("row-USD")).toContainText("₺41.9000₺42.0000");
 	await expectStatus(page, "Live");
-	await expect(page.getByTestId("row-EUR")).toContainText(/43\.9044\.00.*3[01] minutes ago/);
+	await expect(page.getByTestId("row-EUR")).toContainText(/43\.9000₺44\.0000.*3[01] minutes ago/);
 	await page.getByTestId("chip-gold").click();
 	await expect(page.getByTestId("row-GRA")).toContainText(/3,310\.00.*3[01] minutes ago/);
 });
@@ -113,7 +113,7 @@ test("sample and real quotes are never merged", async ({ page, market, standIn }
 
 test("a cache that replays one reply can't keep it live", async ({ page, standIn }) => {
 	standIn.quotes = replyAt(START, snapshotOf(PRICES, START));
-	await page.clock.install();
+	await page.clock.install({ time: START });
 	await open(page, standIn.url);
 	await page.clock.fastForward(10 * MINUTE);
 	await expectStatus(page, "Stale");
@@ -124,6 +124,7 @@ test("a cache that replays one reply can't keep it live", async ({ page, standIn
 
 test("a cache that owns up to a reply's Age can't make it live on a first launch", async ({ page, standIn }) => {
 	standIn.quotes = replyAt(START, snapshotOf(PRICES, START), 200, { age: "7200" });
+	await page.clock.install({ time: START });
 	await page.goto(standIn.url);
 	await expectStatus(page, "Stale");
 	await expect(page.getByTestId("age-banner")).toContainText("2 hours ago");
@@ -131,7 +132,7 @@ test("a cache that owns up to a reply's Age can't make it live on a first launch
 
 test("a reply that the browser was told to keep doesn't hide newer prices", async ({ page, market, standIn }) => {
 	standIn.quotes = replyAt(START, snapshotOf(PRICES, START), 200, { "cache-control": "max-age=86400" });
-	await page.clock.install();
+	await page.clock.install({ time: START });
 	await open(page, standIn.url);
 	standIn.quotes = standIn.passOn;
 	market.setTime(START + 5 * MINUTE);

@@ -1,6 +1,6 @@
 import { INSTALL_ID, startWith } from "./support/data";
 import { expect, open, shown, test } from "./support/fixtures";
-import { addAlarm, expectSaved, expectTexts, saveHolding, star, syncNow, tap } from "./support/steps";
+import { addAlarm, expectSaved, expectTexts, saveHolding, star, stored, tap } from "./support/steps";
 
 test("all the app's traffic holds nothing but the installId, alarm rows and the summary flag", async ({ page }) => {
 	await startWith(page, {});
@@ -17,7 +17,7 @@ test("all the app's traffic holds nothing but the installId, alarm rows and the 
 	await expect(shown(page, "message-alarm")).toBeVisible();
 	await tap(page, "alarm-delete");
 	await expectSaved(page, "alarms", { items: [] });
-	await syncNow(page);
+	await expect.poll(async () => (await stored(page, "alarms")).queued).toEqual({});
 
 	const calls = new Set();
 	for (const request of requests.filter((each) => each.url().startsWith("http"))) {
@@ -26,11 +26,11 @@ test("all the app's traffic holds nothing but the installId, alarm rows and the 
 		expect(request.url() + request.postData()).not.toContain(INSTALL_ID);
 		for (const name of Object.keys(headers))
 			expect(name).toMatch(
-				/^(accept.*|connection|content-.*|host|if-none-match|origin|referer|sec-.*|upgrade-insecure-requests|user-agent)$/,
+				/^(accept.*|cache-control|pragma|connection|content-.*|host|if-none-match|origin|referer|sec-.*|upgrade-insecure-requests|user-agent)$/,
 			);
 		// A page's address may name a holding, so it must not travel with a call.
 		expect(headers.referer ?? "").not.toContain("/app/");
-		if (/^\/($|_expo\/|assets\/|favicon|sw\.js)/.test(pathname) && !installId) continue;
+		if (/^\/($|_expo\/|assets\/|favicon|manifest|icon-|sw\.js)/.test(pathname) && !installId) continue;
 		expect(installId).toBe(INSTALL_ID);
 		const fields = [...searchParams.keys(), ...Object.keys(request.postDataJSON() ?? {})].filter(
 			(key) => key !== "fresh",
@@ -40,9 +40,8 @@ test("all the app's traffic holds nothing but the installId, alarm rows and the 
 	expect([...calls].sort()).toEqual([
 		"DELETE /alarms/:id",
 		"DELETE /messages/:id",
-		"GET /alarms",
+		"GET /device",
 		"GET /history code range",
-		"GET /messages",
 		"GET /quotes",
 		"GET /rates date source",
 		"PUT /alarms/:id code createdAt direction enabled id level state triggeredAt",

@@ -6,7 +6,7 @@ test("a cancelled or failed purchase changes nothing, and a completed one lasts"
 	await page.clock.install({ time: START });
 	await page.goto("/app/pro");
 	await expect(page.getByText(/It charges nothing/)).toBeVisible();
-	await expect(page.getByTestId(/^plan-(?!tier)/)).toHaveText([/^Monthly/, /^Yearly/, /^Lifetime/]);
+	await expect(page.getByTestId(/^plan-(?!tier)/)).toHaveText([/Monthly/, /Yearly.*₺33.33 a month/, /Lifetime/]);
 	for (const [purchase, outcome, tier] of [
 		["cancelled", "The purchase was cancelled. Nothing changed.", "Free"],
 		["failed", "The purchase failed. Nothing changed.", "Free"],

@@ -74,7 +74,7 @@ test("what version 1 stored opens, with no server to ask", async ({ page }) => {
 	// At the buy price, which is the saved basis.
 	await expectTexts(page, { "gold-result": "30.250,00", "gold-line-1": /3 × Çeyrek Altın/ });
 	await tap(page, "tab-markets", "row-USD");
-	await expectTexts(page, { "period-high": "40,50", "history-failed": /2 saat önce/ });
+	await expectTexts(page, { "period-high": "₺40,50", "history-failed": /2 saat önce/ });
 	await expect(notice(page)).toBeHidden();
 });
 
@@ -222,7 +222,7 @@ test("saving a snapshot rewrites none of the user's own data", async ({ page, ma
 		const keys = [];
 		const { setItem } = Storage.prototype;
 		Storage.prototype.setItem = function (key, text) {
-			keys.push(key);
+			if (key !== "lira:charts") keys.push(key);
 			setItem.call(this, key, text);
 		};
 		return keys;

@@ -176,15 +176,13 @@ export const saveHolding = async (page, fields) => {
 	await tap(page, "holding-save");
 };
 
-/** Makes the app call for prices, and waits until the sync that follows has collected the server's messages. */
+/** Makes the app call for prices, and waits until the sync that follows has the server's state. */
 export const syncNow = async (page) => {
-	const asked = [];
-	const note = (request) => asked.push(new URL(request.url()).pathname);
-	page.on("request", note);
+	const answered = page.waitForResponse(
+		(reply) => reply.url().endsWith("/device") && reply.request().method() === "GET",
+	);
 	await leaveAndReturn(page);
-	// The list is asked for once the messages have been shown and acknowledged.
-	await expect.poll(() => asked.join(" ")).toMatch(/\/messages .*\/alarms( |$)/);
-	page.off("request", note);
+	await answered;
 };
 
 export const typeIntoRow = async (page, code, keys) => {

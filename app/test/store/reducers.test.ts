@@ -7,6 +7,7 @@ import {
 	alarmTurned,
 	editAccepted,
 	limitApplied,
+	messageShown,
 	serverListed,
 } from "@/store/alarms/alarmsSlice";
 import { pinned, unitChosen, unitRemoved, unpinned } from "@/store/converter/converterSlice";
@@ -23,6 +24,20 @@ const after = async (...actions) => {
 describe("the alarm queue", () => {
 	const [one, two] = several(2, alarm);
 	const accepted = (each, edits = 1) => editAccepted({ id: each.id, edits, alarm: each });
+
+	test("an alarm whose firing was shown isn't sent again to a server that has forgotten it", async () => {
+		const message = { ...one, id: "told", kind: "alarm", alarmId: one.id, triggeredAt: "2027-01-06T08:00:00Z" };
+		const { alarms } = await after(
+			alarmSaved(one),
+			alarmSaved(two),
+			accepted(one),
+			accepted(two),
+			messageShown(message),
+			serverListed([]),
+		);
+		expect(alarms.items[0]).toMatchObject({ enabled: false, state: "triggered" });
+		expect(alarms.queued).toEqual({ [two.id]: 1 });
+	});
 
 	test("an edit that is made while another is on its way stays queued", async () => {
 		const { alarms } = await after(alarmSaved(one), alarmTurned({ id: one.id, enabled: false }), accepted(one));

@@ -11,6 +11,7 @@ import { selectIsSample } from "@/store/prices/selectors";
 import { GUTTER } from "@/theme/metrics";
 import { SearchField } from "@/ui/forms/SearchField";
 import { EmptyState } from "@/ui/layout/EmptyState";
+import { ListCell } from "@/ui/layout/ListCell";
 import { Sheet } from "@/ui/sheets/Sheet";
 import { Caption } from "@/ui/text/Caption";
 import { Note } from "@/ui/text/Note";
@@ -85,6 +86,7 @@ export const PickerSheet = ({
 				</Note>
 			)}
 			<FlashList
+				CellRendererComponent={ListCell}
 				// A new search starts at the top.
 				key={query}
 				data={items}

@@ -18,6 +18,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { GUTTER } from "@/theme/metrics";
 import { MainButton } from "@/ui/buttons/MainButton";
 import { EmptyState } from "@/ui/layout/EmptyState";
+import { ListCell } from "@/ui/layout/ListCell";
 import { AppText } from "@/ui/text/AppText";
 import { AlarmRow } from "./components/AlarmRow";
 
@@ -42,6 +43,7 @@ export const AlarmsScreen = ({ route }: ScreenProps<"Alarms">): ReactElement => 
 	return (
 		<ScreenFrame ad title={t("tabs.alarms")}>
 			<FlashList
+				CellRendererComponent={ListCell}
 				ref={list}
 				onLoad={showMarked}
 				data={alarms}

@@ -14,6 +14,7 @@ import { GUTTER, RADII } from "@/theme/metrics";
 import { CsvButton } from "@/ui/buttons/CsvButton";
 import { MainButton } from "@/ui/buttons/MainButton";
 import { EmptyState } from "@/ui/layout/EmptyState";
+import { ListCell } from "@/ui/layout/ListCell";
 import { HoldingRow } from "./components/HoldingRow";
 import { PortfolioSummary } from "./components/PortfolioSummary";
 import { PositionRow } from "./components/PositionRow";
@@ -40,6 +41,7 @@ export const AssetsScreen = ({ navigation }: ScreenProps<"Assets">): ReactElemen
 			{hasAny && <StatusLine />}
 			<GestureHandlerRootView style={styles.list}>
 				<FlashList
+					CellRendererComponent={ListCell}
 					testID="holdings"
 					data={assetRows(holdings, openCodes)}
 					getItemType={(row) => ("lots" in row ? "position" : "lot")}

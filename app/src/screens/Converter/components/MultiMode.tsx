@@ -12,6 +12,7 @@ import { useTheme } from "@/theme/theme";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { LinkButton } from "@/ui/buttons/LinkButton";
 import { scrollIntoView } from "@/ui/layout/scrollIntoView";
+import { ListCell } from "@/ui/layout/ListCell";
 import { ArrangeSheet } from "@/ui/sheets/ArrangeSheet";
 import { Disclaimer } from "@/ui/text/Disclaimer";
 import { removeUnit } from "../modules/actions";
@@ -65,6 +66,7 @@ export const MultiMode = (): ReactElement => {
 		<>
 			<View style={styles.list}>
 				<FlashList
+					CellRendererComponent={ListCell}
 					ref={list}
 					onLoad={reveal}
 					testID="multi-list"

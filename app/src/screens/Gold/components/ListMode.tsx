@@ -10,6 +10,7 @@ import { GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 import { ChoiceBox } from "@/ui/forms/ChoiceBox";
 import { SearchField } from "@/ui/forms/SearchField";
+import { ListCell } from "@/ui/layout/ListCell";
 import { Disclaimer } from "@/ui/text/Disclaimer";
 import { Icon } from "@/ui/text/Icon";
 import { Note } from "@/ui/text/Note";
@@ -35,6 +36,7 @@ export const ListMode = (): ReactElement => {
 	return (
 		<>
 			<FlashList
+				CellRendererComponent={ListCell}
 				testID="gold-lines"
 				data={linesFrom(list.lines, query)}
 				keyExtractor={({ id }) => id}

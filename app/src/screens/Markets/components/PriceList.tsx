@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { ListCell } from "@/ui/layout/ListCell";
 import { Disclaimer } from "@/ui/text/Disclaimer";
 import { ColumnHeads } from "./ColumnHeads";
 import { PriceRow } from "./PriceRow";
@@ -18,6 +19,7 @@ export interface PriceListProps {
 
 export const PriceList = ({ codes, onOpen, header, empty }: PriceListProps): ReactElement => (
 	<FlashList
+		CellRendererComponent={ListCell}
 		testID="price-list"
 		data={codes.length > 0 ? [HEADS, ...codes] : codes}
 		stickyHeaderIndices={codes.length > 0 ? STICKY : undefined}
