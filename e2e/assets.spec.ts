@@ -5,6 +5,8 @@ import { expectSaved, expectTexts, pickUnit, saveHolding, stored, tap } from "./
 const row = (page, text) => shown(page, "holding").filter({ hasText: text });
 
 const swipeLeft = async (page, target, distance) => {
+	// Clear of the add pill.
+	await target.evaluate((element) => element.scrollIntoView({ block: "center" }));
 	await target.hover();
 	const { x, y, width, height } = await target.boundingBox();
 	await page.mouse.move(x + width - 20, y + height / 2);

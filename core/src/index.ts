@@ -51,7 +51,6 @@ export {
 	portfolioOf,
 	profitPercent,
 	type Standing,
-	standingOf,
 	positionOf,
 } from "./assets/portfolio";
 export {
@@ -119,7 +118,6 @@ export {
 	coinSchema,
 	fineGrams,
 	type GoldLot,
-	goldLotSchema,
 	type GoldTotal,
 	goldTotal,
 	goldValue,
@@ -154,7 +152,7 @@ export { COINS, GRAMS_PER_OUNCE, isOldDated, OLD_DATED } from "./instruments/met
 export { lateStartOf, MAX_HISTORY_GAP, rangeStart, splitAtGaps } from "./history/ranges";
 export { foldText, searchInstruments, searchPair } from "./instruments/search";
 export { type Language, LANGUAGES } from "./language";
-export { Exact, type ExactLike, percentChange } from "./numbers/exact";
+export { Exact, type ExactLike } from "./numbers/exact";
 export {
 	formatAmount,
 	formatChange,

@@ -132,7 +132,7 @@ export const expectTexts = async (page, texts) => {
 };
 
 /** The app takes a tap at the last one's place for half of a double tap, until this has passed. */
-export const outwaitDoubleTap = (page) => page.waitForTimeout(400);
+const outwaitDoubleTap = (page) => page.waitForTimeout(400);
 
 const lastTapped = new WeakMap();
 

@@ -159,7 +159,7 @@ describe("relations within a reply", () => {
 		const poll = scenario();
 		poll({ JPY: [0.25, 0.26] });
 		const slipped = { USD: [0.25, 0.26], EUR: USUAL.USD, GBP: USUAL.EUR, GRA: USUAL.GBP, BTC: USUAL.GRA };
-		for (const _ of [1, 2, 3])
+		for (let count = 0; count < 3; count++)
 			expect(poll(slipped)).toMatchObject({
 				failure: expect.stringContaining("slipped"),
 				served: { EUR: { sell: 44 } },

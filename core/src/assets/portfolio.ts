@@ -41,7 +41,7 @@ export const profitPercent = ({ profit, cost }: Standing): Exact | null =>
 const costOf = ({ code, quantity, unitCostTry }: Holding): Exact | null =>
 	unitCostTry === null || code === "TRY" ? null : Exact.of(unitCostTry).times(quantity);
 
-export const standingOf = (book: Book, holding: Holding): Standing => {
+const standingOf = (book: Book, holding: Holding): Standing => {
 	const { code, quantity } = holding;
 	const value = liraPrice(book, code, "buy")?.times(quantity) ?? null;
 	const prevClose = liraPrice(book, code, "prevClose");

@@ -1,11 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { type Direction, DIRECTIONS, isFrozen, type Quote, type QuoteSnapshot, toIso } from "@lira/core";
+import { type Direction, isFrozen, type Quote, type QuoteSnapshot, toIso } from "@lira/core";
 import { sql } from "kysely";
 import type { Context } from "../context";
 import type { Database } from "../database/tables";
-import { pricesForAlarms, type Publication } from "../quotes/publication";
-import type { SkippedLevels } from "../quotes/state";
 import { interestOf } from "./interests";
 
 /** Small enough that SQLite, which blocks the event loop, lets requests through between batches. */
@@ -15,7 +13,7 @@ export interface Trigger {
 	quote: Quote;
 	direction: Direction;
 	sample: boolean;
-	skipped?: SkippedLevels;
+	skipped?: { from: number; to: number };
 	/** When it was served, for a price that is checked late. It fires no alarm that was armed after that. */
 	servedAt?: number;
 }
@@ -92,14 +90,6 @@ const findReached = async (db: Database, triggers: readonly Trigger[]): Promise<
 		else sell <= (select max(level) from alarms where enabled = 1 and alarms.code = prices.code and direction = 'below') end
 	`.execute(db);
 	return rows.flatMap(({ place }) => triggers[place] ?? []);
-};
-
-export const triggersOf = (publication: Publication, now: number): Trigger[] => {
-	const snapshot = pricesForAlarms(publication);
-	const sample = snapshot?.sample === true;
-	return currentQuotes(snapshot, now).flatMap((quote) =>
-		DIRECTIONS.map((direction) => ({ quote, direction, sample, skipped: publication.skipped?.[quote.code] })),
-	);
 };
 
 /** Fires every alarm that these prices reach. A batch and its messages commit together, so a crash neither loses nor repeats one. */

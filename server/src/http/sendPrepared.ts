@@ -1,7 +1,6 @@
 import { negotiate } from "@fastify/accept-negotiator";
 import { SECOND } from "@lira/core";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import * as z from "zod";
 import type { Encoding, PreparedReply } from "../preparedReply";
 
 const ENCODINGS: Encoding[] = ["br", "gzip", "identity"];

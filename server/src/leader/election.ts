@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { SECOND } from "@lira/core";
-import { UncheckedPrices } from "../alarms/uncheckedPrices";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
 import type { MarketSetup } from "../quotes/market";
 import { loadPublication } from "../quotes/store";
 import { Leader } from "./leader";
+import { UncheckedPrices } from "./uncheckedPrices";
 
 const CHECK_EVERY = SECOND;
 

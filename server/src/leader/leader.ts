@@ -4,7 +4,6 @@ import { HOUR, SECOND } from "@lira/core";
 import PQueue from "p-queue";
 import { dropExpired } from "../alarms/expiry";
 import { dueSummary, sendSummary } from "../alarms/summary";
-import { UncheckedPrices } from "../alarms/uncheckedPrices";
 import type { Context } from "../context";
 import { messageOf } from "../errors";
 import { keepPolling, type PollOutcome } from "../feeds/poller";
@@ -14,6 +13,7 @@ import { healthOf } from "../quotes/health";
 import { Market, type MarketSetup } from "../quotes/market";
 import type { Publication } from "../quotes/publication";
 import { ArchiveFiller } from "./archiveFiller";
+import { UncheckedPrices } from "./uncheckedPrices";
 
 const FIRST_POLL_WAIT = SECOND;
 const EXPIRE_EVERY = HOUR;

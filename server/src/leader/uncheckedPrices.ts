@@ -1,7 +1,15 @@
-import { isAlarmMet } from "@lira/core";
+import { DIRECTIONS, isAlarmMet } from "@lira/core";
 import type { Context } from "../context";
-import type { Publication } from "../quotes/publication";
-import { fireAlarms, type Trigger, triggersOf } from "./fire";
+import { pricesForAlarms, type Publication } from "../quotes/publication";
+import { currentQuotes, fireAlarms, type Trigger } from "../alarms/fire";
+
+export const triggersOf = (publication: Publication, now: number): Trigger[] => {
+	const snapshot = pricesForAlarms(publication);
+	const sample = snapshot?.sample === true;
+	return currentQuotes(snapshot, now).flatMap((quote) =>
+		DIRECTIONS.map((direction) => ({ quote, direction, sample, skipped: publication.skipped?.[quote.code] })),
+	);
+};
 
 /** Each instrument's highest and lowest price of those whose alarms could not be fired. */
 export class UncheckedPrices {
