@@ -1,7 +1,8 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
+import { Kysely, SqliteAdapter, type SqliteDatabase, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
 import type { Connection } from "./connection";
 import { migrate } from "./migrations";
 import { claimDataDir, PatientDriver } from "./sqliteLocks";
@@ -14,6 +15,17 @@ class TransactionalAdapter extends SqliteAdapter {
 	}
 }
 
+/** Kysely prepares a statement for each query, which takes longer than running a small one. */
+const withStatementCache = (database: Sqlite.Database): SqliteDatabase => {
+	const statements = new LRUCache<string, Sqlite.Statement>({
+		maxSize: 100_000,
+		maxEntrySize: 1000,
+		sizeCalculation: (_statement, text) => text.length,
+		memoMethod: (text) => database.prepare(text),
+	});
+	return { close: () => database.close(), prepare: (text) => statements.memo(text) };
+};
+
 export const openSqlite = async (dataDir: string, serving: boolean): Promise<Connection> => {
 	mkdirSync(dataDir, { recursive: true, mode: 0o700 });
 	const claim = serving ? claimDataDir(dataDir) : null;
@@ -25,7 +37,7 @@ export const openSqlite = async (dataDir: string, serving: boolean): Promise<Con
 	database.pragma("cache_size = -2000");
 	const dialect = new SqliteDialect({ database });
 	dialect.createAdapter = () => new TransactionalAdapter();
-	dialect.createDriver = () => new PatientDriver({ database });
+	dialect.createDriver = () => new PatientDriver({ database: withStatementCache(database) });
 	database.pragma("busy_timeout = 0");
 	const db = new Kysely<Tables>({ dialect });
 	const close = (): Promise<void> => db.destroy().finally(() => claim?.close());

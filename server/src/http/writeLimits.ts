@@ -32,14 +32,18 @@ export const limitWrites = async (scope: Api, { db }: Context): Promise<void> =>
 		scope.createRateLimit({ max: WRITES_PER_ADDRESS }),
 	];
 
-	scope.addHook("onRequest", async (request, reply) => {
-		if (request.method === "GET" || request.method === "HEAD") return;
-		for (const limit of limits) await enforce(limit, "writes in a minute", reply);
-	});
-
 	const newDevices = scope.createRateLimit({ max: NEW_DEVICES_A_DAY, timeWindow: DAY });
-	scope.addHook("preHandler", async (request, reply) => {
-		if (request.method === "PUT" && !(await isKnownDevice(db, ownerOf(deviceOf(request)))))
-			await enforce(newDevices, "new devices from one address in a day", reply);
+
+	// Only routes that write get a hook, so that reads pay nothing for this.
+	scope.addHook("onRoute", (route) => {
+		if (route.method === "GET" || route.method === "HEAD") return;
+		route.onRequest = async (_request, reply) => {
+			for (const limit of limits) await enforce(limit, "writes in a minute", reply);
+		};
+		if (route.method !== "PUT") return;
+		route.preHandler = async (request, reply) => {
+			if (!(await isKnownDevice(db, ownerOf(deviceOf(request)))))
+				await enforce(newDevices, "new devices from one address in a day", reply);
+		};
 	});
 };
