@@ -45,6 +45,8 @@ test("cards outlast a restart and close together, and arming a passed level asks
 	await expectSaved(page, "snapshot", { saved: { quotes: expect.any(Array) } });
 	await page.reload();
 	await expect(shown(page, "message-alarm").filter({ hasText: "at or above ₺0.00028615" })).toBeVisible();
+	await tap(page, "messages-close", "undo");
+	await expect(shown(page, "message-alarm")).toHaveCount(2);
 	await tap(page, "messages-close");
 	await expect(shown(page, "message-alarm")).toHaveCount(0);
 

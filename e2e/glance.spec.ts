@@ -87,9 +87,10 @@ test.describe("on the sample market, in Turkish", () => {
 		page,
 		context,
 	}) => {
-		await startWith(page, { favorites: { items: [{ code: "CHF", position: 0 }] } });
 		await open(page, "/");
 		await expect.poll(async () => (await stored(page, "charts"))?.items.length).toBeGreaterThanOrEqual(29);
+		await tap(page, "star-CHF");
+		await expect.poll(async () => (await stored(page, "charts")).items.map(({ code }) => code)).toContain("CHF");
 		await context.setOffline(true);
 		for (const taps of [
 			["summary-USD"],

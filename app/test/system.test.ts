@@ -193,6 +193,10 @@ describe("files", () => {
 			expect(phone.sharedFiles).toMatchObject([{ name: "lira-tracker-2027-01-06.json", UTI: "public.json" }]),
 		);
 		expect(phone.all("backup-problem")).toEqual([]);
+		// The sheet may have been cancelled.
+		expect(phone.stored("holdings").knowsOfBackup).toBeUndefined();
+		await phone.tap("backup-kept");
+		await phone.expectSaved("holdings", { knowsOfBackup: true });
 
 		phone.kill();
 		phone.storage.clear();

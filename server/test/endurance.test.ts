@@ -15,7 +15,9 @@ import {
 	localFeed,
 	localServer,
 	NOON,
+	POSTGRES_URL,
 	runCommand,
+	runServer,
 	scratchFolder,
 	SOON,
 	spawnServer,
@@ -75,6 +77,11 @@ test("/health says when alarms can't be written, and a level that was crossed me
 		stale: false,
 		databaseFaults: expect.arrayContaining([expect.objectContaining({ job: "alarms" })]),
 	});
+
+	if (POSTGRES_URL) {
+		const follower = await runServer({ feeds: [market.feed], database: market.database, now: () => market.clock.at });
+		expect(await follower.get("/health")).toMatchObject({ status: "failing", polling: false });
+	}
 
 	await db
 		.updateTable("alarms")

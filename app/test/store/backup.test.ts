@@ -1,4 +1,5 @@
 import { expect, test } from "@jest/globals";
+import { FREE_ENTITLEMENT } from "@lira/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import fc from "fast-check";
 import { alarm, holding, LIFETIME, several, START } from "../../../e2e/support/storedData";
@@ -10,15 +11,16 @@ import { restoreBackup } from "@/store/backup/restoreBackup";
 import { pinned, unitAdded } from "@/store/converter/converterSlice";
 import { storeAnswered } from "@/store/entitlement/entitlementSlice";
 import { starred } from "@/store/favorites/favoritesSlice";
-import { lineSaved, listSaved } from "@/store/gold/goldSlice";
+import { formChanged, lineSaved, listSaved } from "@/store/gold/goldSlice";
 import { holdingSaved } from "@/store/holdings/holdingsSlice";
+import { snapshotReceived } from "@/store/prices/snapshotSlice";
 import { settingsChanged } from "@/store/settings/settingsSlice";
 import { undoLatest } from "@/store/undo/undo";
 
-const phoneAfter = async (actions = []) => {
+const phoneAfter = async (actions = [], entitlement = LIFETIME) => {
 	await AsyncStorage.clear();
 	const store = await openStore();
-	actions.forEach(store.dispatch);
+	[storeAnswered(entitlement), ...actions].forEach(store.dispatch);
 	await store.flush();
 	return store;
 };
@@ -150,4 +152,33 @@ test("a merge that the phone couldn't keep is refused", async () => {
 	const [own, saved] = [await withAlarms(0), await withAlarms(300)];
 	expect(overflowOf(own, newEntries(own, own))).toBeNull();
 	expect(overflowOf(own, newEntries(own, saved))).toBe("alarms");
+});
+
+test("restored alarms displace none of the phone's, and one whose level is passed comes back off", async () => {
+	const file = fileOf(
+		await phoneAfter([alarm(1, { level: 39 }), alarm(2), alarm(3), alarm(4)].map((each) => alarmSaved(each))),
+	);
+	const time = new Date(START).toISOString();
+	const received = {
+		quotes: [{ code: "USD", buy: 40, sell: 40, prevClose: null, changePct: null, updatedAt: time }],
+		fetchedAt: time,
+	};
+	const phone = await phoneAfter(
+		[snapshotReceived({ received, clock: null, at: START }), ...several(3, (at) => alarmSaved(alarm(10 + at)))],
+		FREE_ENTITLEMENT,
+	);
+	restore(phone, file);
+	const { items, overLimit } = phone.getState().alarms;
+	expect(items.map(({ enabled }) => enabled)).toEqual([true, true, true, false, true, true, false]);
+	expect(overLimit).toEqual([alarm(4).id]);
+});
+
+test("a backup's offer for a list isn't held against the phone's own list", async () => {
+	const withLine = (id) => lineSaved({ listId: "first", line: line(id) });
+	const file = fileOf(
+		await phoneAfter([withLine("there"), formChanged({ listOffer: { text: "5000", language: "en" } })]),
+	);
+	const phone = await phoneAfter([withLine("here")]);
+	restore(phone, file);
+	expect(phone.getState().gold.form.listOffer.text).toBe("");
 });

@@ -70,6 +70,8 @@ export class LeaderElection {
 	private async follow(): Promise<void> {
 		const stored = await loadPublication(this.context.db);
 		if (!isDeepStrictEqual(stored, this.setup.cache.publication)) await this.setup.cache.publish(stored);
+		// What this server could not fire while it led.
+		await this.unchecked.fireWith(this.context, { ...stored, snapshot: null }, this.context.now(), this.stopped.signal);
 	}
 
 	private async stepDown(): Promise<void> {

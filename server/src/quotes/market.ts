@@ -69,6 +69,7 @@ export class Market {
 				...made,
 				snapshot: made.snapshot ?? cache.publication.snapshot,
 				archives: [...this.archives.values()],
+				databaseFaults: this.context.faults.list().filter(({ job }) => job === "alarms"),
 			};
 			const health = publication.feeds.find(({ name }) => name === feed.name);
 			if (health) this.report(health, before.feeds.get(feed.name)?.delivered.length === 0);

@@ -32,6 +32,8 @@ export interface Publication {
 	archives?: ArchiveHealth[];
 	disagreements?: Health["disagreements"];
 	clockSetBacks?: number;
+	/** The leader's, for the servers that follow. */
+	databaseFaults?: Health["databaseFaults"];
 }
 
 /** The feed's own dollar price where it is usable, and otherwise the lira price over USD/TRY. */

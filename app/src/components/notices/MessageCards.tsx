@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useI18n } from "@/modules/i18n/useI18n";
 import { describeMessage } from "@/store/alarms/describeMessage";
-import { inboxCleared, messageDismissed } from "@/store/alarms/inboxSlice";
+import { inboxCleared, messageArrived, messageDismissed } from "@/store/alarms/inboxSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { withUndo } from "@/store/undo/undo";
 import { GUTTER } from "@/theme/metrics";
 import { IconButton } from "@/ui/buttons/IconButton";
 import { LinkButton } from "@/ui/buttons/LinkButton";
@@ -25,7 +26,15 @@ export const MessageCards = (): ReactElement | null => {
 				<LinkButton
 					title={i18n.t("messages.closeAll", { cards: messages.length })}
 					testID="messages-close"
-					onPress={() => dispatch(inboxCleared())}
+					onPress={() =>
+						dispatch(
+							withUndo(
+								i18n.t("messages.closed"),
+								inboxCleared(),
+								...messages.map((each) => messageArrived(each)).reverse(),
+							),
+						)
+					}
 					style={styles.closeAll}
 				/>
 			)}

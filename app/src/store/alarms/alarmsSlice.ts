@@ -58,6 +58,14 @@ const enqueue = (state: AlarmsState, id: string): void => {
 	state.overLimit = state.overLimit.filter((each) => each !== id);
 };
 
+const applyLimit = (state: AlarmsState, among: Alarm[], limit: number): void => {
+	for (const alarm of alarmsOverLimit(among, limit)) {
+		turn(state, alarm, false);
+		state.overLimit.push(alarm.id);
+		state.limitIsNews = true;
+	}
+};
+
 const put = (state: AlarmsState, alarm: Alarm, at?: number): void => {
 	state.items = withItem(state.items, alarm, at);
 	state.deleted = state.deleted.filter((id) => id !== alarm.id);
@@ -88,13 +96,14 @@ export const alarmsSlice = createSlice({
 			if (alarm) turn(state, alarm, enabled);
 		},
 		alarmDeleted: (state, { payload }: PayloadAction<string>) => remove(state, payload),
-		limitApplied(state, { payload: limit }: PayloadAction<number>) {
-			for (const alarm of alarmsOverLimit(state.items, limit)) {
-				turn(state, alarm, false);
-				state.overLimit.push(alarm.id);
-				state.limitIsNews = true;
-			}
-		},
+		limitApplied: (state, { payload: limit }: PayloadAction<number>) => applyLimit(state, state.items, limit),
+		/** For new alarms that must fit the room which the others leave. */
+		limitAppliedTo: (state, { payload: { ids, room } }: PayloadAction<{ ids: string[]; room: number }>) =>
+			applyLimit(
+				state,
+				state.items.filter(({ id }) => ids.includes(id)),
+				room,
+			),
 		limitNoted(state) {
 			state.limitIsNews = false;
 		},
@@ -157,6 +166,7 @@ export const {
 	alarmSaved,
 	alarmRestored,
 	limitNoted,
+	limitAppliedTo,
 	alarmTurned,
 	alarmDeleted,
 	limitApplied,

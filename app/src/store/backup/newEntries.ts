@@ -8,7 +8,7 @@ import type { Entries, ListPart } from "./backupMerged";
 /** Android can't read back a stored key of over 2 MB. */
 const MAX_KEY_BYTES = 2_000_000;
 
-const listsOf = ({ gold }: UserData): GoldList[] => [...gold.lists, gold.given, gold.taken];
+export const listsOf = ({ gold }: UserData): GoldList[] => [...gold.lists, gold.given, gold.taken];
 const isUnused = ({ name, lines }: GoldList): boolean => name === null && lines.length === 0;
 
 const newListParts = (own: GoldList[], saved: GoldList[]): ListPart[] => {

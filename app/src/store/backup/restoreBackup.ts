@@ -1,9 +1,10 @@
-import { isSamePair } from "@lira/core";
+import { isSamePair, NO_AMOUNT } from "@lira/core";
 import type { UnknownAction } from "@reduxjs/toolkit";
-import { summaryTurned } from "../alarms/alarmsSlice";
+import { limitAppliedTo, summaryTurned } from "../alarms/alarmsSlice";
 import { askPermission } from "../alarms/messages";
-import { selectExpectsMessages } from "../alarms/selectors";
+import { selectAlreadyMet, selectEnabledCount, selectExpectsMessages } from "../alarms/selectors";
 import { converterFormat, converterSet, converterSlice } from "../converter/converterSlice";
+import { selectAlarmLimit } from "../entitlement/selectors";
 import { formChanged } from "../gold/goldSlice";
 import { settingsChanged, settingsFormat } from "../settings/settingsSlice";
 import type { Thunk } from "../types";
@@ -11,7 +12,7 @@ import { withUndo } from "../undo/undo";
 import { whatIfChanged, whatIfFormat } from "../whatIf/whatIfSlice";
 import type { UserData } from "./backupFile";
 import { backupMerged, NO_ENTRIES } from "./backupMerged";
-import { newEntries } from "./newEntries";
+import { listsOf, newEntries } from "./newEntries";
 
 const preferencesOf = ({ settings, converter, whatIf, gold }: UserData): UnknownAction[] => [
 	settingsChanged(settingsFormat.schema.parse(settings)),
@@ -25,7 +26,20 @@ export const restoreBackup =
 	(saved: UserData, text: string): Thunk =>
 	(dispatch, getState) => {
 		const own = getState();
-		const entries = newEntries(own, saved);
+		const fresh = newEntries(own, saved);
+		// One whose level is passed has most likely fired since the backup, and would fire again at once.
+		const met = selectAlreadyMet(own, fresh.alarms);
+		const entries = {
+			...fresh,
+			alarms: fresh.alarms.map((alarm) => (met.includes(alarm) ? { ...alarm, enabled: false } : alarm)),
+		};
+		const room = Math.max(0, selectAlarmLimit(own) - selectEnabledCount(own));
+		// The backup's offers were made for its own lines.
+		const hasLines = listsOf(own).some(({ lines }) => lines.length > 0);
+		const form = {
+			...saved.gold.form,
+			...(hasLines && { listOffer: NO_AMOUNT, tradeOffer: NO_AMOUNT, tradeSide: null }),
+		};
 		const { chips, units } = saved.converter;
 		const converter = {
 			...saved.converter,
@@ -48,7 +62,8 @@ export const restoreBackup =
 				...(turnsSummaryOn ? [summaryTurned(false)] : []),
 			),
 		);
-		for (const action of preferencesOf({ ...saved, converter })) dispatch(action);
+		dispatch(limitAppliedTo({ ids: entries.alarms.map(({ id }) => id), room }));
+		for (const action of preferencesOf({ ...saved, converter, gold: { ...saved.gold, form } })) dispatch(action);
 		if (turnsSummaryOn) dispatch(summaryTurned(true));
 		if (selectExpectsMessages(getState())) void dispatch(askPermission());
 	};

@@ -14,7 +14,9 @@ import { selectChart } from "./selectors";
 /** Fewer than are saved, which leaves room for those that the user opens. */
 const MAX_KEPT_AHEAD = 64;
 /** With the prices, this keeps an open app under 300 KB an hour. What doesn't fit waits for the next hour. */
-const POINTS_AN_HOUR = 6000;
+const POINTS_AN_HOUR = 8500;
+/** The part of that which is held back for the day's chart of a new favorite or pair. */
+const POINTS_IN_RESERVE = 2500;
 /** What a reply's headers weigh, in points. */
 const POINTS_A_CALL = 25;
 
@@ -46,8 +48,9 @@ const selectNextChart = (state: AppState): ChartKey | undefined => {
 	const due = charts.filter(({ age, goodFor }) => age >= goodFor);
 	const onScreen = due.find(({ goodFor }) => goodFor === HOUR);
 	if (onScreen) return onScreen.key;
-	if (charts.reduce((spent, { cost }) => spent + cost, 0) >= POINTS_AN_HOUR) return undefined;
-	return (due.find(({ age }) => age === Infinity) ?? due[0])?.key;
+	const missing = due.find(({ age }) => age === Infinity);
+	const allowed = POINTS_AN_HOUR - (missing?.key.range === "1D" ? 0 : POINTS_IN_RESERVE);
+	return charts.reduce((spent, { cost }) => spent + cost, 0) < allowed ? (missing ?? due[0])?.key : undefined;
 };
 
 /** While the server answers, fetches what should open offline: charts, and the latest bulletin. Returns what stops it. */

@@ -12,6 +12,8 @@ const en = {
 	merges: "What is new is added, and your entries here stay as they are. Settings are taken from the backup.",
 	partial: "Some values in the file could not be read, and are left out.",
 	overflow: "{{kind}}: with those that are here, there would be more than the app can keep. Remove some first.",
+	passed: "Alarms whose level is already passed come back turned off: {{alarms}}.",
+	kept: "I have saved the file",
 	confirm: "Restore",
 	restored: "Backup restored.",
 	problems: {
@@ -40,6 +42,8 @@ const tr: typeof en = {
 	merges: "Yeni olanlar eklenir, buradaki kayıtlarınız olduğu gibi kalır. Ayarlar yedekten alınır.",
 	partial: "Dosyadaki bazı değerler okunamadı ve atlandı.",
 	overflow: "{{kind}}: buradakilerle birlikte uygulamanın saklayabileceğinden fazla oluyor. Önce bir kısmını silin.",
+	passed: "Seviyesi zaten aşılmış {{alarms}} alarm kapalı olarak yüklenir.",
+	kept: "Dosyayı kaydettim",
 	confirm: "Geri yükle",
 	restored: "Yedek geri yüklendi.",
 	problems: {

@@ -31,14 +31,16 @@ export const BackupCard = (): ReactElement => {
 	const { t } = useI18n();
 	const dispatch = useAppDispatch();
 	const isOpen = useAppSelector(selectIsOpen);
+	const isNoted = useAppSelector(({ holdings }) => holdings.knowsOfBackup);
+	const [wasShared, setShared] = useState(false);
 	const today = useToday();
 	const [problem, setProblem] = useState<Problem | null>(null);
 	const [backup, setBackup] = useState<Backup | null>(null);
 
 	const save = async (): Promise<void> => {
 		const text = dispatch((_dispatch, getState) => writeBackup(getState(), selectNow(getState())));
-		await shareFile(`${t("appName")} ${today}`, "json", text);
-		dispatch(backupNoted());
+		if (await shareFile(`${t("appName")} ${today}`, "json", text)) dispatch(backupNoted());
+		else setShared(true);
 	};
 	const pick = async (): Promise<void> => {
 		const file = await pickFile();
@@ -76,6 +78,14 @@ export const BackupCard = (): ReactElement => {
 					testID="backup-restore"
 					onPress={() => attempt(pick, "notRead")}
 				/>
+				{wasShared && !isNoted && (
+					<LinkButton
+						icon="checkmark"
+						title={t("backup.kept")}
+						testID="backup-kept"
+						onPress={() => dispatch(backupNoted())}
+					/>
+				)}
 			</View>
 			{backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
 		</SettingCard>

@@ -3,8 +3,9 @@ import { type ReactElement, useState } from "react";
 import { useStore } from "react-redux";
 import { formatDateTime } from "@/modules/i18n/dates";
 import { useI18n } from "@/modules/i18n/useI18n";
+import { selectAlreadyMet } from "@/store/alarms/selectors";
 import type { Backup } from "@/store/backup/backupFile";
-import { newEntries, overflowOf } from "@/store/backup/newEntries";
+import { listsOf, newEntries, overflowOf } from "@/store/backup/newEntries";
 import { restoreBackup } from "@/store/backup/restoreBackup";
 import { useAppDispatch } from "@/store/hooks";
 import type { AppState } from "@/store/rootReducer";
@@ -30,12 +31,12 @@ export const RestoreSheet = ({ backup: { savedAt, data, isDamaged }, onClose }: 
 	const [own] = useState(useStore<AppState>().getState);
 	const added = newEntries(own, data);
 	const overflow = overflowOf(own, added);
-	const { lists, given, taken } = data.gold;
+	const passed = selectAlreadyMet(own, added.alarms).filter(({ enabled }) => enabled);
 	const rows = [
 		["holdings", data.holdings.items, added.holdings],
 		["alarms", data.alarms.items, added.alarms],
 		["favorites", data.favorites.items, added.favorites],
-		["lists", linesIn([...lists, given, taken]), linesIn(added.lists)],
+		["lists", linesIn(listsOf(data)), linesIn(added.lists)],
 	] as const;
 	const restore = (): void => {
 		onClose();
@@ -56,6 +57,7 @@ export const RestoreSheet = ({ backup: { savedAt, data, isDamaged }, onClose }: 
 						/>
 					))}
 					<Note>{t("backup.merges")}</Note>
+					{passed.length > 0 && <Note warning>{t("backup.passed", { alarms: passed.length })}</Note>}
 					{isDamaged && (
 						<Note warning testID="backup-partial">
 							{t("backup.partial")}
