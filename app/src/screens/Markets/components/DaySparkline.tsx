@@ -1,6 +1,6 @@
-import { DAY, type Quote } from "@lira/core";
+import { istanbulMidnight, type Quote, toIso } from "@lira/core";
 import type { ReactElement } from "react";
-import { selectChart } from "@/store/history/selectors";
+import { historyApi } from "@/store/history/historyApi";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsSample } from "@/store/prices/selectors";
 import type { Tone } from "@/theme/colors";
@@ -14,17 +14,21 @@ interface Props {
 	tone: Tone;
 }
 
-/** The day's chart as it was last fetched, drawn on to the latest price. */
-export const DaySparkline = ({ quote: { code, sell, updatedAt }, tone }: Props): ReactElement | null => {
-	const saved = useAppSelector((state) => {
-		const sample = selectIsSample(state);
-		const chart = selectChart(state, { code, range: "1D", sample });
-		return chart?.sample === sample ? chart.points : undefined;
-	});
-	const end = Date.parse(updatedAt);
-	const day = saved?.filter(({ ts }) => Date.parse(ts) < end && Date.parse(ts) >= end - DAY) ?? [];
-	if (day.length === 0) return null;
+/** From the previous close to the latest price, so that it shows the same move as the daily change. */
+export const DaySparkline = ({ quote: { code, sell, prevClose, updatedAt }, tone }: Props): ReactElement | null => {
+	const sample = useAppSelector(selectIsSample);
+	const { currentData: chart } = historyApi.endpoints.chart.useQueryState({ code, range: "1D", sample });
+	if (chart?.sample !== sample) return null;
 
+	const end = Date.parse(updatedAt);
+	const start = istanbulMidnight(end);
+	const day = chart.points.filter(({ ts }) => Date.parse(ts) >= start && Date.parse(ts) < end);
 	const step = Math.ceil(day.length / MOST_POINTS);
-	return <Sparkline points={[...day.filter((_, at) => at % step === 0), { ts: updatedAt, close: sell }]} tone={tone} />;
+	const opening = prevClose === null ? [] : [{ ts: day[0]?.ts ?? toIso(start), close: prevClose }];
+	return (
+		<Sparkline
+			points={[...opening, ...day.filter((_, at) => at % step === 0), { ts: updatedAt, close: sell }]}
+			tone={tone}
+		/>
+	);
 };
