@@ -71,7 +71,9 @@ test("/health says when alarms can't be written, and a level that was crossed me
 
 	await sql`alter table messages rename to away`.execute(db);
 	await market.moveTo(NOON + 60_000, { USD: [40.45, 40.5] });
-	await market.moveTo(NOON + 120_000, { USD: PRICES.USD });
+	// The price goes back first, or a reply under way could bring the high one at the later time.
+	await market.moveTo(NOON + 60_000, { USD: PRICES.USD });
+	await market.moveTo(NOON + 120_000);
 	expect(await market.get("/health")).toMatchObject({
 		status: "failing",
 		stale: false,
