@@ -2,7 +2,7 @@ import type { Side } from "@lira/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ageLabels } from "@/components/prices/ageLabels";
-import { useI18n } from "@/modules/i18n/useI18n";
+import { codeLabel, useI18n } from "@/modules/i18n/useI18n";
 import { ageNoteOf, selectBook } from "@/store/prices/selectors";
 import { usePrices } from "@/store/prices/usePrices";
 import { fillOrWrap, makeStyles, useTheme } from "@/theme/theme";
@@ -34,9 +34,7 @@ export const PickerRow = ({ code, side, chosen, listed, onPick }: Props): ReactE
 				<View style={styles.names}>
 					<AppText bold={chosen}>{i18n.name(code)}</AppText>
 					<AppText size="caption" tone={note.frozen ? "warning" : "secondary"}>
-						{[listed && i18n.t("picker.listed"), i18n.unit(code) === code && code, ...ageLabels(note, i18n)]
-							.filter(Boolean)
-							.join(" · ")}
+						{[listed && i18n.t("picker.listed"), codeLabel(code), ...ageLabels(note, i18n)].filter(Boolean).join(" · ")}
 					</AppText>
 				</View>
 				<AppText bold fit={useTheme().innerWidth - 64}>

@@ -2,13 +2,13 @@ import { type GoldList, groupBy, LIST_LIMITS, MAX_ALARMS_KEPT } from "@lira/core
 import { patched, without } from "@/modules/collections/lists";
 import { selectFavorites } from "../favorites/favoritesSlice";
 import { FIRST_LIST } from "../gold/goldFormat";
+import { countLines, listsOf } from "../gold/selectors";
 import type { UserData } from "./backupFile";
 import type { Entries, ListPart } from "./backupMerged";
 
 /** Android can't read back a stored key of over 2 MB. */
 const MAX_KEY_BYTES = 2_000_000;
 
-export const listsOf = ({ gold }: UserData): GoldList[] => [...gold.lists, gold.given, gold.taken];
 const isUnused = ({ name, lines }: GoldList): boolean => name === null && lines.length === 0;
 
 const newListParts = (own: GoldList[], saved: GoldList[]): ListPart[] => {
@@ -44,7 +44,6 @@ export const overflowOf = (own: UserData, added: Entries): "holdings" | "alarms"
 		return "holdings";
 	if (own.alarms.items.length + added.alarms.length > MAX_ALARMS_KEPT) return "alarms";
 
-	const count = (parts: GoldList[]): number => parts.reduce((sum, { lines }) => sum + lines.length, 0);
 	const parts = [...listsOf(own), ...added.lists];
 	const named = patched<GoldList>(
 		own.gold.lists,
@@ -53,7 +52,7 @@ export const overflowOf = (own: UserData, added: Entries): "holdings" | "alarms"
 	).filter((list) => !isUnused(list));
 	const fits =
 		named.length <= LIST_LIMITS.lists &&
-		count(parts) <= LIST_LIMITS.linesInAll &&
-		groupBy(parts, ({ id }) => id).every((list) => count(list) <= LIST_LIMITS.lines);
+		countLines(parts) <= LIST_LIMITS.linesInAll &&
+		groupBy(parts, ({ id }) => id).every((list) => countLines(list) <= LIST_LIMITS.lines);
 	return fits ? null : "lists";
 };

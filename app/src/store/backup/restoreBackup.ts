@@ -6,13 +6,14 @@ import { selectAlreadyMet, selectEnabledCount, selectExpectsMessages } from "../
 import { converterFormat, converterSet, converterSlice } from "../converter/converterSlice";
 import { selectAlarmLimit } from "../entitlement/selectors";
 import { formChanged } from "../gold/goldSlice";
+import { countLines, listsOf } from "../gold/selectors";
 import { settingsChanged, settingsFormat } from "../settings/settingsSlice";
 import type { Thunk } from "../types";
 import { withUndo } from "../undo/undo";
 import { whatIfChanged, whatIfFormat } from "../whatIf/whatIfSlice";
 import type { UserData } from "./backupFile";
 import { backupMerged, NO_ENTRIES } from "./backupMerged";
-import { listsOf, newEntries } from "./newEntries";
+import { newEntries } from "./newEntries";
 
 const preferencesOf = ({ settings, converter, whatIf, gold }: UserData): UnknownAction[] => [
 	settingsChanged(settingsFormat.schema.parse(settings)),
@@ -35,7 +36,7 @@ export const restoreBackup =
 		};
 		const room = Math.max(0, selectAlarmLimit(own) - selectEnabledCount(own));
 		// The backup's offers were made for its own lines.
-		const hasLines = listsOf(own).some(({ lines }) => lines.length > 0);
+		const hasLines = countLines(listsOf(own)) > 0;
 		const form = {
 			...saved.gold.form,
 			...(hasLines && { listOffer: NO_AMOUNT, tradeOffer: NO_AMOUNT, tradeSide: null }),
